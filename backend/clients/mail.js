@@ -1,0 +1,3 @@
+export function createMailClient() {
+  return null;
+}

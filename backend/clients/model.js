@@ -1,0 +1,3 @@
+export function createModelClient() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createStoreClients() {
+  return { appStore: null, googlePlay: null };
+}

@@ -1,0 +1,55 @@
+const SOCKET_ERROR_CODES = new Set([
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+  'EHOSTUNREACH',
+  'ENETUNREACH',
+]);
+// SQLSTATE classes: connection exception, insufficient resources, server shutdown or start-up.
+const UNAVAILABLE_SQLSTATE = /^(08|53|57P)/;
+// pg raises these without a code.
+const DRIVER_MESSAGE =
+  /^(Connection terminated|timeout exceeded when|Client has encountered a conn)/;
+
+const CREATE_ROLE_ADVICE = [
+  'On Debian or Ubuntu, give your user a role with:',
+  '  sudo -u postgres createuser --createdb $USER',
+  'Or set DATABASE_URL in .env to a server and login that work.',
+];
+
+export function isDatabaseUnavailable(error) {
+  return (
+    error.syscall === 'connect' ||
+    SOCKET_ERROR_CODES.has(error.code) ||
+    UNAVAILABLE_SQLSTATE.test(error.code ?? '') ||
+    DRIVER_MESSAGE.test(error.message)
+  );
+}
+
+/** Returns advice for a connection or permission failure, or null for any other error. */
+export function describeDatabaseFailure(error) {
+  if (isDatabaseUnavailable(error)) {
+    return [
+      `PostgreSQL is not reachable (${error.message || error.code}).`,
+      'Start it (on Debian or Ubuntu: sudo service postgresql start),',
+      'or set DATABASE_URL in .env to the address of a running server.',
+    ].join('\n');
+  }
+  if (/^28/.test(error.code ?? '') || error.message.startsWith('SASL')) {
+    return [`PostgreSQL refused the login (${error.message}).`, ...CREATE_ROLE_ADVICE].join('\n');
+  }
+  if (error.code === '42501') {
+    return [
+      `The PostgreSQL role lacks a permission (${error.message}).`,
+      'It must own the database, or be allowed to create it:',
+      `  sudo -u postgres psql -c 'ALTER ROLE "<role>" CREATEDB'`,
+    ].join('\n');
+  }
+  if (error.code === '3D000') {
+    return `PostgreSQL says that ${error.message}. Create it with createdb, or correct DATABASE_URL.`;
+  }
+  return null;
+}

@@ -1,0 +1,77 @@
+import { fileURLToPath } from 'node:url';
+import { Logger, runMigrations as runJobQueueMigrations } from 'graphile-worker';
+import { runner as runSqlMigrations } from 'node-pg-migrate';
+import pg from 'pg';
+import { CONNECTION_TIMEOUT_MS } from './database.js';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+const UNDEFINED_DATABASE = '3D000';
+// A concurrent CREATE DATABASE fails with duplicate_database or unique_violation.
+const DUPLICATE_DATABASE_CODES = ['42P04', '23505'];
+
+async function runWithConnection(databaseUrl, callback) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Runs `buildStatement(quotedDatabaseName)` on the maintenance database of the same server. */
+function runMaintenanceStatement(databaseUrl, buildStatement) {
+  const maintenanceUrl = new URL(databaseUrl);
+  const databaseName = decodeURIComponent(maintenanceUrl.pathname.slice(1));
+  maintenanceUrl.pathname = '/postgres';
+  return runWithConnection(maintenanceUrl.href, (client) =>
+    client.query(buildStatement(pg.escapeIdentifier(databaseName))),
+  );
+}
+
+export async function createDatabase(databaseUrl) {
+  try {
+    await runMaintenanceStatement(
+      databaseUrl,
+      (name) => `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`,
+    );
+  } catch (error) {
+    if (!DUPLICATE_DATABASE_CODES.includes(error.code)) throw error;
+  }
+}
+
+export async function dropDatabase(databaseUrl) {
+  await runMaintenanceStatement(databaseUrl, (name) => `DROP DATABASE IF EXISTS ${name}`);
+}
+
+export async function createDatabaseIfMissing(databaseUrl) {
+  try {
+    await runWithConnection(databaseUrl, () => {});
+  } catch (error) {
+    if (error.code !== UNDEFINED_DATABASE) throw error;
+    await createDatabase(databaseUrl);
+  }
+}
+
+/** Applies pending migrations. The advisory lock serialises processes that start together. */
+export async function migrateDatabase(databaseUrl, logger) {
+  const logMessage = (message) => logger.debug(message);
+  await runWithConnection(databaseUrl, async (client) => {
+    await client.query("SELECT pg_advisory_lock(hashtext('crossbench migrations'))");
+    await runJobQueueMigrations({
+      connectionString: databaseUrl,
+      logger: new Logger(() => (level, message) => logMessage(message)),
+    });
+    await runSqlMigrations({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: 'up',
+      migrationsTable: 'schema_migrations',
+      noLock: true,
+      log: logMessage,
+    });
+  });
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createLibraryRouter() {
+  return Router();
+}

@@ -1,0 +1,3 @@
+export async function startLibraryWatcher() {
+  return { getCatalogue: () => null, refresh: async () => {}, stop: async () => {} };
+}
