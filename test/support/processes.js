@@ -1,0 +1,51 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { createApiRequester } from './httpClient.js';
+
+export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+function buildProcessOptions(environment) {
+  return { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...environment } };
+}
+
+/** Runs a Node script of the project to its end. Resolves to { exitCode, stdout, stderr }. */
+export function runScript(scriptPath, scriptArguments, environment) {
+  return new Promise((resolve) => {
+    const options = { ...buildProcessOptions(environment), maxBuffer: Infinity };
+    execFile(process.execPath, [scriptPath, ...scriptArguments], options, (error, stdout, stderr) =>
+      resolve({ exitCode: error ? error.code : 0, stdout, stderr }),
+    );
+  });
+}
+
+/** Runs what `npm run import` or `npm run admin` runs, such as runCli(url, ['import', file]). */
+export function runCli(databaseUrl, cliArguments) {
+  return runScript('backend/cli.js', cliArguments, { DATABASE_URL: databaseUrl });
+}
+
+/** Starts what `npm start` runs, on a free port, and resolves once it listens. */
+export async function startProductionServer(environment) {
+  const child = spawn(process.execPath, ['backend/server.js'], {
+    ...buildProcessOptions({ PORT: '0', LOG_LEVEL: 'info', ...environment }),
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const logLines = [];
+  const port = await new Promise((resolve, reject) => {
+    exited.then(([exitCode]) => reject(new Error(`Server exited with code ${exitCode}`)));
+    createInterface(child.stdout).on('line', (line) => {
+      logLines.push(line);
+      if (line.includes('Server listening')) resolve(JSON.parse(line).port);
+    });
+  });
+  const url = `http://127.0.0.1:${port}`;
+
+  async function stop() {
+    child.kill('SIGTERM');
+    const [exitCode] = await exited;
+    return exitCode;
+  }
+  return { url, pid: child.pid, logLines, request: createApiRequester(url), stop };
+}
