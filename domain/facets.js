@@ -49,3 +49,5 @@ export const MAX_TOPICS_PER_MOTION = 3;
 
 /** The filter value that selects motions with no level, region or topic. */
 export const UNKNOWN_FACET_VALUE = 'Unknown';
+
+export const WORDINGS = ['would', 'believes', 'regrets', 'supports', 'opposes', 'prefers', 'actor'];
