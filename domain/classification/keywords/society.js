@@ -1,0 +1,32 @@
+export const SOCIETY_KEYWORDS = {
+  Education: {
+    strong: `education, educational, school, schooling, university, teacher, student, pupil,
+      curriculum, classroom, homework, homeschooling, tuition, exam, standardised testing,
+      standardised test, scholarship, academia, textbook, tutoring, kindergarten, undergraduate`,
+    medium: `college, campus, academic, teach, teaching, taught, graduate, professor, examination,
+      admissions, grade, grading, tutor, humanities, STEM, liberal arts, extracurricular,
+      fraternity`,
+    weak: `degree, learning, learn, study, course, subject, lesson, training, debating, debater,
+      debate`,
+  },
+  'Family & Relationships': {
+    strong: `family, nuclear family, parent, parenting, parental, parenthood, marriage, marry,
+      married, marital, divorce, romantic, romance, dating, monogamy, monogamous, polygamy,
+      polyamory, spouse, friendship, infidelity, adultery, motherhood, fatherhood, childcare,
+      prenuptial, soulmate, wedding, have children, having children, filial piety`,
+    medium: `love, friend, couple, mother, father, husband, wife, son, daughter, sibling,
+      boyfriend, girlfriend, custody, surrogacy, foster care, baby, childhood, childless, tinder`,
+    weak: `child, kid, relationship, partner, adoption, teenager, minor, household, birth`,
+  },
+  'Gender & Sexuality': {
+    strong: `gender, gendered, sexuality, feminism, feminist, woman, womxn, sexism, sexist,
+      misogyny, misogynistic, patriarchy, patriarchal, masculinity, femininity, LGBT, LGBTQ,
+      LGBTQI, LGBTQIA, LGBTI, LGBTIQ, gay, lesbian, bisexual, queer, transgender, homosexual,
+      homosexuality, homophobia, homophobic, same sex, sexual orientation, non binary, metoo,
+      me too, abortion, sex work, sex worker, prostitution, pride parade, pride march`,
+    medium: `female, girl, sex, sexual, sexually, trans, pornography, porn, pornographic,
+      contraception, pregnancy, pregnant, maternity, paternity, reproductive, menstrual,
+      beauty pageant, drag, coming out, heterosexual, hookup, sexualisation, feminine, masculine`,
+    weak: `man, male, beauty, pride, harassment`,
+  },
+};

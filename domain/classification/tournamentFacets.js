@@ -1,0 +1,56 @@
+import { findNameMarkers } from './nameMarkers.js';
+import { findRegion } from './places.js';
+import { inferFormat } from './tournamentFormat.js';
+
+// The first marker found applies: a "Schools Open" is for schools, a "University Open" for anyone.
+const LEVELS_BY_MARKER = [
+  ['school', 'School'],
+  ['novice', 'Novice'],
+  ['open', 'Open'],
+  ['university', 'University'],
+];
+
+const INTERNATIONAL_CIRCUIT = /^\s*(?:international|world|global)/i;
+// Many local events are called "<place> WSDC" after their format, so only the bare name counts.
+const WORLD_SCHOOLS_CHAMPIONSHIP = /^(?:\d+\w*\s+)?(?:WSDC|World Schools? Debat\w+ Championship)/i;
+const ATTACHED_YEAR = /([a-z])((?:19|20)\d\d)\b/gi;
+
+function inferLevel(markers) {
+  return LEVELS_BY_MARKER.find(([marker]) => markers.has(marker))?.[1] ?? null;
+}
+
+function isWorldChampionship(title, markers) {
+  if (markers.has('warmUp')) return false;
+  return markers.has('worldUniversities') || WORLD_SCHOOLS_CHAMPIONSHIP.test(title);
+}
+
+function inferRegion({ title, markers, circuit, country, city }) {
+  if (isWorldChampionship(title, markers) || INTERNATIONAL_CIRCUIT.test(circuit ?? '')) {
+    return 'International';
+  }
+  // The country precedes the circuit because sources file the UK under Europe and Qatar under Asia.
+  return [country, circuit, city, title].filter(Boolean).map(findRegion).find(Boolean) ?? null;
+}
+
+/**
+ * Returns a tournament's `{ format, level, region }`, each null when unsure. Every input is optional.
+ * `motionsPerRound` is the average over its labelled rounds, and `resultKind` is the kind of its
+ * motions' results: 'ranks', 'advancing' or 'wins'.
+ */
+export function inferTournamentFacets({
+  name,
+  series,
+  circuit,
+  country,
+  city,
+  motionsPerRound,
+  resultKind,
+  motionTexts = [],
+}) {
+  const title = [series, name].filter(Boolean).join(' ').replace(ATTACHED_YEAR, '$1 $2');
+  const markers = findNameMarkers(title);
+  const level = inferLevel(markers);
+  const region = inferRegion({ title, markers, circuit, country, city });
+  const format = inferFormat({ markers, level, region, motionsPerRound, resultKind, motionTexts });
+  return { format, level, region };
+}
