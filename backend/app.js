@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express from 'express';
 import { createNotFoundError } from './errors/apiError.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
@@ -10,13 +11,13 @@ import { createEntitlementRouter } from './routes/entitlement.js';
 import { createHealthRouter } from './routes/health.js';
 import { createLibraryRouter } from './routes/library.js';
 import { createListRouter } from './routes/lists.js';
+import { createMotionPageRouter } from './routes/motionPages.js';
 import { createNewMotionRouter } from './routes/newMotions.js';
 import { createPeopleRouter } from './routes/people.js';
 import { createSubmissionRouter } from './routes/submissions.js';
 import { createVideoRouter } from './routes/videos.js';
 
 const ROUTER_FACTORIES = [
-  createLibraryRouter,
   createHealthRouter,
   createAccountRouter,
   createListRouter,
@@ -26,6 +27,8 @@ const ROUTER_FACTORIES = [
   createPeopleRouter,
   createVideoRouter,
   createNewMotionRouter,
+  // Last, because its /motions/:id would otherwise take other routers' paths under /motions.
+  createLibraryRouter,
 ];
 
 function setApiHeaders(request, response, next) {
@@ -47,6 +50,9 @@ export function createApp(dependencies, { webDirectory } = {}) {
 
   const apiRouter = express.Router();
   apiRouter.use(createRequestLogger(logger), setApiHeaders, rejectNulInUrl);
+  // Pages of motions are small, and compressing one costs several times as much as finding it.
+  apiRouter.use(createMotionPageRouter(dependencies));
+  apiRouter.use(compression());
   apiRouter.use(ROUTER_FACTORIES.map((createRouter) => createRouter(dependencies)));
   apiRouter.use(rejectUnknownRoute);
 

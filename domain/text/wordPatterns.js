@@ -27,5 +27,5 @@ export const UNICODE_WORD = new RegExp(
 /** Equivalent to UNICODE_WORD on folded ASCII text, and several times faster. */
 export const ASCII_WORD = new RegExp(buildWordSource('[a-z0-9]', "'"), 'g');
 
-/** Captures a run of characters of the scripts that are written without spaces. */
-export const UNSPACED_RUN = new RegExp(`((?:${UNSPACED_LETTER})+)`, 'u');
+/** Matches a run of characters of the scripts that are written without spaces. */
+export const UNSPACED_RUN = new RegExp(`(?:${UNSPACED_LETTER})+`, 'u');

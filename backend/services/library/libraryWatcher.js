@@ -1,3 +1,62 @@
-export async function startLibraryWatcher() {
-  return { getCatalogue: () => null, refresh: async () => {}, stop: async () => {} };
+import pLimit from 'p-limit';
+import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
+import { readLibraryVersion, readSnapshot } from '../../models/library/snapshot.js';
+
+const POLL_INTERVAL_MS = 250;
+const RETRY_INTERVAL_MS = 2000;
+
+async function loadCatalogue(pool) {
+  const catalogue = await buildCatalogue(await readSnapshot(pool));
+  // The previous catalogue answers until then, so no request waits for an index.
+  await catalogue.waitUntilIndexed();
+  return catalogue;
+}
+
+/**
+ * Keeps this process's catalogue at the library's version. When PostgreSQL is unreachable or a
+ * rebuild fails, the previous catalogue goes on answering.
+ */
+export async function startLibraryWatcher({ pool, logger }) {
+  const runExclusively = pLimit(1);
+  let catalogue = await loadCatalogue(pool);
+  let isFailing = false;
+  let isStopped = false;
+  let pollTimer = setTimeout(pollVersion, POLL_INTERVAL_MS);
+
+  async function reloadIfChanged() {
+    const latest = await readLibraryVersion(pool);
+    const current = catalogue.getSummary();
+    // A database restored from a backup can reach the same version with other contents.
+    if (latest.version === current.version && latest.updatedAt === current.updatedAt) return;
+    catalogue = await loadCatalogue(pool);
+    const { version, motionCount } = catalogue.getSummary();
+    logger.debug({ version, motionCount }, 'Catalogue rebuilt');
+  }
+
+  /** Resolves once the catalogue holds every write that was committed before the call. */
+  function refresh() {
+    return runExclusively(reloadIfChanged);
+  }
+
+  async function pollVersion() {
+    try {
+      await refresh();
+      if (isFailing) logger.info('Catalogue refresh recovered');
+      isFailing = false;
+    } catch (error) {
+      if (!isFailing) logger.warn({ err: error }, 'Catalogue refresh failed; keeping the last one');
+      isFailing = true;
+    }
+    if (isStopped) return;
+    pollTimer = setTimeout(pollVersion, isFailing ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS);
+  }
+
+  /** Resolves once no refresh is running, so that the pool can be closed. */
+  function stop() {
+    isStopped = true;
+    clearTimeout(pollTimer);
+    return runExclusively(() => {});
+  }
+
+  return { getCatalogue: () => catalogue, refresh, stop };
 }

@@ -1,0 +1,39 @@
+import { createTextKey } from '../text/terms.js';
+import { addToMultimap } from './multimap.js';
+import { buildTermIndex } from './search/termIndex.js';
+
+function createMotion(row, tournament) {
+  return {
+    id: row.id,
+    text: row.text,
+    infoslide: row.infoslide,
+    tournamentId: tournament.id,
+    tournamentName: tournament.name,
+    roundLabel: row.roundLabel,
+    roundOrder: row.roundOrder,
+    format: tournament.format,
+    topicTypes: row.topics,
+    region: tournament.region,
+    level: tournament.level,
+    year: tournament.year,
+    source: 'Tab',
+  };
+}
+
+/** Builds the motions of `snapshot` and their lookups. `motions[i]` comes from `rows[i]`. */
+export async function buildMotionTable({ tournaments, motions: rows }, slicer) {
+  const tournamentsById = new Map();
+  await slicer.forEach(tournaments, (tournament) => tournamentsById.set(tournament.id, tournament));
+  const textIndex = await buildTermIndex(rows, (row) => row.text, slicer);
+
+  const motions = [];
+  const indexesById = new Map();
+  const indexesByTextKey = new Map();
+  await slicer.forEach(rows, (row, index) => {
+    motions.push(createMotion(row, tournamentsById.get(row.tournamentId)));
+    indexesById.set(row.id, index);
+    // A text's key is its joined terms unless it has none, so it need not be extracted again.
+    addToMultimap(indexesByTextKey, textIndex.termTexts[index] || createTextKey(row.text), index);
+  });
+  return { rows, motions, textIndex, indexesById, indexesByTextKey };
+}

@@ -1,0 +1,58 @@
+import { distance } from 'fastest-levenshtein';
+import { convertToTerm } from '../../text/terms.js';
+import { addToMultimap } from '../multimap.js';
+
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
+
+function sortLetters(word) {
+  return [...word].sort().join('');
+}
+
+function countEdits(word, otherWord) {
+  const editCount = distance(word, otherWord);
+  const isTransposition = editCount === 2 && sortLetters(word) === sortLetters(otherWord);
+  return isTransposition ? 1 : editCount;
+}
+
+/** The words of one indexed field, each as { word, term, count }. */
+export function createVocabulary() {
+  const entriesByWord = new Map();
+  const entriesByInitial = new Map();
+
+  /** Counts one occurrence of `word` and returns its term. */
+  function addWord(word) {
+    let entry = entriesByWord.get(word);
+    if (!entry) {
+      entry = { word, term: convertToTerm(word), count: 0 };
+      entriesByWord.set(word, entry);
+      for (const initial of new Set([word[0], entry.term[0]])) {
+        addToMultimap(entriesByInitial, initial, entry);
+      }
+    }
+    entry.count += 1;
+    return entry.term;
+  }
+
+  /** Returns the entries whose word or term starts with `prefix`. */
+  function findByPrefix(prefix) {
+    return (entriesByInitial.get(prefix[0]) ?? []).filter(
+      ({ word, term }) => word.startsWith(prefix) || term.startsWith(prefix),
+    );
+  }
+
+  /** Returns the words that `word` may be a mistyping of: fewest edits, then commonest, first. */
+  function findCorrections(word) {
+    const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+    const corrections = [];
+    for (const entry of entriesByWord.values()) {
+      if (Math.abs(entry.word.length - word.length) > maxEditCount) continue;
+      const editCount = countEdits(word, entry.word);
+      if (editCount <= maxEditCount) corrections.push({ ...entry, editCount });
+    }
+    return corrections
+      .sort((left, right) => left.editCount - right.editCount || right.count - left.count)
+      .map((correction) => correction.word);
+  }
+
+  return { addWord, findByPrefix, findCorrections };
+}

@@ -1,0 +1,66 @@
+import { convertToTerm, extractWords } from '../text/terms.js';
+import { addToMultimap } from './multimap.js';
+import { createPage } from './pages.js';
+import { expandPrefix, matchSearch } from './search/matchSearch.js';
+import { intersectIndexes } from './search/sortedIndexes.js';
+import { buildTermIndex } from './search/termIndex.js';
+
+const MAX_SUGGESTED_TOURNAMENTS = 3;
+
+function getSearchText({ name, otherNames, year }) {
+  return [name, ...otherNames, year].join(' ');
+}
+
+export async function buildTournamentIndex({ snapshot, motions }, slicer) {
+  const motionIndexesByTournamentId = new Map();
+  await slicer.forEach(motions, (motion, index) => {
+    addToMultimap(motionIndexesByTournamentId, motion.tournamentId, index);
+  });
+  const getMotionIndexes = (id) => motionIndexesByTournamentId.get(id) ?? [];
+
+  const tournamentsById = new Map();
+  await slicer.forEach(snapshot.tournaments, ({ id, name, year, region, format, level }) => {
+    const motionCount = getMotionIndexes(id).length;
+    tournamentsById.set(id, { id, name, year, region, format, level, motionCount });
+  });
+  const tournaments = [...tournamentsById.values()];
+  const allIndexes = [...tournaments.keys()];
+  const nameIndex = await buildTermIndex(snapshot.tournaments, getSearchText, slicer);
+
+  /** Names are often shortened ("cam iv"), so every word also matches as a prefix. */
+  function searchTournaments({ q = '', page } = {}) {
+    if (q.trim() === '') return createPage(tournaments, allIndexes, page);
+    const lists = [...new Set(extractWords(q))].map((word) =>
+      nameIndex.findAnyTerm([convertToTerm(word), ...expandPrefix(word, [nameIndex])]),
+    );
+    return createPage(tournaments, intersectIndexes(lists), page);
+  }
+
+  /** A search names tournaments when it matches no smaller a share of them than of the motions. */
+  function suggestTournaments(search, matchingMotionCount) {
+    const { indexes } = matchSearch(search, [nameIndex]);
+    if (indexes.length / tournaments.length < matchingMotionCount / motions.length) return [];
+    return indexes
+      .map((index) => tournaments[index])
+      .map((tournament) => ({ tournament, wordCount: tournament.name.split(/[ -]/).length }))
+      .sort((left, right) => left.wordCount - right.wordCount)
+      .slice(0, MAX_SUGGESTED_TOURNAMENTS)
+      .map(({ tournament }) => tournament);
+  }
+
+  function listRounds(id) {
+    const tournament = tournamentsById.get(id);
+    if (!tournament) return null;
+    const motionsByLabel = new Map();
+    for (const index of getMotionIndexes(id)) {
+      const motion = { ...motions[index], videoId: snapshot.motions[index].videoId };
+      addToMultimap(motionsByLabel, motion.roundLabel, motion);
+    }
+    const items = Array.from(motionsByLabel, ([label, roundMotions]) => {
+      return { label, motions: roundMotions };
+    });
+    return { tournament, items };
+  }
+
+  return { searchTournaments, suggestTournaments, listRounds };
+}
