@@ -24,7 +24,7 @@ const SELECT_MOTIONS = `
   JOIN tournaments ON tournaments.id = tournament_id
   LEFT JOIN (SELECT motion_id, min(id) AS id FROM videos GROUP BY motion_id) AS first_videos
     ON motion_id = motions.id
-  ORDER BY ${NEWEST_FIRST}, round_order, motions.id`;
+  ORDER BY ${NEWEST_FIRST}, round_order, round_label, motions.id`;
 
 export async function readLibraryVersion(database) {
   const { rows } = await database.query('SELECT version, updated_at FROM library_version');

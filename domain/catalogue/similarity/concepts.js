@@ -26,6 +26,15 @@ const SYNONYM_GROUPS = [
   'uk britain',
 ];
 
+// Grammar and stock phrases, such as "the rise of X has done more harm than good".
+const FRAMING_TERMS = new Set(
+  extractTerms(`TH would believes that regrets supports opposes opposed prefers should we a an the
+    and or of to in into on at by for from with as is are be been has have had do does done it its
+    their they them this these those which who where when while than rather instead over such all
+    any more most e.g. i.e. etc given assuming world rise decline trend dominant narrative norm
+    harm good better best interest use actively significantly heavily substantially`),
+);
+
 const CONCEPTS_BY_STEM = new Map(
   SYNONYM_GROUPS.flatMap((group) => {
     const stems = extractTerms(group).map(convertToStem);
@@ -37,4 +46,8 @@ const CONCEPTS_BY_STEM = new Map(
 export function convertToConcept(term) {
   const stem = convertToStem(term);
   return CONCEPTS_BY_STEM.get(stem) ?? stem;
+}
+
+export function isFramingTerm(term) {
+  return FRAMING_TERMS.has(term);
 }

@@ -1,6 +1,14 @@
-import { convertToConcept } from './concepts.js';
+import { convertToConcept, isFramingTerm } from './concepts.js';
 
 const CANDIDATE_COUNT = 40;
+const CONTENT_TERM_SCALE = 100;
+const FRAMING_TERM_SCALE = 40;
+
+/** Inverse document frequency, as an integer because Math.log's last digit differs by engine. */
+function computeWeight(term, matchingMotionCount, motionCount) {
+  const scale = isFramingTerm(term) ? FRAMING_TERM_SCALE : CONTENT_TERM_SCALE;
+  return Math.round(scale * Math.log(1 + motionCount / Math.max(matchingMotionCount, 1)));
+}
 
 function listDistinctTerms(textKey) {
   return [...new Set(textKey.split(' '))];
@@ -38,13 +46,9 @@ function selectCandidates(texts, sharedWeights) {
 }
 
 export async function buildSimilarityIndex({ motions, textIndex, indexesByTextKey }, slicer) {
-  // Inverse document frequency, as an integer because Math.log's last digit differs by engine.
   function createFeature(term) {
-    const frequency = Math.max(textIndex.findTerm(term).length, 1) / (motions.length + 1);
-    return {
-      concept: convertToConcept(term),
-      weight: Math.round(100 * Math.log(1 + 1 / frequency)),
-    };
+    const weight = computeWeight(term, textIndex.findTerm(term).length, motions.length);
+    return { concept: convertToConcept(term), weight };
   }
 
   const featuresByTerm = new Map();
