@@ -1,0 +1,62 @@
+import createThemedStyles from '../../../styles/createThemedStyles';
+import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
+import Icon from '../text/Icon';
+import Typography from '../text/Typography';
+import Touchable from './Touchable';
+
+/** With role "checkbox", "radio" or "switch", a selected chip also shows a tick. */
+export default function Chip({
+  label,
+  detail,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  role = 'button',
+  ...props
+}) {
+  const styles = useStyles();
+  const isCheckable = role !== 'button' && role !== 'link';
+  const leadingIcon = isCheckable && isSelected ? 'checkmark' : icon;
+  const color = isSelected ? 'onSelected' : 'text';
+  const detailColor = isSelected ? 'onSelected' : 'faint';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isCheckable ? isSelected : undefined}
+      aria-label={detail ? `${label}, ${detail}` : label}
+      style={[styles.chip, isSelected && styles.selected]}
+      {...props}
+    >
+      {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
+      <Typography variant="chip" color={color} style={styles.label}>
+        {label}
+      </Typography>
+      {Boolean(detail) && (
+        <Typography variant="caption" color={detailColor}>
+          {detail}
+        </Typography>
+      )}
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={detailColor} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: 8,
+    paddingHorizontal: 14,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.selected, backgroundColor: colors.selected },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../context/ThemeContext';
+import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
+import { TONES } from '../../../styles/tones';
+import Button from '../buttons/Button';
+import IconButton from '../buttons/IconButton';
+import Icon from '../text/Icon';
+import Typography from '../text/Typography';
+
+/** An inline notice, with an optional `action` of { label, onPress }. */
+export default function Banner({
+  message,
+  icon = 'information-circle-outline',
+  tone = 'accent',
+  action,
+  onDismiss,
+}) {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={20} color={foreground} />
+      <Typography variant="chip" style={styles.message}>
+        {message}
+      </Typography>
+      {action && <Button isCompact variant="plain" {...action} />}
+      {onDismiss && <IconButton icon="close" label="Dismiss" size={20} onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: 14,
+    paddingRight: 6,
+    borderRadius: RADII.banner,
+  },
+  message: { flex: 1, padding: 10 },
+});

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import createThemedStyles from '../../../styles/createThemedStyles';
+import Button from '../buttons/Button';
+import Icon from '../text/Icon';
+import Typography from '../text/Typography';
+
+/** Says why there is nothing to show. `action` holds the Button props of the way forward. */
+export default function EmptyState({ icon, title, message, action, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size={30} color="accentText" />
+      </View>
+      <Typography role="heading" aria-level={2} variant="title" align="center" style={styles.text}>
+        {title}
+      </Typography>
+      {Boolean(message) && (
+        <Typography color="secondary" align="center" style={styles.text}>
+          {message}
+        </Typography>
+      )}
+      {action && <Button variant="secondary" style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { alignItems: 'center', gap: 8, paddingVertical: 48, paddingHorizontal: 24 },
+  iconCircle: {
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 8,
+    borderRadius: 34,
+    backgroundColor: colors.accentTint,
+  },
+  text: { width: '100%', maxWidth: 380 },
+  action: { minWidth: 180, marginTop: 12 },
+}));

@@ -1,0 +1,24 @@
+import EmptyState from './EmptyState';
+
+const OFFLINE_CONTENT = {
+  icon: 'cloud-offline-outline',
+  title: "You're offline",
+  message: 'Check your connection, then try again.',
+};
+
+export default function ErrorState({ error, onRetry }) {
+  const action = { label: 'Retry', icon: 'refresh', onPress: () => onRetry() };
+  if (error.isOffline) return <EmptyState {...OFFLINE_CONTENT} action={action} />;
+  if (error.status === 404)
+    return <EmptyState icon="help-circle-outline" title="Not found" message={error.message} />;
+  // Only a RequestError has a status, and a message written for users.
+  const message = error.status ? error.message : 'Please try again.';
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="Something went wrong"
+      message={message}
+      action={action}
+    />
+  );
+}

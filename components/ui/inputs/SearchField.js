@@ -1,0 +1,32 @@
+import IconButton from '../buttons/IconButton';
+import InputBox from './InputBox';
+
+const MAX_SEARCH_LENGTH = 200;
+
+export default function SearchField({ label, placeholder = label, value, onChangeText, ...props }) {
+  const clearButton = (
+    <IconButton
+      icon="close-circle"
+      label="Clear search"
+      color="faint"
+      size={20}
+      onPress={() => onChangeText('')}
+    />
+  );
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={placeholder}
+      icon="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={MAX_SEARCH_LENGTH}
+      value={value}
+      onChangeText={onChangeText}
+      trailing={value ? clearButton : null}
+      {...props}
+    />
+  );
+}

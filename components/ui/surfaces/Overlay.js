@@ -1,0 +1,32 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import createThemedStyles from '../../../styles/createThemedStyles';
+import SnackbarHost from '../feedback/SnackbarHost';
+
+const ORIENTATIONS = ['portrait', 'landscape'];
+
+/** The modal layer and scrim behind a Dialog or a Sheet. */
+export default function Overlay({ label, onClose, style, children }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
+        {children}
+      </KeyboardAvoidingView>
+      <SnackbarHost />
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="description"
+      content="Debate motions, a practice timer and a tracker of debaters and judges."
+    />
+    <title>Crossbench</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #f8fafc;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #8b9bb580 transparent;
+      }
+      :focus-visible {
+        outline: 2px solid #7b61ff;
+        outline-offset: -2px;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0b0e1e;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Crossbench needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
