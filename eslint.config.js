@@ -40,7 +40,7 @@ module.exports = [
     },
   },
   {
-    files: ['*.config.js', '{backend,scripts,dev,test,bench}/**'],
+    files: ['*.config.{js,mjs}', '{backend,scripts,dev,test,bench}/**'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -1,0 +1,3 @@
+export default function ArgumentsButton() {
+  return null;
+}

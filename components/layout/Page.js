@@ -1,0 +1,44 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import createThemedStyles from '../../styles/createThemedStyles';
+import { CONTENT_COLUMN } from '../../styles/metrics';
+import NewMotionsBanner from '../notifications/NewMotionsBanner';
+import RunningRoundBar from '../practice/RunningRoundBar';
+import TitleBar from './TitleBar';
+
+/** The frame of every screen: insets, title bar, keyboard avoidance and a pinned `footer`. */
+export default function Page({ title, leading, actions, footer, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+  return (
+    <View role="main" style={[styles.page, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <TitleBar title={title} isTab={isTab} leading={leading} actions={actions} />
+        <NewMotionsBanner />
+        <View style={styles.fill}>{children}</View>
+        {footer && (
+          <View style={styles.footer}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
+        )}
+        <RunningRoundBar />
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  footerContent: { ...CONTENT_COLUMN, gap: 8, paddingVertical: 10 },
+}));

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import useDebouncedValue from '../../hooks/useDebouncedValue';
+import { CARD_GAP } from '../../styles/metrics';
+import { Banner, QueryContent, Skeleton } from '../ui';
+import CardList from './CardList';
+
+// The previous results stay up for this long, so that typing does not flash the skeleton.
+const PREVIOUS_RESULTS_TIMEOUT_MS = 400;
+
+function ListFooter({ query }) {
+  if (query.isFetchNextPageError) {
+    const action = { label: 'Retry', onPress: () => query.fetchNextPage() };
+    return (
+      <Banner
+        tone="gold"
+        icon="alert-circle-outline"
+        message={query.error.message}
+        action={action}
+      />
+    );
+  }
+  return query.hasNextPage ? <Skeleton cardCount={1} label="Loading more" /> : null;
+}
+
+/** A CardList over a usePagedQuery result, with its loading, error and `empty` states. */
+export default function PagedList({ query, empty, ...props }) {
+  const isSlow =
+    useDebouncedValue(query.isPlaceholderData, PREVIOUS_RESULTS_TIMEOUT_MS) &&
+    query.isPlaceholderData;
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+      query.fetchNextPage();
+  }
+  return (
+    <CardList
+      data={isSlow ? [] : query.items}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      onRefresh={query.refetch}
+      ListEmptyComponent={
+        isSlow ? <Skeleton /> : <QueryContent query={query}>{() => empty}</QueryContent>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <ListFooter query={query} />
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { marginTop: CARD_GAP } });

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import useGoBack from '../../hooks/useGoBack';
+import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { IconButton, Typography } from '../ui';
+
+// The bar stays on screen, so its title grows less than the content under it.
+const MAX_TITLE_SCALE = 1.3;
+
+/** A tab has a large leading title; a pushed screen has Back and a centred one. */
+export default function TitleBar({ title, isTab, leading, actions }) {
+  const goBack = useGoBack();
+  return (
+    <View style={[styles.bar, isTab && styles.tabBar]}>
+      {isTab ? leading : <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
+      <Typography
+        role="heading"
+        variant={isTab ? 'display' : 'heading'}
+        align={isTab ? 'left' : 'center'}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Typography>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 52, paddingHorizontal: 6 },
+  tabBar: { minHeight: 58, paddingLeft: GUTTER },
+  title: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', minWidth: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,9 @@
+export { default as CardList } from './CardList';
+export { default as Columns } from './Columns';
+export { default as Page } from './Page';
+export { default as PagedList } from './PagedList';
+export { default as ScrollContent } from './ScrollContent';
+export { default as SearchBar } from './SearchBar';
+export { default as Section } from './Section';
+export { default as SplitView } from './SplitView';
+export { default as WrapRow } from './WrapRow';

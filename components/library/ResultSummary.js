@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+import { formatCount } from '../../domain/display.js';
+import { countActiveFilters } from '../../domain/motionFilters.js';
+import { WrapRow } from '../layout';
+import { Button, Chip, IconButton, Typography } from '../ui';
+
+function describeResults(total, isTooShort) {
+  if (isTooShort) return 'Type at least 2 characters';
+  return total === undefined ? '' : formatCount(total, 'motion');
+}
+
+/** The number of results, with the controls that change which ones are shown first. */
+export default function ResultSummary({ search, total }) {
+  const isRandom = Boolean(search.motionQuery.seed);
+  // With no results, the empty state has its own Clear filters.
+  const canClearFilters = countActiveFilters(search.filters) > 0 && total !== 0;
+  return (
+    <WrapRow style={styles.row}>
+      <Typography
+        testID="result-count"
+        aria-live="polite"
+        variant="chip"
+        color="secondary"
+        style={styles.count}
+      >
+        {describeResults(total, search.isTooShort)}
+      </Typography>
+      {canClearFilters && (
+        <Button
+          isCompact
+          variant="plain"
+          label="Clear filters"
+          onPress={() => search.setFilters({})}
+        />
+      )}
+      {isRandom && (
+        <IconButton
+          icon="refresh"
+          label="New sample"
+          color="accentText"
+          size={22}
+          onPress={search.shuffleFeed}
+        />
+      )}
+      <Chip
+        role="switch"
+        icon="shuffle"
+        label="Random feed"
+        isSelected={isRandom}
+        onPress={search.toggleRandomFeed}
+      />
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', gap: 4 },
+  count: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,80 @@
+import { useWindowDimensions, View } from 'react-native';
+import createThemedStyles from '../../styles/createThemedStyles';
+import { CONTENT_MAX_WIDTH, MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { Icon, Touchable, Typography } from '../ui';
+import { TAB_ROUTES } from './routes';
+
+const COMPACT_MAX_HEIGHT = 480;
+const MAX_LABEL_SCALE = 1.3;
+
+export default function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isCompact = height < COMPACT_MAX_HEIGHT && width > height;
+
+  function openTab(route) {
+    // Lists listen for this event to scroll back to the top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TAB_ROUTES.map(({ name, title, icon }, index) => {
+          const isActive = index === state.index;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={title}
+              aria-selected={isActive}
+              onPress={() => openTab(state.routes[index])}
+              style={[styles.tab, isCompact && styles.compactTab]}
+            >
+              <Icon
+                name={isActive ? icon : `${icon}-outline`}
+                size={24}
+                color={isActive ? 'accentText' : 'faint'}
+              />
+              <Typography
+                variant="tab"
+                color={isActive ? 'text' : 'faint'}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {title}
+              </Typography>
+              {isActive && <View style={styles.underline} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.bar,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: CONTENT_MAX_WIDTH },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 60,
+    paddingBottom: 4,
+  },
+  compactTab: { flexDirection: 'row', gap: 6, minHeight: MIN_TOUCH_SIZE },
+  underline: {
+    position: 'absolute',
+    bottom: 3,
+    width: 36,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,3 @@
+export default function RecoveryBoundary({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function NewMotionsProvider({ children }) {
+  return children;
+}

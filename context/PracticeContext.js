@@ -1,0 +1,3 @@
+export function PracticeProvider({ children }) {
+  return children;
+}

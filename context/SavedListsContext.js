@@ -1,0 +1,3 @@
+export function SavedListsProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+const buildAppConfig = require('../app.config.js');
+
+module.exports = () => buildAppConfig({ assetsDirectory: '../assets' });

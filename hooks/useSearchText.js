@@ -1,0 +1,35 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import useDebouncedValue from './useDebouncedValue';
+
+const MIN_SEARCH_LENGTH = 2;
+// Browsers limit how often a page may rewrite its address.
+const ADDRESS_UPDATE_DELAY_MS = 500;
+
+/**
+ * The text of a screen's search field, mirrored in the `q` parameter of its address.
+ * `searchText` is what to search for: debounced, trimmed, and empty while it is too short.
+ */
+export default function useSearchText() {
+  const navigation = useNavigation();
+  const addressText = String(useRoute().params?.q ?? '');
+  const [text, setText] = useState(addressText);
+  const [syncedText, setSyncedText] = useState(addressText);
+  if (addressText !== syncedText) {
+    setSyncedText(addressText);
+    setText(addressText);
+  }
+
+  useEffect(() => {
+    if (text === addressText) return undefined;
+    const timeout = setTimeout(
+      () => navigation.setParams({ q: text || undefined }),
+      ADDRESS_UPDATE_DELAY_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [navigation, text, addressText]);
+
+  const trimmedText = useDebouncedValue(text.trim());
+  const isTooShort = trimmedText.length > 0 && trimmedText.length < MIN_SEARCH_LENGTH;
+  return { text, setText, searchText: isTooShort ? '' : trimmedText, isTooShort };
+}

@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import App from './App';
+import { createApiClient } from './services/apiClient';
+import { UNAVAILABLE_BILLING } from './services/billing';
+import { createPush } from './services/push';
+
+// The web app is served by the API's own origin.
+const api = createApiClient(Platform.OS === 'web' ? '/api' : Constants.expoConfig.extra.apiBaseUrl);
+const services = { api, billing: UNAVAILABLE_BILLING, push: createPush(api) };
+
+registerRootComponent(() => <App services={services} />);

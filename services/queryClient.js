@@ -1,0 +1,34 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+const STALE_TIME_MS = 30_000;
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
+  return () => subscription.remove();
+});
+
+onlineManager.setEventListener((setOnline) => {
+  const subscription = addNetworkStateListener(({ isConnected }) =>
+    setOnline(Boolean(isConnected)),
+  );
+  return () => subscription.remove();
+});
+
+export function createQueryClient() {
+  // The default networkMode pauses while offline; screens need the error to show their offline state.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
