@@ -37,20 +37,12 @@ function inferRegion({ title, markers, circuit, country, city }) {
  * `motionsPerRound` is the average over its labelled rounds, and `resultKind` is the kind of its
  * motions' results: 'ranks', 'advancing' or 'wins'.
  */
-export function inferTournamentFacets({
-  name,
-  series,
-  circuit,
-  country,
-  city,
-  motionsPerRound,
-  resultKind,
-  motionTexts = [],
-}) {
+export function inferTournamentFacets(tournament) {
+  const { name, series, motionTexts = [] } = tournament;
   const title = [series, name].filter(Boolean).join(' ').replace(ATTACHED_YEAR, '$1 $2');
   const markers = findNameMarkers(title);
   const level = inferLevel(markers);
-  const region = inferRegion({ title, markers, circuit, country, city });
-  const format = inferFormat({ markers, level, region, motionsPerRound, resultKind, motionTexts });
+  const region = inferRegion({ ...tournament, title, markers });
+  const format = inferFormat({ ...tournament, markers, level, region, motionTexts });
   return { format, level, region };
 }

@@ -26,10 +26,14 @@ function isUsualWording(wording, motionTexts) {
   return motionTexts.filter((text) => wording.test(text)).length > motionTexts.length / 2;
 }
 
-function inferSingleMotionFormat({ markers, level, region, resultKind, motionTexts }) {
+function inferSingleMotionFormat({ markers, level, region, country, resultKind, motionTexts }) {
   if (level === 'School') return WORLD_SCHOOLS_REGIONS.includes(region) ? 'WorldSchools' : null;
   if (resultKind === 'wins') return null;
-  if (markers.has('open') || markers.has('intervarsity')) return 'BP';
+  // A Canadian event has the same names and shape in CP as in BP.
+  if (/canada/i.test(country ?? '')) return null;
+  if (markers.has('intervarsity')) return 'BP';
+  // Some sources list only one of a round's three motions, so an Asian Open may be either format.
+  if (markers.has('open') && !MOTION_CHOICE_REGIONS.includes(region)) return 'BP';
   // Circuits in other languages have formats of their own, such as the German OPD.
   return BP_REGIONS.includes(region) && isUsualWording(HOUSE_WORDING, motionTexts) ? 'BP' : null;
 }
