@@ -3,11 +3,12 @@ import { OUTROUND_BASE_ORDER, ROUND_ORDER_STEP } from './roundOrder.js';
 
 // "OF" and "DO" are also English words, so in lower case they count only at the end of a label.
 const ABBREVIATIONS = [
-  [/\bo(of|qf|sf|gf)\b/i, 'open $1'],
+  [/\b(esl|efl)(qf|sf|gf)\b/i, '$1 $2'],
+  [/\bo(of|qf|sf|gf|pdo|pdq)\b/i, 'open $1'],
   [/\bn(qf|sf|gf)\b/i, 'novice $1'],
   [/\br(qf|sf|gf)\b/i, 'rookie $1'],
-  [/\bp(dof?|dqf|of|qf|sf)\b/i, 'partial $1'],
-  [/\bdqf\b/i, 'double qf'],
+  [/\bp(dof?|dqf?|double|of|qf|sf)(?![a-z])/i, 'partial $1'],
+  [/\bdqf?\b/i, 'double qf'],
   [/\bdof\b|\bdo$|\bdoubles?$|\bround of 32\b/i, 'double octo'],
   [/\btof\b|\btriples$|\bround of 64\b/i, 'triple octo'],
   [/\bround of 16\b/i, 'octo'],
@@ -20,10 +21,14 @@ const STAGES = [
   {
     index: 5,
     name: 'Quarterfinals',
-    spellings: 'quar?ter[se]?|qf|cuartos(?: de)?|çeyrek|(?<=\\w )x$',
+    spellings: 'quar?ter[se]?|qf|qtrs?|cuartos(?: de)?|çeyrek|(?<=\\w )x$',
   },
   { index: 6, name: 'Semifinals', spellings: 'semis?|sf|yarı|(?<=\\w )y$' },
-  { index: 7, name: 'Final', spellings: '(?:grand? ?|son )?finale?s?|gf|f$|(?<=\\w )z$' },
+  {
+    index: 7,
+    name: 'Final',
+    spellings: '(?:grand? ?|son )?finale?s?|(?:grand )?gf|f$|(?<=\\w )z$',
+  },
   { index: 0, name: 'Partials', spellings: 'partials?$' },
 ];
 const FINAL_INDEX = 7;

@@ -1,6 +1,6 @@
 import { parseOutround } from './outrounds.js';
 import { parsePreliminary, startsWithPreliminary } from './preliminaries.js';
-import { ROUND_ORDER_STEP, UNRECOGNISED_ROUND_ORDER } from './roundOrder.js';
+import { OUTROUND_BASE_ORDER, ROUND_ORDER_STEP, UNRECOGNIZED_ROUND_ORDER } from './roundOrder.js';
 
 const MAX_LABEL_LENGTH = 80;
 const SHARED_LABEL_SEPARATOR = ' / ';
@@ -8,6 +8,8 @@ const SHARED_LABEL_SEPARATOR = ' / ';
 const INTRODUCTION = /^motions? for (the )?/i;
 const THEME = /\s*(:|：|\btheme\b| [-–—]+(?! ?(semi|quarter|octo|final))).*/i;
 const ROUND_SEPARATOR = /[,+&]|\/(?!\d)/;
+// As in "Open/ESL SF".
+const SHARED_STAGE = /^(open|esl|efl|novice) ?\/ ?(open|esl|efl|novice) (.+)/i;
 
 function separateWords(text) {
   return text
@@ -26,17 +28,20 @@ function parseSingleRound(text) {
 
 // One motion is often set for parallel rounds, as in "QF, ESL SF".
 function parseSharedRounds(text) {
-  const rounds = text.split(ROUND_SEPARATOR).map(parseSingleRound);
+  const rounds = text
+    .replace(SHARED_STAGE, '$1 $3/$2 $3')
+    .split(ROUND_SEPARATOR)
+    .map(parseSingleRound);
   if (rounds.includes(null)) return null;
   const labels = new Set(rounds.map((round) => round.label));
   return { label: [...labels].join(SHARED_LABEL_SEPARATOR), order: rounds[0].order };
 }
 
-function createUnrecognisedRound(text) {
+function createUnrecognizedRound(text) {
   const number = Number(text.match(/(?<!\d)\d{1,2}$/)?.[0] ?? 0);
   return {
     label: text.replace(/[\s_]+/g, ' ').trim(),
-    order: UNRECOGNISED_ROUND_ORDER + number * ROUND_ORDER_STEP,
+    order: UNRECOGNIZED_ROUND_ORDER + number * ROUND_ORDER_STEP,
   };
 }
 
@@ -55,8 +60,13 @@ export function parseRoundLabel(label) {
     parseSharedRounds(name) ??
     parseSingleRound(name) ??
     parseSingleRound(fullName.replace(':', ' ')) ??
-    createUnrecognisedRound(boundedText)
+    createUnrecognizedRound(boundedText)
   );
+}
+
+/** Whether parseRoundLabel identified the round, instead of keeping its label as written. */
+export function isRecognizedRound({ order }) {
+  return order < UNRECOGNIZED_ROUND_ORDER || order >= OUTROUND_BASE_ORDER;
 }
 
 /** Whether two labels from parseRoundLabel name a round in common. */

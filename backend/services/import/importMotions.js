@@ -1,40 +1,75 @@
-import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
-import { incrementLibraryVersion } from '../../models/library/libraryVersion.js';
-import { saveMotion } from '../../models/library/motions.js';
+import { normalizeRecords } from '../../importers/records/normalizeRecords.js';
+import { cleanLine } from '../../importers/records/text.js';
+import { lockLibrary } from '../../models/library/libraryVersion.js';
+import { findTournamentMotions } from '../../models/library/motions.js';
+import { findSourceByName } from '../../models/library/sources.js';
+import { findCandidateTournaments } from '../../models/library/tournaments.js';
+import { createListings } from './merge/listings.js';
+import { planImport } from './merge/planImport.js';
+import { MIN_SHARED_SIGNATURE_COUNT } from './merge/tournamentIndex.js';
+import { savePlan } from './savePlan.js';
 
-/** Adds `records` to the library inside the caller's transaction. */
+async function loadCandidateTournaments(client, { listings, sourceId, tournamentId }) {
+  const rows = await findCandidateTournaments(client, {
+    tournamentId,
+    nameKeys: listings.map((listing) => listing.nameKey),
+    signatures: listings.flatMap((listing) => listing.signatures),
+    minSharedCount: MIN_SHARED_SIGNATURE_COUNT,
+  });
+  const tournamentsById = new Map(rows.map((row) => [row.id, { ...row, motions: [] }]));
+  for (const motion of await findTournamentMotions(client, [...tournamentsById.keys()], sourceId)) {
+    motion.tournament = tournamentsById.get(motion.tournamentId);
+    motion.tournament.motions.push(motion);
+  }
+  return tournamentsById;
+}
+
+function hasChanges(plan, storedSource, credit) {
+  const hasNewCredit = Boolean(storedSource && credit && credit !== storedSource.credit);
+  return hasNewCredit || plan.changedTournaments.size > 0 || plan.changedMotions.size > 0;
+}
+
+/**
+ * Merges `records` into the library inside the caller's transaction. `defaults` ({ tournament, year,
+ * format, level, region }) fill what records lack, and `tournamentId` overrides tournament matching.
+ * `placements[i]` is the { motionId, tournamentId } of `records[i]`, or null when it was skipped.
+ */
 export async function importMotions(
   client,
-  { sourceName, credit, records, defaults = {}, tournamentId },
+  { sourceName, credit, records, defaults = {}, tournamentId, onProgress },
 ) {
-  const version = await incrementLibraryVersion(client);
-  const placements = [];
-  let addedCount = 0;
-  for (const record of records) {
-    const name = record.tournament ?? defaults.tournament ?? sourceName;
-    const tournament = {
-      id: tournamentId,
-      name,
-      year: name.match(/\b(19|20)\d\d\b/)?.[0] ?? record.year ?? defaults.year,
-      format: record.format ?? defaults.format ?? 'Other',
-      level: record.level ?? defaults.level,
-      region: record.region ?? defaults.region,
-    };
-    const round = parseRoundLabel(record.round);
-    const motion = {
-      ...record,
-      roundLabel: round.label,
-      roundOrder: record.roundOrder ?? round.order,
-    };
-    const { isNew, ...placement } = await saveMotion(client, {
-      sourceName,
-      credit,
-      tournament,
-      motion,
-      version,
-    });
-    if (isNew) addedCount += 1;
-    placements.push(placement);
-  }
-  return { addedCount, existingCount: records.length - addedCount, skipped: [], placements };
+  const source = { name: cleanLine(sourceName), credit: cleanLine(credit) || null };
+  const { entries, skipped } = normalizeRecords(records, {
+    tournament: defaults.tournament ?? source.name,
+    year: defaults.year,
+  });
+  const listings = createListings(entries);
+
+  await lockLibrary(client);
+  const storedSource = await findSourceByName(client, source.name);
+  const sourceId = storedSource?.id;
+  const tournamentsById = await loadCandidateTournaments(client, {
+    listings,
+    sourceId,
+    tournamentId,
+  });
+  const plan = planImport({
+    listings,
+    tournaments: tournamentsById.values(),
+    pinnedTournament: tournamentsById.get(tournamentId),
+    sourceId,
+    defaults,
+  });
+  if (hasChanges(plan, storedSource, source.credit))
+    await savePlan(client, plan, { source, onProgress });
+
+  return {
+    addedCount: plan.addedMotions.length,
+    existingCount: entries.length - plan.addedMotions.length,
+    skipped,
+    placements: records.map((_, recordIndex) => {
+      const motion = plan.motionsByRecordIndex.get(recordIndex);
+      return motion ? { motionId: motion.id, tournamentId: motion.tournament.id } : null;
+    }),
+  };
 }

@@ -1,0 +1,72 @@
+import path from 'node:path';
+import { OperatorError } from '../errors/operatorError.js';
+import { downloadFile, getUrlDisplayName } from '../importers/files/downloadFile.js';
+import { listFiles } from '../importers/files/listFiles.js';
+import { loadFile } from '../importers/files/loadFile.js';
+import { cleanLine } from '../importers/records/text.js';
+import { importMotionFile } from '../services/import/importFile.js';
+import { createProgressPrinter, printImportFailure, printImportResult } from './importReport.js';
+
+const LARGE_FILE_BYTES = 20_000_000;
+
+/** Returns the results of `runImport()`. A failure is reported and leaves other inputs to run. */
+async function catchInputFailure(inputName, runImport) {
+  try {
+    return await runImport();
+  } catch (error) {
+    if (!(error instanceof OperatorError)) throw error;
+    printImportFailure(inputName, error);
+    process.exitCode = 1;
+    return [];
+  }
+}
+
+async function importFile({ runTransaction }, file, options) {
+  if (file.bytes.length > LARGE_FILE_BYTES) console.error(cleanLine(`Reading ${file.name}...`));
+  const { tournament, year, format, level, region } = options;
+  const { sourceName, addedCount, existingCount, skipped } = await runTransaction((client) =>
+    importMotionFile(client, file, {
+      sourceName: options.source,
+      credit: options.credit,
+      columns: options.column,
+      defaults: { tournament, year, format, level, region },
+      onProgress: createProgressPrinter(file.name),
+    }),
+  );
+  const result = { addedCount, existingCount, skipped };
+  printImportResult(
+    sourceName === file.name ? file.name : `${file.name}, as source "${sourceName}"`,
+    result,
+  );
+  return [result];
+}
+
+async function importUrl(context, url, options) {
+  return importFile(context, await downloadFile(url), options);
+}
+
+async function importPath(context, input, options) {
+  // npm runs scripts in the project's root and keeps the caller's directory in INIT_CWD.
+  const inputPath = path.resolve(process.env.INIT_CWD ?? '', input);
+  const results = [];
+  for (const entry of await listFiles(inputPath)) {
+    const importEntry = async () => importFile(context, await loadFile(entry), options);
+    results.push(...(await catchInputFailure(entry.name, importEntry)));
+  }
+  return results;
+}
+
+function importInput(context, input, options) {
+  if (!/^https?:\/\//i.test(input) || !URL.canParse(input)) {
+    return catchInputFailure(input, () => importPath(context, input, options));
+  }
+  const url = new URL(input);
+  return catchInputFailure(getUrlDisplayName(url), () => importUrl(context, url, options));
+}
+
+/** Imports each file, folder or URL through `context.runTransaction`. Returns a result for each file. */
+export async function importInputs(context, inputs, options) {
+  const results = [];
+  for (const input of inputs) results.push(...(await importInput(context, input, options)));
+  return results;
+}

@@ -1,0 +1,61 @@
+import { cleanLine } from '../importers/records/text.js';
+import { groupItems } from '../services/import/merge/multimap.js';
+
+const MAX_LISTED_ROWS_PER_REASON = 50;
+const PROGRESS_INTERVAL_MS = 2000;
+
+export function formatCount(count) {
+  return count.toLocaleString('en');
+}
+
+function formatCounts({ addedCount, existingCount, skipped }) {
+  return [
+    `${formatCount(addedCount)} added`,
+    `${formatCount(existingCount)} already there`,
+    `${formatCount(skipped.length)} skipped`,
+  ].join(', ');
+}
+
+function formatRows(rows) {
+  const listedRows = rows.slice(0, MAX_LISTED_ROWS_PER_REASON).join(', ');
+  const unlistedCount = rows.length - MAX_LISTED_ROWS_PER_REASON;
+  const suffix = unlistedCount > 0 ? ` and ${formatCount(unlistedCount)} more` : '';
+  return `${rows.length === 1 ? 'row' : 'rows'} ${listedRows}${suffix}`;
+}
+
+/** Prints the { addedCount, existingCount, skipped } of one input, with the skipped rows by reason. */
+export function printImportResult(inputName, result) {
+  console.log(cleanLine(`${inputName}: ${formatCounts(result)}`));
+  for (const group of groupItems(result.skipped, ({ reason }) => reason)) {
+    const rows = formatRows(group.map(({ row }) => row));
+    console.log(`  skipped ${cleanLine(`${rows}: ${group[0].reason}`)}`);
+  }
+}
+
+export function printImportTotal(results) {
+  const sumCounts = (key) => results.reduce((sum, result) => sum + result[key], 0);
+  const total = {
+    addedCount: sumCounts('addedCount'),
+    existingCount: sumCounts('existingCount'),
+    skipped: results.flatMap(({ skipped }) => skipped),
+  };
+  console.log(`Total for ${formatCount(results.length)} files: ${formatCounts(total)}`);
+}
+
+export function printImportFailure(inputName, error) {
+  console.error(cleanLine(`${inputName} was not imported: ${error.message}`));
+}
+
+/** Returns an `onProgress` for importMotions, which stays silent during a short import. */
+export function createProgressPrinter(inputName) {
+  let lastPrintTime = performance.now();
+  return ({ savedCount, totalCount }) => {
+    if (performance.now() - lastPrintTime < PROGRESS_INTERVAL_MS) return;
+    lastPrintTime = performance.now();
+    console.error(
+      cleanLine(
+        `${inputName}: ${formatCount(savedCount)} of ${formatCount(totalCount)} motions...`,
+      ),
+    );
+  };
+}

@@ -1,0 +1,66 @@
+import path from 'node:path';
+import { MAX_HEADER_ROW } from '../files/columns.js';
+import { decodeText } from '../files/decodeText.js';
+import { findHeaderDelimiter } from '../files/delimitedTable.js';
+import { findKindByName } from '../files/fileKinds.js';
+import { readTables } from '../files/readTables.js';
+import { UnreadableFileError } from '../files/unreadableFileError.js';
+import { completeEditionName } from '../records/tournamentNames.js';
+import { buildMotionAliases } from './motionColumns.js';
+import { readOutlineRecords } from './outlineRecords.js';
+import { readTableRecords } from './tableRecords.js';
+
+const GENERIC_TABLE_NAME = /^(sheet|tabelle|feuil|hoja|motions|data|items|results) ?\d*$/i;
+const MAX_LISTED_HEADER_LENGTH = 300;
+
+function createMissingColumnError(tables, field, header) {
+  const rows = tables[0].rows.slice(0, MAX_HEADER_ROW).map(({ cells }) => cells.filter(Boolean));
+  const [widestRow] = rows.sort((left, right) => right.length - left.length);
+  const headers = widestRow.join(', ').slice(0, MAX_LISTED_HEADER_LENGTH);
+  const problem = header ? `it has no column "${header}"` : `no ${field} column was recognised`;
+  return new UnreadableFileError(
+    `${problem}. Its columns are: ${headers}. Name one with --column ${field}=<header>.`,
+  );
+}
+
+function fillTournament(records, tournament) {
+  for (const record of records) record.tournament ||= tournament;
+  return records;
+}
+
+function getFileTitle({ name }) {
+  return findKindByName(name) ? path.posix.parse(name).name : name;
+}
+
+function getTableTitle(table, file) {
+  const isNamed = table.name && !GENERIC_TABLE_NAME.test(table.name);
+  return isNamed ? completeEditionName(table.name, getFileTitle(file)) : getFileTitle(file);
+}
+
+/**
+ * Returns the motion records of `file`. `columns` maps fields to unusual headers. A record that
+ * names no tournament gets `tournament`, else the name of its sheet, else that of the file.
+ */
+export async function readMotionFile(file, { columns = {}, tournament } = {}) {
+  const aliases = buildMotionAliases(columns);
+  if (file.kind === 'text') {
+    const text = decodeText(file.bytes);
+    const isTable = 'motion' in columns || findHeaderDelimiter(text, aliases) !== null;
+    if (!isTable) return fillTournament(readOutlineRecords(text), tournament ?? getFileTitle(file));
+  }
+
+  const tables = await readTables(file, aliases);
+  if (tables.length === 0) return [];
+  const contents = tables.map((table) => readTableRecords(table, aliases));
+  for (const [field, header] of Object.entries(columns)) {
+    const isFound = contents.some((content) => content?.fields.includes(field));
+    if (!isFound && contents.some(Boolean)) throw createMissingColumnError(tables, field, header);
+  }
+  if (!contents.some(Boolean)) throw createMissingColumnError(tables, 'motion', columns.motion);
+
+  return tables.flatMap((table, index) =>
+    contents[index]
+      ? fillTournament(contents[index].records, tournament ?? getTableTitle(table, file))
+      : [{ row: table.rows[0].row, skipReason: `"${table.name}" has no motion column` }],
+  );
+}

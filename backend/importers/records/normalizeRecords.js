@@ -1,0 +1,74 @@
+import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
+import { detectDateOrder, findYear, parseDate } from './dates.js';
+import { cleanInfoslide, cleanLine, cleanMotionText, isPlaceholder } from './text.js';
+import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from './tournamentNames.js';
+
+const MAX_MOTION_LENGTH = 2000;
+const MAX_INFOSLIDE_LENGTH = 20_000;
+
+// Names, dates and round labels repeat on thousands of rows.
+function memoize(parse) {
+  const results = new Map();
+  return (value) => {
+    if (!results.has(value)) results.set(value, parse(cleanLine(value)));
+    return results.get(value);
+  };
+}
+
+function describeExcessLength(fieldName, text, maxLength) {
+  // String length counts a character outside the Basic Multilingual Plane twice.
+  const isTooLong =
+    text.length > maxLength && (text.length > 2 * maxLength || [...text].length > maxLength);
+  return isTooLong
+    ? `the ${fieldName} is longer than ${maxLength.toLocaleString('en')} characters`
+    : null;
+}
+
+function findSkipReason({ text, infoslide, tournament }) {
+  if (text === '') return 'the motion is empty';
+  if (isPlaceholder(text)) return `"${text}" is a placeholder`;
+  if (!/\p{L}/u.test(text) || /^https?:\/\/\S+$/.test(text)) return 'the motion has no words';
+  return (
+    describeExcessLength('motion', text, MAX_MOTION_LENGTH) ??
+    describeExcessLength('infoslide', infoslide ?? '', MAX_INFOSLIDE_LENGTH) ??
+    describeExcessLength('tournament name', tournament.name, MAX_TOURNAMENT_NAME_LENGTH)
+  );
+}
+
+/**
+ * Cleans and validates `records`. Returns { entries, skipped }, where each entry keeps its `record`
+ * and `recordIndex`. A reader marks a row that it could not read with `record.skipReason`.
+ */
+export function normalizeRecords(records, defaults) {
+  const dateTexts = [...new Set(records.map((record) => record.date))].map(cleanLine);
+  const dateOrder = detectDateOrder(dateTexts);
+  const getDate = memoize((text) => parseDate(text, dateOrder));
+  const getYear = memoize(findYear);
+  const getRound = memoize(parseRoundLabel);
+  const getTournament = memoize((name) =>
+    parseTournamentName(name || cleanLine(defaults.tournament)),
+  );
+
+  const entries = [];
+  const skipped = [];
+  records.forEach((record, recordIndex) => {
+    const tournament = getTournament(record.tournament);
+    const { year, date } = getDate(record.date);
+    const round = getRound(record.round);
+    const entry = {
+      record,
+      recordIndex,
+      text: cleanMotionText(record.text),
+      infoslide: cleanInfoslide(record.infoslide),
+      roundLabel: round.label,
+      roundOrder: round.order,
+      tournament,
+      year: tournament.year ?? getYear(record.year) ?? year ?? defaults.year ?? null,
+      date,
+    };
+    const reason = record.skipReason ?? findSkipReason(entry);
+    if (reason) skipped.push({ row: record.row ?? recordIndex + 1, reason });
+    else entries.push(entry);
+  });
+  return { entries, skipped };
+}

@@ -1,0 +1,13 @@
+/** Appends `value` to the array that `map` holds under `key`. */
+export function appendValue(map, key, value) {
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
+}
+
+/** Returns the arrays of `items` that have an equal `getKey(item)`, in order of first appearance. */
+export function groupItems(items, getKey) {
+  const groups = new Map();
+  for (const item of items) appendValue(groups, getKey(item), item);
+  return [...groups.values()];
+}

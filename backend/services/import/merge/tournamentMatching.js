@@ -1,0 +1,67 @@
+import { findEditionNumber } from '../../../importers/records/tournamentNames.js';
+import { hasFirstRound } from './listings.js';
+import { matchMotions } from './motionMatching.js';
+
+const MIN_MATCH_COUNT = 3;
+const MIN_SHARE_OF_SMALLER_SLATE = 0.5;
+const MIN_SHARE_OF_LARGER_SLATE_IN_ONE_FILE = 0.8;
+const MAX_SIGNATURE_CANDIDATES = 8;
+
+function getNames(tournament) {
+  return [tournament.name, ...tournament.otherNames];
+}
+
+// A corrected tournament still answers to the year under which its sources list it.
+function hasSameYear(listing, tournament) {
+  return [tournament, ...tournament.listings].some(({ year }) => year === listing.year);
+}
+
+function hasCompatibleYear(listing, tournament) {
+  return listing.year === null || tournament.year === null || hasSameYear(listing, tournament);
+}
+
+function hasOtherEditionNumber(listing, tournament) {
+  const listedNumber = findEditionNumber(listing.name);
+  const numbers = getNames(tournament).map(findEditionNumber).filter(Boolean);
+  return listedNumber !== null && numbers.length > 0 && !numbers.includes(listedNumber);
+}
+
+function isSameByName(listing, { tournament, hasSameName, matchCount }) {
+  if (!hasSameName) return false;
+  if (matchCount > 0) return true;
+  const hasOwnFirstRound = hasFirstRound(listing.motions) && hasFirstRound(tournament.motions);
+  return hasSameYear(listing, tournament) && !hasOwnFirstRound;
+}
+
+function isSameByMotions(listing, { tournament, isFromSameFile, matchCount }) {
+  const slateSizes = [listing.motions.length, tournament.motions.length];
+  const minMatchCount = Math.max(
+    MIN_MATCH_COUNT,
+    MIN_SHARE_OF_SMALLER_SLATE * Math.min(...slateSizes),
+    isFromSameFile ? MIN_SHARE_OF_LARGER_SLATE_IN_ONE_FILE * Math.max(...slateSizes) : 0,
+  );
+  return matchCount >= minMatchCount && !hasOtherEditionNumber(listing, tournament);
+}
+
+/**
+ * Returns the tournament of `index` that `listing` describes, or undefined.
+ * `fileTournaments` is the Set of tournaments that earlier listings of the same file joined.
+ */
+export function findMatchingTournament(listing, index, fileTournaments) {
+  const isOfYear = (tournament) => hasCompatibleYear(listing, tournament);
+  const nameCandidates = index.findByName(listing).filter(isOfYear);
+  const signatureCandidates = index.findBySignatures(listing).filter(isOfYear);
+
+  const [bestCandidate] = [
+    ...new Set([...nameCandidates, ...signatureCandidates.slice(0, MAX_SIGNATURE_CANDIDATES)]),
+  ]
+    .map((tournament) => ({
+      tournament,
+      hasSameName: nameCandidates.includes(tournament),
+      isFromSameFile: fileTournaments.has(tournament),
+      matchCount: matchMotions(listing.motions, tournament.motions).size,
+    }))
+    .filter((candidate) => isSameByName(listing, candidate) || isSameByMotions(listing, candidate))
+    .sort((left, right) => right.matchCount - left.matchCount);
+  return bestCandidate?.tournament;
+}

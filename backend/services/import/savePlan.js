@@ -1,0 +1,73 @@
+import { classifyTopics } from '../../../domain/classification/topics.js';
+import { reserveIds } from '../../models/library/ids.js';
+import { incrementLibraryVersion } from '../../models/library/libraryVersion.js';
+import { insertMotions, updateMotions } from '../../models/library/motions.js';
+import { saveSource } from '../../models/library/sources.js';
+import { insertListings, saveTournaments } from '../../models/library/tournaments.js';
+
+const BATCH_SIZE = 2000;
+
+function* splitIntoBatches(items) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    yield items.slice(start, start + BATCH_SIZE);
+  }
+}
+
+async function assignIds(client, tableName, rows) {
+  if (rows.length === 0) return;
+  const ids = await reserveIds(client, tableName, rows.length);
+  rows.forEach((row, index) => {
+    row.id = ids[index];
+  });
+}
+
+function assignTopics(motions) {
+  for (const motion of motions) {
+    if (!motion.hasSourceTopics) motion.topics = classifyTopics(motion.text, motion.infoslide);
+  }
+}
+
+async function saveTournamentChanges(client, { changedTournaments, addedListings }, sourceId) {
+  const tournaments = [...changedTournaments];
+  await assignIds(
+    client,
+    'tournaments',
+    tournaments.filter(({ id }) => id === null),
+  );
+  for (const batch of splitIntoBatches(tournaments)) await saveTournaments(client, batch);
+
+  const listingRows = addedListings.map(
+    ({ listing: { name, nameKey, year, heldOn }, tournament }) => ({
+      tournamentId: tournament.id,
+      sourceId,
+      name,
+      nameKey,
+      year,
+      heldOn,
+    }),
+  );
+  for (const batch of splitIntoBatches(listingRows)) await insertListings(client, batch);
+}
+
+/** Writes a plan from planImport as a new library version, and gives its new rows their ids. */
+export async function savePlan(client, plan, { source, onProgress }) {
+  const version = await incrementLibraryVersion(client);
+  const sourceId = await saveSource(client, source);
+  await saveTournamentChanges(client, plan, sourceId);
+  await assignIds(client, 'motions', plan.addedMotions);
+
+  const progress = {
+    savedCount: 0,
+    totalCount: plan.addedMotions.length + plan.changedMotions.size,
+  };
+  async function saveMotions(motions, saveBatch) {
+    for (const batch of splitIntoBatches(motions)) {
+      assignTopics(batch);
+      await saveBatch(client, batch, { sourceId, version });
+      progress.savedCount += batch.length;
+      onProgress?.(progress);
+    }
+  }
+  await saveMotions(plan.addedMotions, insertMotions);
+  await saveMotions([...plan.changedMotions], updateMotions);
+}
