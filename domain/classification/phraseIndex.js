@@ -13,7 +13,7 @@ function addPhrase(root, phrase, value) {
   if (!node.values.includes(value)) node.values.push(value);
 }
 
-/** Builds a trie of terms from `entries` of [value, phrases], where `phrases` is comma-separated. */
+/** Builds a trie of terms from `entries` of [value, comma-separated phrases]. */
 export function createPhraseIndex(entries) {
   const root = createNode();
   for (const [value, phrases] of entries) {

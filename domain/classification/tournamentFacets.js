@@ -33,9 +33,9 @@ function inferRegion({ title, markers, circuit, country, city }) {
 }
 
 /**
- * Returns a tournament's `{ format, level, region }`, each null when unsure. Every input is optional.
- * `motionsPerRound` is the average over its labelled rounds, and `resultKind` is the kind of its
- * motions' results: 'ranks', 'advancing' or 'wins'.
+ * Returns `{ format, level, region }`, each null when unsure. `tournament` may have any of
+ * name, series, circuit, country, city, motionTexts, motionsPerRound (the average over labelled
+ * rounds) and resultKind ('ranks', 'advancing' or 'wins').
  */
 export function inferTournamentFacets(tournament) {
   const { name, series, motionTexts = [] } = tournament;
