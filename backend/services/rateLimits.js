@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { createRateLimitError } from '../errors/apiError.js';
+
+// A `limit` is { name, points, durationSeconds, message }: `points` uses of a key in a fixed window.
+
+function createLimiter(pool, { name, points, durationSeconds }) {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: name,
+    points,
+    duration: durationSeconds,
+  });
+}
+
+// Bounds the key's length, and keeps email and IP addresses out of the table.
+function hashKey(key) {
+  return createHash('sha256').update(key).digest('base64url');
+}
+
+/** Counts one use of `limit` by `key`. Past the limit, throws a 429 with the limit's message. */
+export async function consumeRateLimit(pool, limit, key) {
+  try {
+    await createLimiter(pool, limit).consume(hashKey(key));
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    const resetAt = new Date(Date.now() + rejection.msBeforeNext);
+    throw createRateLimitError(limit.message, resetAt.toISOString());
+  }
+}
+
+export async function refundRateLimit(pool, limit, key) {
+  await createLimiter(pool, limit).reward(hashKey(key));
+}
+
+export async function resetRateLimit(pool, limit, key) {
+  await createLimiter(pool, limit).delete(hashKey(key));
+}
