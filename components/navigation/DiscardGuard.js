@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmDialog } from '../ui';
+
+/** While `isActive`, asks before the screen is left with what the user typed. */
+export default function DiscardGuard({ isActive, message }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+
+  function leaveScreen() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+  return (
+    <ConfirmDialog
+      isDestructive
+      title="Discard what you typed?"
+      message={message}
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={leaveScreen}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}
