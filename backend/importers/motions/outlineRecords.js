@@ -15,29 +15,38 @@ function removeCsvQuoting(text) {
   return text.match(/["“”]/g)?.length === 1 ? text.replace(/^"|"$/, '') : text;
 }
 
+function getLineKind({ depth, text }, motionDepth) {
+  if (isStatsLine(text) || INFOSLIDE_LABEL.test(text)) return 'detail';
+  if (depth === motionDepth) return 'motion';
+  const mayBeMisindented = depth < motionDepth || motionDepth === 0;
+  if (mayBeMisindented && MOTION_START.test(text)) return 'motion';
+  return depth > motionDepth ? 'detail' : 'heading';
+}
+
 /** Returns [{ row, text, headings, details }], and a skipped row for each heading with no motion. */
 function groupLines(lines, motionDepth) {
   const blocks = [];
   const headings = [];
-  let details = null;
-  lines.forEach(({ row, depth, text }, index) => {
-    const isDetail = depth > motionDepth || isStatsLine(text) || INFOSLIDE_LABEL.test(text);
-    const isMisindentedMotion =
-      (depth < motionDepth || motionDepth === 0) && MOTION_START.test(text);
-    if (isDetail && details && !isMisindentedMotion) {
-      details.push(text);
-    } else if (isStatsLine(text) || INFOSLIDE_LABEL.test(text)) {
-      blocks.push({ row, skipReason: 'it follows no motion' });
-    } else if (depth >= motionDepth || isMisindentedMotion) {
-      details = [];
-      blocks.push({ row, text, headings: [...headings], details });
-    } else {
-      details = null;
+  let block = null;
+  lines.forEach((line, index) => {
+    const { row, depth, text } = line;
+    const kind = getLineKind(line, motionDepth);
+    if (kind === 'heading') {
+      block = null;
       headings.length = depth;
       headings.push(text);
       const hasChildren = lines[index + 1]?.depth > depth;
       if (!hasChildren) blocks.push({ row, skipReason: 'it is a heading with no motion under it' });
+      return;
     }
+    // An infoslide that opens a round starts a block, which the motion after it completes.
+    if (!block || (kind === 'motion' && block.text)) {
+      block = { row, text: '', headings: [...headings], details: [] };
+      blocks.push(block);
+    }
+    const isMotion = kind === 'motion' || (!block.text && MOTION_START.test(text));
+    if (isMotion) Object.assign(block, { row, text });
+    else block.details.push(text);
   });
   return blocks;
 }

@@ -18,9 +18,9 @@ const FORMAT_PATTERNS = [
 // School comes first: a school's novice event is still one whose speakers are pupils.
 const LEVEL_PATTERNS = [
   ['School', /\b((high|middle)?schools?|hs|secondary|primary|juniors?|u ?1\d|pre university)\b/],
-  ['Novice', /\b(novices?|rookies?|beginners?|freshers?|freshm[ae]n)\b/],
+  ['Novice', /\b(novices?|rookies?|beginners?|freshers?|freshm[ae]n|pro ?ams?)\b/],
   ['University', /\b(universit\w+|uni|(inter)?varsity|iv|colleg\w+|tertiary|undergrad\w*)\b/],
-  ['Open', /\b(open|pro ?am)\b/],
+  ['Open', /\bopen\b/],
 ];
 
 function findMatchingValue(patterns, text) {

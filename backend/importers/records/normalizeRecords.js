@@ -1,3 +1,4 @@
+import { mapTopicLabels } from '../../../domain/classification/topicLabels.js';
 import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { detectDateOrder, findYear, parseDate } from './dates.js';
 import { cleanInfoslide, cleanLine, cleanMotionText, isPlaceholder } from './text.js';
@@ -6,7 +7,7 @@ import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from './tournamentNam
 const MAX_MOTION_LENGTH = 2000;
 const MAX_INFOSLIDE_LENGTH = 20_000;
 
-// Names, dates and round labels repeat on thousands of rows.
+// Names, dates and labels repeat on thousands of rows.
 function memoize(parse) {
   const results = new Map();
   return (value) => {
@@ -45,8 +46,9 @@ export function normalizeRecords(records, defaults) {
   const getDate = memoize((text) => parseDate(text, dateOrder));
   const getYear = memoize(findYear);
   const getRound = memoize(parseRoundLabel);
+  const getTopics = memoize((labels) => mapTopicLabels([labels]));
   const getTournament = memoize((name) =>
-    parseTournamentName(name || cleanLine(defaults.tournament)),
+    parseTournamentName(name.replace(/ ?:$/, '') || cleanLine(defaults.tournament)),
   );
 
   const entries = [];
@@ -62,6 +64,7 @@ export function normalizeRecords(records, defaults) {
       infoslide: cleanInfoslide(record.infoslide),
       roundLabel: round.label,
       roundOrder: round.order,
+      topics: getTopics(record.topics?.join('|')),
       tournament,
       year: tournament.year ?? getYear(record.year) ?? year ?? defaults.year ?? null,
       date,

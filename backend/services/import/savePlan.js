@@ -5,7 +5,8 @@ import { insertMotions, updateMotions } from '../../models/library/motions.js';
 import { saveSource } from '../../models/library/sources.js';
 import { insertListings, saveTournaments } from '../../models/library/tournaments.js';
 
-const BATCH_SIZE = 2000;
+// Small enough for a socket's send buffer, so that sending a batch does not wait for the server.
+const BATCH_SIZE = 400;
 
 function* splitIntoBatches(items) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
@@ -25,6 +26,17 @@ function assignTopics(motions) {
   for (const motion of motions) {
     if (!motion.hasSourceTopics) motion.topics = classifyTopics(motion.text, motion.infoslide);
   }
+}
+
+// PostgreSQL writes one batch while this process classifies the next.
+async function classifyAndWrite(motions, writeBatch) {
+  let pendingWrite;
+  for (const batch of splitIntoBatches(motions)) {
+    assignTopics(batch);
+    await pendingWrite;
+    pendingWrite = writeBatch(batch);
+  }
+  await pendingWrite;
 }
 
 async function saveTournamentChanges(client, { changedTournaments, addedListings }, sourceId) {
@@ -56,18 +68,13 @@ export async function savePlan(client, plan, { source, onProgress }) {
   await saveTournamentChanges(client, plan, sourceId);
   await assignIds(client, 'motions', plan.addedMotions);
 
-  const progress = {
-    savedCount: 0,
-    totalCount: plan.addedMotions.length + plan.changedMotions.size,
+  const totalCount = plan.addedMotions.length + plan.changedMotions.size;
+  let savedCount = 0;
+  const createBatchWriter = (writeMotions) => async (batch) => {
+    await writeMotions(client, batch, { sourceId, version });
+    savedCount += batch.length;
+    onProgress?.({ savedCount, totalCount });
   };
-  async function saveMotions(motions, saveBatch) {
-    for (const batch of splitIntoBatches(motions)) {
-      assignTopics(batch);
-      await saveBatch(client, batch, { sourceId, version });
-      progress.savedCount += batch.length;
-      onProgress?.(progress);
-    }
-  }
-  await saveMotions(plan.addedMotions, insertMotions);
-  await saveMotions([...plan.changedMotions], updateMotions);
+  await classifyAndWrite(plan.addedMotions, createBatchWriter(insertMotions));
+  await classifyAndWrite([...plan.changedMotions], createBatchWriter(updateMotions));
 }

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { mapTopicLabels } from '../../../../domain/classification/topicLabels.js';
 import { isTabEntry } from './roundOrders.js';
 
 // Left in some collections where an earlier export lost a character.
@@ -15,10 +14,8 @@ function findRoundChanges(motion, entry) {
   return { roundLabel: entry.roundLabel, roundOrder: entry.roundOrder };
 }
 
-function findTopicChanges(motion, { record }) {
-  if (motion.hasSourceTopics || !record.topics?.length) return null;
-  const topics = mapTopicLabels(record.topics);
-  return topics.length > 0 ? { topics, hasSourceTopics: true } : null;
+function findTopicChanges(motion, { topics }) {
+  return topics.length > 0 && !motion.hasSourceTopics ? { topics, hasSourceTopics: true } : null;
 }
 
 function findResultChanges(motion, entry) {

@@ -3,6 +3,8 @@ import { extractTerms } from '../../../../domain/text/terms.js';
 import { createSignatures } from './fingerprints.js';
 import { appendValue } from './multimap.js';
 
+// Unrelated tournaments often share a motion or two.
+export const MIN_MATCH_COUNT = 3;
 const MIN_SHARED_TERM_RATIO = 0.7;
 // Beyond these sizes a "tournament" is a bare list, and comparing every pair would be quadratic.
 const MAX_SCANNED_MOTION_COUNT = 300;
@@ -16,14 +18,14 @@ function getTermSet(motion) {
   return termSets.get(motion);
 }
 
-/** Returns the share of their combined terms that both motions hold. */
-function measureSimilarity(leftMotion, rightMotion) {
-  if (leftMotion.text === rightMotion.text) return 1;
-  const leftTerms = getTermSet(leftMotion);
-  const rightTerms = getTermSet(rightMotion);
+/** Returns the shared terms as a ratio of both motions' terms, and of the shorter motion's. */
+function compareTerms(leftTerms, rightTerms) {
   let sharedCount = 0;
   for (const term of leftTerms) if (rightTerms.has(term)) sharedCount += 1;
-  return sharedCount / (leftTerms.size + rightTerms.size - sharedCount);
+  return {
+    similarity: sharedCount / (leftTerms.size + rightTerms.size - sharedCount),
+    containment: sharedCount / Math.min(leftTerms.size, rightTerms.size),
+  };
 }
 
 function createIndexKeys(motion) {
@@ -52,20 +54,25 @@ function findCandidates(listedMotion, libraryMotions) {
   );
 }
 
-/** Returns every pair that could be one motion: those of one round first, then the most similar. */
-function findSimilarPairs(listedMotions, libraryMotions) {
+function findOverlappingPairs(listedMotions, libraryMotions) {
   const pairs = [];
   for (const listed of listedMotions) {
     for (const stored of findCandidates(listed, libraryMotions)) {
-      const similarity = measureSimilarity(listed, stored);
-      if (similarity < MIN_SHARED_TERM_RATIO) continue;
+      const { similarity, containment } = compareTerms(getTermSet(listed), getTermSet(stored));
+      if (containment < MIN_SHARED_TERM_RATIO) continue;
       const sharesRound = isSameRound(listed.roundLabel, stored.roundLabel);
       pairs.push({ listed, stored, similarity, sharesRound });
     }
   }
-  return pairs.sort(
-    (left, right) => right.sharesRound - left.sharesRound || right.similarity - left.similarity,
-  );
+  return pairs;
+}
+
+function isSimilar({ similarity }) {
+  return similarity >= MIN_SHARED_TERM_RATIO;
+}
+
+export function sharesLabelledRound({ stored, sharesRound }) {
+  return sharesRound && stored.roundLabel !== '';
 }
 
 // A motion stored under "Quarterfinals / ESL Semifinals" stands for a row of each round.
@@ -73,18 +80,36 @@ function coversSeveralRows({ listed, stored, sharesRound }) {
   return sharesRound && stored.roundLabel.length > listed.roundLabel.length;
 }
 
-/**
- * Returns a Map from listed motions to the library motions that they repeat. Each library motion is
- * taken once, so that similar options in one round stay apart. `isAllowed(pair)` may veto a pair.
- */
-export function matchMotions(listedMotions, libraryMotions, isAllowed = () => true) {
+// Each library motion is taken once, so that similar options in one round stay apart.
+function assignPairs(pairs) {
   const matches = new Map();
   const takenMotions = new Set();
-  for (const pair of findSimilarPairs(listedMotions, libraryMotions).filter(isAllowed)) {
+  pairs.sort(
+    (left, right) =>
+      isSimilar(right) - isSimilar(left) ||
+      right.sharesRound - left.sharesRound ||
+      right.similarity - left.similarity,
+  );
+  for (const pair of pairs) {
     if (matches.has(pair.listed)) continue;
-    if (takenMotions.has(pair.stored) && !coversSeveralRows(pair)) continue;
+    if (takenMotions.has(pair.stored) && !(isSimilar(pair) && coversSeveralRows(pair))) continue;
     matches.set(pair.listed, pair.stored);
     takenMotions.add(pair.stored);
   }
   return matches;
+}
+
+export function countMatchingMotions(listedMotions, libraryMotions) {
+  return assignPairs(findOverlappingPairs(listedMotions, libraryMotions).filter(isSimilar)).size;
+}
+
+/**
+ * Returns a Map from listed motions to the motions of the same tournament that they repeat, among the
+ * pairs that `isAllowed`. Once several motions match, a shortened or reworded one matches in its round.
+ */
+export function matchMotions(listedMotions, libraryMotions, isAllowed) {
+  const pairs = findOverlappingPairs(listedMotions, libraryMotions).filter(isAllowed);
+  const matches = assignPairs(pairs.filter(isSimilar));
+  if (matches.size < MIN_MATCH_COUNT) return matches;
+  return assignPairs(pairs.filter((pair) => isSimilar(pair) || sharesLabelledRound(pair)));
 }

@@ -1,9 +1,14 @@
 import { createMotion, fillMotionFields } from './motionFields.js';
-import { matchMotions } from './motionMatching.js';
+import { matchMotions, sharesLabelledRound } from './motionMatching.js';
 import { alignRoundOrders } from './roundOrders.js';
 import { createTournament, fillTournamentFields } from './tournamentFields.js';
 import { createTournamentIndex } from './tournamentIndex.js';
 import { findMatchingTournament } from './tournamentMatching.js';
+
+// A source may have changed the wording or the round of its own earlier row, but not both.
+function isEditedRow(pair) {
+  return pair.similarity === 1 || sharesLabelledRound(pair);
+}
 
 /** Returns a Map from the listing's motions to those of `tournament` that they repeat. */
 function findStoredMotions(listing, tournament) {
@@ -16,12 +21,8 @@ function findStoredMotions(listing, tournament) {
       .map((listed) => [listed, motionsByRecordKey.get(listed.recordKey)]),
   );
   const takenMotions = new Set(repeatedRows.values());
-  // Against its own earlier row, a source may have edited the wording or the round, but not both.
-  const isAllowed = ({ stored, similarity, sharesRound }) =>
-    !takenMotions.has(stored) &&
-    (stored.recordKeys.length === 0 ||
-      similarity === 1 ||
-      (sharesRound && stored.roundLabel !== ''));
+  const isAllowed = (pair) =>
+    !takenMotions.has(pair.stored) && (pair.stored.recordKeys.length === 0 || isEditedRow(pair));
 
   const otherRows = listing.motions.filter((listed) => !repeatedRows.has(listed));
   return new Map([...repeatedRows, ...matchMotions(otherRows, tournament.motions, isAllowed)]);

@@ -1,8 +1,7 @@
 import { findEditionNumber } from '../../../importers/records/tournamentNames.js';
 import { hasFirstRound } from './listings.js';
-import { matchMotions } from './motionMatching.js';
+import { countMatchingMotions, MIN_MATCH_COUNT } from './motionMatching.js';
 
-const MIN_MATCH_COUNT = 3;
 const MIN_SHARE_OF_SMALLER_SLATE = 0.5;
 const MIN_SHARE_OF_LARGER_SLATE_IN_ONE_FILE = 0.8;
 const MAX_SIGNATURE_CANDIDATES = 8;
@@ -59,7 +58,7 @@ export function findMatchingTournament(listing, index, fileTournaments) {
       tournament,
       hasSameName: nameCandidates.includes(tournament),
       isFromSameFile: fileTournaments.has(tournament),
-      matchCount: matchMotions(listing.motions, tournament.motions).size,
+      matchCount: countMatchingMotions(listing.motions, tournament.motions),
     }))
     .filter((candidate) => isSameByName(listing, candidate) || isSameByMotions(listing, candidate))
     .sort((left, right) => right.matchCount - left.matchCount);
