@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { storedFiles } from './memoryFileSystem';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -17,6 +18,7 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-file-system', () => require('./memoryFileSystem'));
 jest.mock('expo-audio', () => require('./mocks/expoAudio'));
 jest.mock('expo-notifications', () => require('./mocks/expoNotifications'));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -26,5 +28,6 @@ configure({ asyncUtilTimeout: 5000 });
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  storedFiles.clear();
   await AsyncStorage.clear();
 });
