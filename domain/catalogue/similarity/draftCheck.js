@@ -2,7 +2,7 @@ import { HOUSE_TERM } from '../../text/houseForms.js';
 import { createTextKey } from '../../text/terms.js';
 
 const MAX_MATCHES = 5;
-const MIN_CLOSE_SIMILARITY = 0.6;
+const MIN_CLOSE_SIMILARITY = 0.56;
 const MIN_LISTED_SIMILARITY = 0.3;
 
 const VERDICTS = ['same', 'close', 'new'];

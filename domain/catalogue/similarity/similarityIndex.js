@@ -2,7 +2,7 @@ import { convertToConcept, isFramingTerm } from './concepts.js';
 
 const CANDIDATE_COUNT = 40;
 const CONTENT_TERM_SCALE = 100;
-const FRAMING_TERM_SCALE = 40;
+const FRAMING_TERM_SCALE = 30;
 
 /** Inverse document frequency, as an integer because Math.log's last digit differs by engine. */
 function computeWeight(term, matchingMotionCount, motionCount) {
