@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { formatTournamentTitle } from '../../domain/motionText.js';
 import { useMotionDetail } from '../../hooks/library/useLibraryQueries';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
+import SideBalance from '../balance/SideBalance';
 import { ScrollContent, Section } from '../layout';
 import OfflineBanner from '../library/OfflineBanner';
 import { QueryContent, Row, RowGroup } from '../ui';
@@ -46,7 +47,7 @@ export default function MotionDetail({ motionId, preview, highlight }) {
     );
   }
 
-  const { alsoSetAt = [], similar = [], videoId } = motion;
+  const { alsoSetAt = [], similar = [], balance, videoId } = motion;
   return (
     <ScrollContent>
       {motion.isCached && <OfflineBanner onRetry={query.refetch} />}
@@ -54,6 +55,7 @@ export default function MotionDetail({ motionId, preview, highlight }) {
       <MotionActions motion={motion} />
       {videoId && <WatchRoundButton videoId={videoId} />}
       <TournamentLinks title="Set at" motions={[motion]} />
+      {balance && <SideBalance balance={balance} />}
       {alsoSetAt.length > 0 && <TournamentLinks title="Also set at" motions={alsoSetAt} />}
       {similar.length > 0 && (
         <Section title="Similar motions">
