@@ -23,3 +23,7 @@ export function formatDate(timestamp) {
 export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function formatMegabytes(byteCount) {
+  return `${Math.max(byteCount / 1_000_000, 0.1).toFixed(1)} MB`;
+}

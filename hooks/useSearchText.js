@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { isSearchable } from '../domain/catalogue/limits.js';
 import useDebouncedValue from './useDebouncedValue';
 
-const MIN_SEARCH_LENGTH = 2;
 // Browsers limit how often a page may rewrite its address.
 const ADDRESS_UPDATE_DELAY_MS = 500;
 
@@ -30,6 +30,6 @@ export default function useSearchText() {
   }, [navigation, text, addressText]);
 
   const trimmedText = useDebouncedValue(text.trim());
-  const isTooShort = trimmedText.length > 0 && trimmedText.length < MIN_SEARCH_LENGTH;
+  const isTooShort = trimmedText !== '' && !isSearchable(trimmedText);
   return { text, setText, searchText: isTooShort ? '' : trimmedText, isTooShort };
 }

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { countActiveFilters } from '../../domain/motionFilters.js';
 import FilterBar from '../filters/FilterBar';
 import { PagedList, SearchBar } from '../layout';
+import DownloadOffer from '../libraryDownload/DownloadOffer';
 import MotionCard from '../motions/MotionCard';
 import LibraryShortcuts from './LibraryShortcuts';
 import NoMotions from './NoMotions';
@@ -45,6 +46,7 @@ export default function MotionFeed({ search, feed, selectedMotionId, onSelectMot
         onChange={search.setFilters}
       />
       {isBrowsing && <LibraryShortcuts />}
+      {isBrowsing && feed.total > 0 && !feed.isCached && <DownloadOffer />}
       {feed.isCached && <OfflineBanner onRetry={refetchLibrary} />}
       <ResultSummary search={search} total={feed.total} />
       <SearchSuggestions search={search} suggestions={feed.suggestions} />

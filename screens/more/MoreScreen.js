@@ -1,5 +1,6 @@
 import AccountSection from '../../components/account/AccountSection';
 import { Page, ScrollContent } from '../../components/layout';
+import DownloadSection from '../../components/libraryDownload/DownloadSection';
 import ThemeSection from '../../components/more/ThemeSection';
 import SubscriptionSection from '../../components/subscription/SubscriptionSection';
 
@@ -10,6 +11,7 @@ export default function MoreScreen() {
         <AccountSection />
         <SubscriptionSection />
         <ThemeSection />
+        <DownloadSection />
       </ScrollContent>
     </Page>
   );

@@ -1,7 +1,6 @@
+import { MAX_SEARCH_LENGTH } from '../../../domain/catalogue/limits.js';
 import IconButton from '../buttons/IconButton';
 import InputBox from './InputBox';
-
-const MAX_SEARCH_LENGTH = 200;
 
 export default function SearchField({ label, placeholder = label, value, onChangeText, ...props }) {
   const clearButton = (
