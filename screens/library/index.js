@@ -1,3 +1,4 @@
+export { default as DraftCheckScreen } from './DraftCheckScreen';
 export { default as MotionDetailScreen } from './MotionDetailScreen';
 export { default as NotFoundScreen } from './NotFoundScreen';
 export { default as TournamentRoundsScreen } from './TournamentRoundsScreen';
