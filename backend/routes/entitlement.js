@@ -1,5 +1,36 @@
 import { Router } from 'express';
+import { appleNotificationSchema, receiptSchema } from '../../domain/schemas/entitlement.js';
+import { requireUser } from '../middleware/authentication.js';
+import { parseInput, parseJsonBody } from '../middleware/input.js';
+import { findEntitlement } from '../models/entitlement/entitlements.js';
+import { acceptAppleNotification, verifyReceipt } from '../services/entitlement/receipts.js';
 
-export function createEntitlementRouter() {
-  return Router();
+// A notification nests two signed payloads in a third, each with its certificate chain.
+const NOTIFICATION_BODY_LIMIT = '128kb';
+
+export function createEntitlementRouter(dependencies) {
+  const { pool } = dependencies;
+  const router = Router();
+  const authenticate = requireUser(dependencies);
+
+  router.get('/entitlement', authenticate, async (request, response) => {
+    response.json(await findEntitlement(pool, request.user.id));
+  });
+
+  router.post('/entitlement/verify', authenticate, parseJsonBody(), async (request, response) => {
+    await verifyReceipt(dependencies, request.user.id, parseInput(receiptSchema, request.body));
+    response.json(await findEntitlement(pool, request.user.id));
+  });
+
+  router.post(
+    '/entitlement/apple-notifications',
+    parseJsonBody(NOTIFICATION_BODY_LIMIT),
+    async (request, response) => {
+      const { signedPayload } = parseInput(appleNotificationSchema, request.body);
+      await acceptAppleNotification(dependencies, signedPayload);
+      response.status(204).end();
+    },
+  );
+
+  return router;
 }

@@ -1,3 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import useEntitlement from '../../hooks/subscription/useEntitlement';
+import { Section } from '../layout';
+import { Row, RowGroup } from '../ui';
+import describeEntitlement from './describeEntitlement';
+
+const STATUS_LABELS = {
+  None: 'Not subscribed',
+  Active: 'Subscription active',
+  Expired: 'Subscription expired',
+};
+
+function describeQuery({ data, error }) {
+  if (data)
+    return { label: STATUS_LABELS[data.entitlement], description: describeEntitlement(data) };
+  return { label: 'Subscription', description: error ? error.message : 'Checking…' };
+}
+
 export default function SubscriptionSection() {
-  return null;
+  const navigation = useNavigation();
+  const query = useEntitlement();
+  return (
+    <Section title="Subscription">
+      <RowGroup>
+        <Row
+          role="link"
+          icon="ribbon-outline"
+          iconColor="gold"
+          {...describeQuery(query)}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        <Row
+          role="link"
+          icon="sparkles-outline"
+          label="AutoMotion"
+          onPress={() => navigation.navigate('AutoMotion')}
+        />
+        <Row
+          role="link"
+          icon="time-outline"
+          label="AutoMotion history"
+          onPress={() => navigation.navigate('GeneratedMotions')}
+        />
+      </RowGroup>
+    </Section>
+  );
 }

@@ -1,1 +1,3 @@
-export const SUBSCRIPTION_ROUTES = [];
+export const SUBSCRIPTION_ROUTES = [
+  { name: 'Paywall', path: 'subscription', title: 'Subscription' },
+];

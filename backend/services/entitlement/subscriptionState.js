@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import { createNotConfiguredError } from '../../errors/apiError.js';
+import {
+  markPurchaseReplaced,
+  updateSubscriptionState,
+} from '../../models/entitlement/subscriptions.js';
+import { enqueueJob } from '../../models/jobQueue.js';
+
+export const ACKNOWLEDGE_JOB_NAME = 'acknowledge_purchase';
+export const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const OVERDUE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
+
+export function createPurchaseKey({ store, environment, purchaseId }) {
+  const identity = JSON.stringify([store, environment, purchaseId]);
+  return createHash('sha256').update(identity).digest('base64url');
+}
+
+export function getStoreClient({ appStore, googlePlay }, store) {
+  const client = store === 'AppStore' ? appStore : googlePlay;
+  if (!client) throw createNotConfiguredError('Buying through this store');
+  return client;
+}
+
+/** Asks the store. The answer is dated from the request, so a slow one cannot undo a newer one. */
+export async function fetchSubscriptionState(clients, purchase) {
+  const answeredAt = new Date();
+  const state = await getStoreClient(clients, purchase.store).readSubscription(purchase);
+  return { ...state, answeredAt };
+}
+
+function getNextCheckDate({ isActive, isFinal, expiresAt }) {
+  if (isFinal) return null;
+  const now = Date.now();
+  if (!isActive) return new Date(now + CHECK_INTERVAL_MS);
+  if (expiresAt <= now) return new Date(now + OVERDUE_CHECK_INTERVAL_MS);
+  return new Date(Math.min(expiresAt, now + CHECK_INTERVAL_MS));
+}
+
+/** Stores `state` and what follows from it. `client` is in a transaction. */
+export async function saveSubscriptionState(client, purchase, state) {
+  const purchaseKey = createPurchaseKey(purchase);
+  const nextCheckAt = getNextCheckDate(state);
+  await updateSubscriptionState(client, purchaseKey, { ...state, nextCheckAt });
+  if (state.replacedPurchase) {
+    await markPurchaseReplaced(client, createPurchaseKey(state.replacedPurchase), purchaseKey);
+  }
+  if (state.unacknowledgedProductId) {
+    const jobKey = `${ACKNOWLEDGE_JOB_NAME}:${purchaseKey}`;
+    await enqueueJob(client, ACKNOWLEDGE_JOB_NAME, { purchaseKey }, { jobKey });
+  }
+}

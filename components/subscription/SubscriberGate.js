@@ -1,0 +1,25 @@
+import useEntitlement from '../../hooks/subscription/useEntitlement';
+import useRefreshEntitlementOnRefusal from '../../hooks/subscription/useRefreshEntitlementOnRefusal';
+import { ScrollContent } from '../layout';
+import { QueryContent } from '../ui';
+import PaywallContent from './PaywallContent';
+
+/** Draws `children` for a subscriber, and the Paywall in their place for anyone else. */
+export default function SubscriberGate({ children }) {
+  const query = useEntitlement();
+  useRefreshEntitlementOnRefusal();
+
+  if (!query.data) {
+    return (
+      <ScrollContent>
+        <QueryContent query={query} skeletonCardCount={3} />
+      </ScrollContent>
+    );
+  }
+  const { entitlement } = query.data;
+  return entitlement === 'Active' ? (
+    children
+  ) : (
+    <PaywallContent isExpired={entitlement === 'Expired'} />
+  );
+}

@@ -1,0 +1,90 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { useShowSnackbar } from '../../context/SnackbarContext';
+import { buildEntitlementKey } from './useEntitlement';
+
+// The server may ask two store hosts in turn.
+const VERIFY_TIMEOUT_MS = 30_000;
+
+function useReceiptVerification() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const showSnackbar = useShowSnackbar();
+  return useMutation({
+    mutationFn: ({ receipt }) =>
+      api.request('POST', '/entitlement/verify', { body: receipt, timeoutMs: VERIFY_TIMEOUT_MS }),
+    async onSuccess(result, { accountId }) {
+      // Closing the store's sheet refocuses the app, which starts a read that predates the purchase.
+      const queryKey = buildEntitlementKey(accountId);
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, result);
+      if (result.entitlement === 'Active') showSnackbar({ message: 'Your subscription is active' });
+    },
+  });
+}
+
+/** Returns the Banner props for an order that did not end in access, or null. */
+function describeOutcome(storeOrder, verification) {
+  if (storeOrder.isError) {
+    return { tone: 'danger', message: "The store couldn't finish that. Please try again." };
+  }
+  if (storeOrder.data === null && storeOrder.variables.type === 'restore') {
+    return { tone: 'gold', message: 'This store account has no subscription to restore.' };
+  }
+  if (verification.isError) {
+    const action = { label: 'Retry', onPress: () => verification.mutate(verification.variables) };
+    return { tone: 'danger', message: verification.error.message, action };
+  }
+  if (verification.isSuccess && verification.data.entitlement !== 'Active') {
+    return { tone: 'gold', message: 'The store says that subscription has ended.' };
+  }
+  return null;
+}
+
+/**
+ * `startOrder({ type: 'purchase', planId })` or `startOrder({ type: 'restore' })` gets a receipt
+ * from the store and has the server verify it. A signed-out user signs in first.
+ */
+export default function useCheckout() {
+  const { billing } = useServices();
+  const navigation = useNavigation();
+  const userId = useSession().user?.id;
+  const deferredOrderRef = useRef(null);
+  const verification = useReceiptVerification();
+  const storeOrder = useMutation({
+    mutationFn: ({ type, planId, accountId }) =>
+      type === 'restore' ? billing.restore() : billing.purchase(planId, { accountId }),
+    onMutate: () => verification.reset(),
+    onSuccess(receipt, { accountId }) {
+      if (receipt) verification.mutate({ receipt, accountId });
+    },
+  });
+
+  const { mutate: sendOrder } = storeOrder;
+  useFocusEffect(
+    useCallback(() => {
+      const order = deferredOrderRef.current;
+      deferredOrderRef.current = null;
+      if (order && userId) sendOrder({ ...order, accountId: userId });
+    }, [sendOrder, userId]),
+  );
+
+  function startOrder(order) {
+    if (userId) {
+      sendOrder({ ...order, accountId: userId });
+      return;
+    }
+    deferredOrderRef.current = order;
+    navigation.navigate('SignIn');
+  }
+
+  const isPending = storeOrder.isPending || verification.isPending;
+  return {
+    startOrder,
+    pendingOrderType: isPending ? storeOrder.variables.type : null,
+    outcome: describeOutcome(storeOrder, verification),
+  };
+}
