@@ -22,15 +22,21 @@ function hashKey(key) {
   return createHash('sha256').update(key).digest('base64url');
 }
 
-/** Counts one use of `limit` by `key`. Past the limit, throws a 429 with the limit's message. */
-export async function consumeRateLimit(pool, limit, key) {
+/** Counts one use of `limit` by `key`. Returns { isAllowed }, with `resetAt` past the limit. */
+export async function tryConsumeRateLimit(pool, limit, key) {
   try {
     await createLimiter(pool, limit).consume(hashKey(key));
+    return { isAllowed: true };
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
-    const resetAt = new Date(Date.now() + rejection.msBeforeNext);
-    throw createRateLimitError(limit.message, resetAt.toISOString());
+    return { isAllowed: false, resetAt: new Date(Date.now() + rejection.msBeforeNext) };
   }
+}
+
+/** Counts one use of `limit` by `key`. Past the limit, throws a 429 with the limit's message. */
+export async function consumeRateLimit(pool, limit, key) {
+  const { isAllowed, resetAt } = await tryConsumeRateLimit(pool, limit, key);
+  if (!isAllowed) throw createRateLimitError(limit.message, resetAt.toISOString());
 }
 
 export async function refundRateLimit(pool, limit, key) {

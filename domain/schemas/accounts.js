@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 15;
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+const MAX_EMAIL_LENGTH = 254;
+
+const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
+const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;
+const EMPTY_PASSWORD_MESSAGE = 'Enter your password.';
+const SHORT_PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
+const LONG_PASSWORD_MESSAGE = `A password has at most ${MAX_PASSWORD_LENGTH} characters.`;
+
+const email = z
+  .string(EMAIL_MESSAGE)
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
+  .pipe(z.email(EMAIL_MESSAGE));
+const code = z
+  .string(CODE_MESSAGE)
+  .overwrite((text) => text.replace(/\s/g, ''))
+  .length(CODE_LENGTH, CODE_MESSAGE)
+  .regex(/^\d+$/, CODE_MESSAGE);
+const currentPassword = z
+  .string(EMPTY_PASSWORD_MESSAGE)
+  .min(1, EMPTY_PASSWORD_MESSAGE)
+  .max(MAX_PASSWORD_LENGTH, LONG_PASSWORD_MESSAGE);
+const newPassword = z
+  .string(SHORT_PASSWORD_MESSAGE)
+  .min(MIN_PASSWORD_LENGTH, SHORT_PASSWORD_MESSAGE)
+  .max(MAX_PASSWORD_LENGTH, LONG_PASSWORD_MESSAGE);
+
+export const requestCodeSchema = z.object({ email });
+export const setPasswordSchema = z.object({ email, code, password: newPassword });
+export const signInSchema = z.object({ email, password: currentPassword });
+export const deleteAccountSchema = z.object({ password: currentPassword });
