@@ -15,3 +15,5 @@ export const cancelScheduledNotificationAsync = jest.fn(async () => {});
 export const addNotificationResponseReceivedListener = jest.fn(createSubscription);
 export const getLastNotificationResponse = jest.fn(() => null);
 export const clearLastNotificationResponse = jest.fn();
+export const getPresentedNotificationsAsync = jest.fn(async () => []);
+export const dismissNotificationAsync = jest.fn(async () => {});
