@@ -1,0 +1,43 @@
+import { extractNameWords } from '../../../domain/tracker/names.js';
+import { createStoredTypoKeys } from '../../../domain/tracker/typoKeys.js';
+import { findPeopleAppearances } from '../../models/people/appearances.js';
+import { deletePeople, findCorrections, savePeople } from '../../models/people/people.js';
+import { groupItems } from '../import/merge/multimap.js';
+
+function buildSearchFields(names) {
+  const wordsByName = [...new Set(names)].map(extractNameWords);
+  const words = [...new Set(wordsByName.flat())];
+  const unspacedNames = wordsByName.map((nameWords) => nameWords.join(''));
+  return {
+    searchText: ` ${words.join(' ')} `,
+    typoKeys: [...new Set([...words.flatMap(createStoredTypoKeys), ...unspacedNames])],
+  };
+}
+
+function derivePerson(appearances, corrections) {
+  const [{ personId, name: latestName }] = appearances;
+  const correction = corrections.get(personId);
+  const name = correction?.name ?? latestName;
+  const latestInstitution = appearances.find(({ institution }) => institution)?.institution;
+  return {
+    id: personId,
+    name,
+    institution: correction?.institution ?? latestInstitution ?? '',
+    roles: [...new Set(appearances.map(({ role }) => role))].sort(),
+    ...buildSearchFields([name, ...appearances.map((appearance) => appearance.name)]),
+  };
+}
+
+/** Derives the rows of `personIds` from their appearances, and deletes those left without any. */
+export async function refreshPeople(client, personIds) {
+  const appearances = await findPeopleAppearances(client, personIds);
+  const corrections = await findCorrections(client, personIds);
+  const people = groupItems(appearances, ({ personId }) => personId).map((group) =>
+    derivePerson(group, corrections),
+  );
+  await savePeople(client, people);
+
+  const remainingIds = new Set(people.map(({ id }) => id));
+  const orphanedIds = personIds.filter((id) => !remainingIds.has(id));
+  await deletePeople(client, orphanedIds);
+}
