@@ -1,0 +1,57 @@
+import { load } from 'cheerio/slim';
+import { compile } from 'html-to-text';
+import { cleanInfoslide, cleanLine } from '../../records/text.js';
+import { PageFormatError } from './pageFormat.js';
+
+// Parsing and selecting take quadratic time in the nesting depth. Real pages are far below both.
+const MAX_ELEMENT_COUNT = 20_000;
+const MAX_DEPTH = 100;
+
+const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
+
+const convertHtmlToText = compile({
+  wordwrap: false,
+  selectors: [
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
+    { selector: 'tr', format: 'block' },
+    { selector: 'td', format: 'inlineSurround', options: { suffix: ' ' } },
+    { selector: 'th', format: 'inlineSurround', options: { suffix: ' ' } },
+    ...HEADING_TAGS.map((selector) => ({ selector, format: 'paragraph' })),
+  ],
+});
+
+function assertDepth(rootNode) {
+  let nodes = [rootNode];
+  for (let depth = 0; nodes.length > 0; depth += 1) {
+    if (depth > MAX_DEPTH) throw new PageFormatError(`Nesting exceeds MAX_DEPTH=${MAX_DEPTH}`);
+    nodes = nodes.flatMap((node) => node.children ?? []);
+  }
+}
+
+export function loadDocument(html) {
+  if ((html.match(/<[a-z]/gi)?.length ?? 0) > MAX_ELEMENT_COUNT) {
+    throw new PageFormatError(`The page exceeds MAX_ELEMENT_COUNT=${MAX_ELEMENT_COUNT}`);
+  }
+  const $ = load(html);
+  assertDepth($.root()[0]);
+  return $;
+}
+
+/** Returns the text of a cheerio `element` without that of its child elements. */
+export function readOwnText(element) {
+  const textNodes = element.contents().filter((_, node) => node.type === 'text');
+  return cleanLine(textNodes.text());
+}
+
+/** Returns an infoslide as text that keeps its paragraphs and list items, or null when empty. */
+export function convertInfoslide(html) {
+  const lines = convertHtmlToText(html ?? '').split('\n');
+  return cleanInfoslide(
+    lines
+      .map(cleanLine)
+      .join('\n')
+      .replace(/\n{3,}/g, '\n\n'),
+  );
+}

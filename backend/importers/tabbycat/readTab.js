@@ -1,0 +1,79 @@
+import { hash } from 'node:crypto';
+import { assembleJudges, assembleSpeakers } from './assemble/people.js';
+import { assembleMotionResults } from './assemble/results.js';
+import { assembleRounds } from './assemble/rounds.js';
+import { assembleTeams } from './assemble/teams.js';
+import { findTabYear, inferTabFormat, isTabFinished } from './assemble/tournamentFacts.js';
+import { readHomePage, readPublicPages } from './readPages.js';
+import { resolveTabAddress } from './resolveTabAddress.js';
+import { TabReadError } from './tabReadError.js';
+
+function describeRound(round) {
+  const { sequence, name, abbreviation, stage } = round;
+  return {
+    sequence,
+    name,
+    abbreviation,
+    stage,
+    breakCategory: round.breakCategory?.name ?? null,
+    motions: round.motions.map(({ text, infoslide }, motionIndex) => ({
+      text,
+      infoslide,
+      results: assembleMotionResults(round, motionIndex),
+    })),
+  };
+}
+
+function describeParts({ results, ...namedPages }, rounds) {
+  const resultStatuses = rounds.map(({ sequence }) => [
+    sequence,
+    results[sequence]?.status ?? 'closed',
+  ]);
+  return {
+    ...Object.fromEntries(Object.entries(namedPages).map(([name, { status }]) => [name, status])),
+    results: Object.fromEntries(resultStatuses),
+  };
+}
+
+function createPageDigests({ results, ...namedPages }) {
+  const digests = Object.entries({ ...results, ...namedPages })
+    .filter(([, { status }]) => status === 'read')
+    .map(([name, { content }]) => [name, hash('sha256', JSON.stringify(content), 'base64url')]);
+  return Object.fromEntries(digests);
+}
+
+/**
+ * Reads the public pages of the tab at `address` (from parseTabAddress) through a guarded client.
+ * Returns the plain object that docs/tabs.md describes, or throws a TabReadError.
+ */
+export async function readTab(httpClient, address) {
+  const session = httpClient.startSession();
+  const homePage = await readHomePage(session, await resolveTabAddress(session, address));
+  const pages = await readPublicPages(session, homePage);
+
+  const rounds = assembleRounds(pages);
+  if (!rounds.some(({ motions }) => motions.length > 0)) {
+    const hasFailure = [pages.motions, pages.motionStatistics].some(
+      ({ status }) => status === 'failed',
+    );
+    throw new TabReadError(hasFailure ? 'unreachable' : 'noMotions');
+  }
+  const speakers = assembleSpeakers(pages, rounds);
+  const date = rounds.find((round) => round.date)?.date ?? null;
+  return {
+    url: homePage.address.url,
+    name: homePage.name,
+    year: findTabYear(homePage, date),
+    date,
+    format: inferTabFormat(pages, rounds, speakers),
+    isFinished: isTabFinished(pages, rounds),
+    speakerCount:
+      pages.speakers.content?.speakerCount ?? pages.participants.content?.speakerCount ?? null,
+    rounds: rounds.map(describeRound),
+    teams: assembleTeams(pages, rounds),
+    speakers,
+    judges: assembleJudges(pages, rounds),
+    parts: describeParts(pages, rounds),
+    pageDigests: createPageDigests(pages),
+  };
+}
