@@ -7,6 +7,10 @@
       name="description"
       content="Debate motions, a practice timer and a tracker of debaters and judges."
     />
+    <meta name="theme-color" content="#f8fafc" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0b0e1e" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <title>Crossbench</title>
     <style>
       html,
