@@ -1,18 +1,7 @@
-import { extractNameWords } from '../../../domain/tracker/names.js';
-import { createStoredTypoKeys } from '../../../domain/tracker/typoKeys.js';
+import { buildSearchFields } from '../../../domain/tracker/nameSearch.js';
 import { findPeopleAppearances } from '../../models/people/appearances.js';
 import { deletePeople, findCorrections, savePeople } from '../../models/people/people.js';
 import { groupItems } from '../import/merge/multimap.js';
-
-function buildSearchFields(names) {
-  const wordsByName = [...new Set(names)].map(extractNameWords);
-  const words = [...new Set(wordsByName.flat())];
-  const unspacedNames = wordsByName.map((nameWords) => nameWords.join(''));
-  return {
-    searchText: ` ${words.join(' ')} `,
-    typoKeys: [...new Set([...words.flatMap(createStoredTypoKeys), ...unspacedNames])],
-  };
-}
 
 function derivePerson(appearances, corrections) {
   const [{ personId, name: latestName }] = appearances;
