@@ -5,7 +5,7 @@ import { serializeMotionPage } from '../services/library/motionPageJson.js';
 
 function sendMotionPage(response, page) {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.end(serializeMotionPage(page));
+  response.end(serializeMotionPage(page), 'latin1');
 }
 
 export function createMotionPageRouter({ library }) {

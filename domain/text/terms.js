@@ -7,6 +7,7 @@ const MAX_CACHED_TERMS = 200_000;
 
 // The backtick is excluded from plain text because it is typed as an apostrophe.
 const NON_PLAIN_CHARACTER = /[^\t\n\r -_a-~]/;
+const WORD_PUNCTUATION = /'|\.[a-z]/;
 const DOUBLE_QUOTES = /[“”„‟«»]/g;
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Other marks spell words.
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]/g;
@@ -30,15 +31,16 @@ export function foldText(text) {
 }
 
 function removeWordPunctuation(word) {
-  return word.includes("'") || word.includes('.') ? word.replace(/'s$|['.]/g, '') : word;
+  return word.replace(/'s$|['.]/g, '');
 }
 
 /** Appends the folded words of `text` to `words`, and returns `words`. Each gives one term. */
 export function extractWords(text, words = []) {
   const foldedText = foldText(text);
   const pattern = NON_PLAIN_CHARACTER.test(foldedText) ? UNICODE_WORD : ASCII_WORD;
+  const hasWordPunctuation = WORD_PUNCTUATION.test(foldedText);
   for (const word of foldedText.match(pattern) ?? []) {
-    appendWord(words, removeWordPunctuation(word));
+    appendWord(words, hasWordPunctuation ? removeWordPunctuation(word) : word);
   }
   return words;
 }

@@ -54,5 +54,9 @@ export function createVocabulary() {
       .map((correction) => correction.word);
   }
 
-  return { addWord, findByPrefix, findCorrections };
+  function listTerms() {
+    return new Set(Array.from(entriesByWord.values(), ({ term }) => term));
+  }
+
+  return { addWord, listTerms, findByPrefix, findCorrections };
 }

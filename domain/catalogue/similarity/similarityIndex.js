@@ -4,16 +4,6 @@ const CANDIDATE_COUNT = 40;
 const CONTENT_TERM_SCALE = 100;
 const FRAMING_TERM_SCALE = 30;
 
-/** Inverse document frequency, as an integer because Math.log's last digit differs by engine. */
-function computeWeight(term, matchingMotionCount, motionCount) {
-  const scale = isFramingTerm(term) ? FRAMING_TERM_SCALE : CONTENT_TERM_SCALE;
-  return Math.round(scale * Math.log(1 + motionCount / Math.max(matchingMotionCount, 1)));
-}
-
-function listDistinctTerms(textKey) {
-  return [...new Set(textKey.split(' '))];
-}
-
 function sumWeights(features) {
   return features.reduce((sum, { weight }) => sum + weight, 0);
 }
@@ -31,50 +21,64 @@ function measureSimilarity(features, otherFeatures) {
   );
 }
 
-/** Returns the entries of `texts` that share the most weight for their length. */
-function selectCandidates(texts, sharedWeights) {
+/** Returns those of `indexes` that score highest on shared terms alone, without concepts. */
+function selectCandidates(indexes, sharedWeights, totalWeights) {
   const candidates = [];
   let minScore = 0;
-  for (const text of texts) {
-    const score = sharedWeights[text.firstIndex] / text.norm;
-    if (score <= minScore) continue;
-    const position = candidates.findLastIndex((candidate) => candidate.score >= score) + 1;
-    candidates.splice(position, 0, { text, score });
-    if (candidates.length > CANDIDATE_COUNT) minScore = candidates.pop().score;
+  for (const index of indexes) {
+    const score = (sharedWeights[index] * sharedWeights[index]) / totalWeights[index];
+    if (score > minScore) {
+      const position = candidates.findLastIndex((candidate) => candidate.score >= score) + 1;
+      candidates.splice(position, 0, { index, score });
+      if (candidates.length > CANDIDATE_COUNT) minScore = candidates.pop().score;
+    }
   }
-  return candidates.map(({ text }) => text);
+  return candidates.map(({ index }) => index);
 }
 
 export async function buildSimilarityIndex({ motions, textIndex, indexesByTextKey }, slicer) {
-  function createFeature(term) {
-    const weight = computeWeight(term, textIndex.findTerm(term).length, motions.length);
-    return { concept: convertToConcept(term), weight };
+  /** Inverse document frequency, as an integer because Math.log's last digit differs by engine. */
+  function computeWeight(term) {
+    const scale = isFramingTerm(term) ? FRAMING_TERM_SCALE : CONTENT_TERM_SCALE;
+    const matchCount = Math.max(textIndex.findTerm(term).length, 1);
+    return Math.round(scale * Math.log(1 + motions.length / matchCount));
   }
 
-  const featuresByTerm = new Map();
-  const getFeature = (term) => featuresByTerm.get(term) ?? createFeature(term);
-  const texts = [];
-  await slicer.forEach(indexesByTextKey, ([textKey, [firstIndex]]) => {
-    const terms = listDistinctTerms(textKey);
-    for (const term of terms) {
-      if (!featuresByTerm.has(term)) featuresByTerm.set(term, createFeature(term));
-    }
-    texts.push({ textKey, firstIndex, norm: Math.sqrt(sumWeights(terms.map(getFeature))) });
+  function addTermWeight(weightsByMotion, term) {
+    const weight = computeWeight(term);
+    for (const index of textIndex.findTerm(term)) weightsByMotion[index] += weight;
+  }
+
+  const totalWeights = new Int32Array(motions.length);
+  await slicer.forEach(textIndex.vocabulary.listTerms(), (term) => {
+    addTermWeight(totalWeights, term);
   });
+  const distinctTextIndexes = [];
+  await slicer.forEach(indexesByTextKey.values(), ([index]) => distinctTextIndexes.push(index));
+
+  // Only the library's own terms are kept, which bounds the cache and keeps drafts out of it.
+  const featuresByTerm = new Map();
+  function getFeature(term) {
+    if (featuresByTerm.has(term)) return featuresByTerm.get(term);
+    const feature = { term, concept: convertToConcept(term), weight: computeWeight(term) };
+    if (textIndex.findTerm(term).length > 0) featuresByTerm.set(term, feature);
+    return feature;
+  }
+
+  function listFeatures(textKey) {
+    return [...new Set(textKey.split(' '))].map(getFeature);
+  }
 
   /** Returns the library's distinct texts nearest to `textKey`, as [{ textKey, similarity }]. */
   function findNearestTexts(textKey) {
-    const terms = listDistinctTerms(textKey);
-    const features = terms.map(getFeature);
+    const features = listFeatures(textKey);
     const sharedWeights = new Int32Array(motions.length);
-    terms.forEach((term, termIndex) => {
-      const { weight } = features[termIndex];
-      for (const index of textIndex.findTerm(term)) sharedWeights[index] += weight;
-    });
-    return selectCandidates(texts, sharedWeights)
-      .map((text) => ({
-        textKey: text.textKey,
-        similarity: measureSimilarity(features, listDistinctTerms(text.textKey).map(getFeature)),
+    for (const { term } of features) addTermWeight(sharedWeights, term);
+    return selectCandidates(distinctTextIndexes, sharedWeights, totalWeights)
+      .map((index) => textIndex.termTexts[index])
+      .map((nearKey) => ({
+        textKey: nearKey,
+        similarity: measureSimilarity(features, listFeatures(nearKey)),
       }))
       .sort((left, right) => right.similarity - left.similarity);
   }
