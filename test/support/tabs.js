@@ -1,5 +1,7 @@
 import { createGuardedHttpClient } from '../../backend/clients/guardedHttp.js';
 import { readTab } from '../../backend/importers/tabbycat/readTab.js';
+import { runInTransaction } from '../../backend/models/database.js';
+import { importTab } from '../../backend/services/tabs/importTab.js';
 import { parseTabAddress } from '../../domain/tabs/tabAddress.js';
 
 export function createClientTrusting(...trustedOrigins) {
@@ -13,4 +15,10 @@ export function createClientTrusting(...trustedOrigins) {
 export function readLoopbackTab(url) {
   const address = parseTabAddress(url);
   return readTab(createClientTrusting(address.origin), address);
+}
+
+/** Imports the tab at `url` as the operator would. `corrections` are such as { level: 'Open' }. */
+export async function importLoopbackTab({ pool }, url, corrections) {
+  const tab = await readLoopbackTab(url);
+  return runInTransaction(pool, (client) => importTab(client, tab, { corrections }));
 }

@@ -1,5 +1,6 @@
 import { parseRoundLabel } from '../../../../domain/rounds/roundLabel.js';
 import { OUTROUND_BASE_ORDER } from '../../../../domain/rounds/roundOrder.js';
+import { normalizeRecords } from '../../records/normalizeRecords.js';
 
 function getLabel(roundName) {
   return parseRoundLabel(roundName).label;
@@ -51,7 +52,9 @@ function collectMotions(roundName, { motions, motionStatistics }) {
       motionsByText.set(motion.text, { ...motion, infoslide });
     }
   }
-  return [...motionsByText.values()];
+  // Drops what an import would skip, such as "TBA", so that a preview shows what is published.
+  const { entries } = normalizeRecords([...motionsByText.values()], {});
+  return entries.map(({ record }) => record);
 }
 
 function findMotionIndex(motions, motionText) {

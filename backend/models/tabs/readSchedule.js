@@ -1,0 +1,59 @@
+/** Makes the tab due now, unless it already has a preview. */
+export async function scheduleImmediateRead(client, tabId) {
+  await client.query(
+    `UPDATE tabs SET next_read_at = now(), failing_since = NULL
+     WHERE id = $1 AND NOT EXISTS (SELECT FROM tab_previews WHERE tab_id = $1)`,
+    [tabId],
+  );
+}
+
+/** Makes the tab due in a day while it is imported and watched, and otherwise never. */
+export async function scheduleDailyRead(client, tabId) {
+  await client.query(
+    `UPDATE tabs SET failing_since = NULL, next_read_at = CASE
+       WHEN source_id IS NOT NULL AND watch_until > now() THEN now() + interval '1 day' END
+     WHERE id = $1`,
+    [tabId],
+  );
+}
+
+export async function cancelRead(client, tabId) {
+  await client.query('UPDATE tabs SET next_read_at = NULL, failing_since = NULL WHERE id = $1', [
+    tabId,
+  ]);
+}
+
+/** Backs off from one minute to two hours. Returns false once the tab has failed for a day. */
+export async function scheduleRetry(client, tabId) {
+  const { rowCount } = await client.query(
+    `UPDATE tabs
+     SET failing_since = coalesce(failing_since, now()),
+       next_read_at = now()
+         + least(greatest(now() - failing_since, interval '1 minute'), interval '2 hours')
+     WHERE id = $1 AND (failing_since IS NULL OR failing_since > now() - interval '1 day')`,
+    [tabId],
+  );
+  return rowCount > 0;
+}
+
+/** Leases the next due tab and returns its { id, url }, or null when none is due or leases are used up. */
+export async function leaseDueTab(client, { leaseSeconds, maxLeaseCount }) {
+  await client.query("SELECT pg_advisory_xact_lock(hashtext('tab leases'))");
+  const { rows } = await client.query(
+    `UPDATE tabs SET lease_expires_at = now() + make_interval(secs => $1)
+     WHERE (SELECT count(*) FROM tabs WHERE lease_expires_at > now()) < $2
+       AND id = (
+         SELECT id FROM tabs
+         WHERE next_read_at <= now() AND (lease_expires_at IS NULL OR lease_expires_at <= now())
+         ORDER BY failing_since IS NOT NULL, next_read_at
+         LIMIT 1
+       )
+     RETURNING id, url`,
+    [leaseSeconds, maxLeaseCount],
+  );
+  return rows[0] ?? null;
+}
+
+export async function releaseLease(client, tabId) {
+  await client.query('UPDATE tabs SET lease_expires_at = NULL WHERE id = $1', [tabId]);
+}

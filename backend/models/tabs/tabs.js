@@ -1,0 +1,61 @@
+const TAB_FIELDS = `id, key, url, source_id IS NOT NULL AS "isImported",
+  (SELECT name FROM sources WHERE sources.id = source_id) AS "sourceName",
+  tournament_id AS "tournamentId", reviewed_digests AS "reviewedDigests",
+  needs_people AS "needsPeople"`;
+
+/** Returns the row of the tab at `address`, which it creates if needed and locks. */
+export async function upsertTab(client, { key, url }) {
+  const { rows } = await client.query(
+    // A tab that is not in use takes the new URL, because the earlier scheme may have been wrong.
+    `INSERT INTO tabs (key, url) VALUES ($1, $2)
+     ON CONFLICT (key) DO UPDATE SET url = CASE
+       WHEN tabs.source_id IS NULL AND NOT EXISTS (SELECT FROM tab_previews WHERE tab_id = tabs.id)
+       THEN excluded.url ELSE tabs.url END
+     RETURNING ${TAB_FIELDS}`,
+    [key, url],
+  );
+  return rows[0];
+}
+
+export async function lockTab(client, tabId) {
+  const { rows } = await client.query(`SELECT ${TAB_FIELDS} FROM tabs WHERE id = $1 FOR UPDATE`, [
+    tabId,
+  ]);
+  return rows[0];
+}
+
+/** Returns the ids of tournaments that were imported from a tab with a name other than `name`. */
+export async function findOtherTabTournamentIds(database, name) {
+  const { rows } = await database.query(
+    `SELECT tournament_id FROM tabs
+     WHERE source_id IS NOT NULL AND tournament_id IS NOT NULL AND name <> $1`,
+    [name],
+  );
+  return rows.map((row) => row.tournament_id);
+}
+
+/** The watch period starts at the first import that has `watchDays`, and is never extended. */
+export async function markTabImported(
+  client,
+  tabId,
+  { name, sourceId, tournamentId, needsPeople, watchDays },
+) {
+  await client.query(
+    `UPDATE tabs
+     SET name = $2, source_id = $3, tournament_id = $4, needs_people = $5,
+       watch_until = coalesce(watch_until, now() + make_interval(days => $6))
+     WHERE id = $1`,
+    [tabId, name, sourceId, tournamentId, needsPeople, watchDays],
+  );
+}
+
+export async function addReviewedDigests(client, tabId, pageDigests) {
+  await client.query('UPDATE tabs SET reviewed_digests = reviewed_digests || $2 WHERE id = $1', [
+    tabId,
+    pageDigests,
+  ]);
+}
+
+export async function clearNeedsPeople(client, tabId) {
+  await client.query('UPDATE tabs SET needs_people = false WHERE id = $1', [tabId]);
+}

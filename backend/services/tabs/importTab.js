@@ -1,0 +1,101 @@
+import { parseTabAddress } from '../../../domain/tabs/tabAddress.js';
+import { createMotionRecords } from '../../importers/tabbycat/motionRecords.js';
+import { lockLibrary } from '../../models/library/libraryVersion.js';
+import { findSourceByName } from '../../models/library/sources.js';
+import { deleteTabPreview } from '../../models/tabs/previews.js';
+import { scheduleDailyRead } from '../../models/tabs/readSchedule.js';
+import { settleSubmissions } from '../../models/tabs/submissions.js';
+import {
+  addReviewedDigests,
+  findOtherTabTournamentIds,
+  markTabImported,
+  upsertTab,
+} from '../../models/tabs/tabs.js';
+import { correctTournament } from '../import/correctTournament.js';
+import { importMotions } from '../import/importMotions.js';
+import { storeTabPeople } from '../people/storeTabPeople.js';
+
+const UNFINISHED_TAB_WATCH_DAYS = 30;
+
+/** Returns the level that an operator or moderator chose, never one that was inferred. */
+export function getConfirmedLevel(tournament) {
+  return tournament.fieldOrigins.level === 'operator' ? tournament.level : null;
+}
+
+function groupMotionIds(records, placements) {
+  const motionIds = {};
+  records.forEach(({ roundOrder }, index) => {
+    (motionIds[roundOrder] ??= []).push(placements[index]?.motionId ?? null);
+  });
+  return motionIds;
+}
+
+/**
+ * Publishes the motions of `tab`, or of its preview, and settles its submissions as Imported.
+ * `defaults` fill the tournament's empty fields and `corrections` overwrite them.
+ */
+export async function publishTabMotions(
+  client,
+  tab,
+  { sourceName, credit, defaults, corrections = {}, needsPeople = false },
+) {
+  const address = parseTabAddress(tab.url);
+  await lockLibrary(client);
+  const storedTab = await upsertTab(client, address);
+  const tabSourceName = storedTab.sourceName ?? sourceName ?? address.key;
+  const records = createMotionRecords(tab);
+  const { placements, ...counts } = await importMotions(client, {
+    sourceName: tabSourceName,
+    credit,
+    records,
+    defaults,
+    tournamentId: storedTab.tournamentId,
+    // Divisions often share motions, but each has its own tab, level and people.
+    excludedTournamentIds: storedTab.tournamentId
+      ? []
+      : await findOtherTabTournamentIds(client, tab.name),
+  });
+  const { tournamentId } = placements.find(Boolean);
+  const tournament = await correctTournament(client, tournamentId, corrections);
+  const { id: sourceId } = await findSourceByName(client, tabSourceName);
+
+  const watchDays = tab.isFinished ? null : UNFINISHED_TAB_WATCH_DAYS;
+  await markTabImported(client, storedTab.id, {
+    name: tab.name,
+    sourceId,
+    tournamentId,
+    needsPeople,
+    watchDays,
+  });
+  await addReviewedDigests(client, storedTab.id, tab.pageDigests);
+  await deleteTabPreview(client, storedTab.id);
+  await settleSubmissions(client, storedTab.id, { status: 'Imported' });
+  return {
+    ...counts,
+    tabId: storedTab.id,
+    sourceId,
+    tournament,
+    motionIds: groupMotionIds(records, placements),
+  };
+}
+
+/** As publishTabMotions, and stores the people too. Adds { speakerCount, judgeCount } to the result. */
+export async function publishTab(client, tab, options) {
+  const result = await publishTabMotions(client, tab, options);
+  const { tournament, sourceId, motionIds } = result;
+  const peopleCounts = await storeTabPeople(client, {
+    tournamentId: tournament.id,
+    sourceId,
+    tab,
+    motionIds,
+    confirmedLevel: getConfirmedLevel(tournament),
+  });
+  return { ...result, ...peopleCounts };
+}
+
+/** Imports a tab from readTab without review, inside the caller's transaction. */
+export async function importTab(client, tab, options = {}) {
+  const result = await publishTab(client, tab, options);
+  await scheduleDailyRead(client, result.tabId);
+  return result;
+}
