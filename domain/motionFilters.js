@@ -1,16 +1,33 @@
-const LIST_FILTERS = ['topic', 'format', 'level', 'region', 'wording'];
-const BOOLEAN_FILTERS = ['hasInfoslide', 'hasResults', 'hasVideo'];
-const YEAR_FILTERS = ['yearFrom', 'yearTo'];
-const FILTER_NAMES = [...LIST_FILTERS, ...BOOLEAN_FILTERS, ...YEAR_FILTERS];
+import { FORMATS, LEVELS, REGIONS, TOPICS, UNKNOWN_FACET_VALUE, WORDINGS } from './facets.js';
 
-/** Reads the active filters from a screen's address parameters, which are all strings. */
+function parseList(text, allowedValues) {
+  const values = text.split(',').filter((value) => allowedValues.includes(value));
+  return values.length > 0 ? values : undefined;
+}
+
+const parseBoolean = (text) => text === 'true';
+const parseYear = (text) => (/^[1-9]\d{3}$/.test(text) ? Number(text) : undefined);
+
+const FILTER_PARSERS = {
+  format: (text) => parseList(text, FORMATS),
+  topic: (text) => parseList(text, [...TOPICS, UNKNOWN_FACET_VALUE]),
+  level: (text) => parseList(text, [...LEVELS, UNKNOWN_FACET_VALUE]),
+  region: (text) => parseList(text, [...REGIONS, UNKNOWN_FACET_VALUE]),
+  wording: (text) => parseList(text, WORDINGS),
+  hasInfoslide: parseBoolean,
+  hasResults: parseBoolean,
+  hasVideo: parseBoolean,
+  yearFrom: parseYear,
+  yearTo: parseYear,
+};
+const FILTER_NAMES = Object.keys(FILTER_PARSERS);
+
+/** Reads the active filters from a screen's address parameters, ignoring invalid values. */
 export function parseFilterParams(params = {}) {
   const filters = {};
-  for (const name of FILTER_NAMES.filter((filterName) => params[filterName])) {
-    const text = String(params[name]);
-    if (LIST_FILTERS.includes(name)) filters[name] = text.split(',');
-    else if (BOOLEAN_FILTERS.includes(name)) filters[name] = text === 'true';
-    else filters[name] = Number(text);
+  for (const [name, parseValue] of Object.entries(FILTER_PARSERS)) {
+    const value = params[name] ? parseValue(String(params[name])) : undefined;
+    if (value !== undefined) filters[name] = value;
   }
   return filters;
 }

@@ -12,5 +12,5 @@ export function formatTournamentTitle(name, year) {
 
 /** Returns where a motion was set, or an empty string for a generated one. */
 export function formatMotionOrigin({ tournamentName, year, roundLabel }) {
-  return joinDetails([tournamentName && formatTournamentTitle(tournamentName, year), roundLabel]);
+  return joinDetails([roundLabel, tournamentName && formatTournamentTitle(tournamentName, year)]);
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { countActiveFilters } from '../../domain/motionFilters.js';
-import { GUTTER } from '../../styles/metrics';
-import { Chip } from '../ui';
+import createThemedStyles from '../../styles/createThemedStyles';
+import { GUTTER, RADII } from '../../styles/metrics';
+import { Chip, IconButton } from '../ui';
 import { MAIN_FILTER_GROUPS } from './filterGroups';
 import FilterSheet, { MORE_FILTERS_SECTION } from './FilterSheet';
 
@@ -15,6 +16,7 @@ function describeSelection(options, values = []) {
 
 /** One chip a facet, showing what is chosen. Each opens the Filter sheet at its facet. */
 export default function FilterBar({ filters, motionQuery, onChange }) {
+  const styles = useStyles();
   const [openSection, setOpenSection] = useState(null);
   const otherFilterCount =
     countActiveFilters(filters) - countActiveFilters(filters, MAIN_FILTER_NAMES);
@@ -24,12 +26,11 @@ export default function FilterBar({ filters, motionQuery, onChange }) {
     onChange(nextFilters);
   }
   return (
-    <>
+    <View style={styles.bar}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        style={styles.bar}
         contentContainerStyle={styles.chips}
       >
         {MAIN_FILTER_GROUPS.map(({ name, title, options }) => (
@@ -42,14 +43,15 @@ export default function FilterBar({ filters, motionQuery, onChange }) {
             onPress={() => setOpenSection(name)}
           />
         ))}
-        <Chip
-          icon="options-outline"
-          label="More filters"
-          detail={otherFilterCount > 0 && String(otherFilterCount)}
-          isSelected={otherFilterCount > 0}
-          onPress={() => setOpenSection(MORE_FILTERS_SECTION)}
-        />
       </ScrollView>
+      <IconButton
+        icon="options-outline"
+        label={otherFilterCount > 0 ? `More filters, ${otherFilterCount} chosen` : 'More filters'}
+        size={22}
+        color={otherFilterCount > 0 ? 'onSelected' : 'text'}
+        style={[styles.moreButton, otherFilterCount > 0 && styles.activeMoreButton]}
+        onPress={() => setOpenSection(MORE_FILTERS_SECTION)}
+      />
       {openSection && (
         <FilterSheet
           filters={filters}
@@ -59,11 +61,18 @@ export default function FilterBar({ filters, motionQuery, onChange }) {
           onClose={() => setOpenSection(null)}
         />
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -GUTTER },
-  chips: { gap: 8, paddingHorizontal: GUTTER },
-});
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: -GUTTER },
+  chips: { gap: 8, paddingLeft: GUTTER },
+  moreButton: {
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  activeMoreButton: { borderColor: colors.selected, backgroundColor: colors.selected },
+}));

@@ -24,16 +24,18 @@ export default function MotionFeed({ search, feed, selectedMotionId, onSelectMot
   }, [serializedQuery]);
 
   const { highlight } = feed;
+  const isInfoslideSearch = Boolean(search.motionQuery.searchIn);
   const renderMotion = useCallback(
     ({ item }) => (
       <MotionCard
         motion={item}
         highlight={highlight}
+        showsInfoslideExcerpt={isInfoslideSearch}
         isSelected={item.id === selectedMotionId}
         onPress={onSelectMotion}
       />
     ),
-    [highlight, selectedMotionId, onSelectMotion],
+    [highlight, isInfoslideSearch, selectedMotionId, onSelectMotion],
   );
 
   const refetchLibrary = () => queryClient.invalidateQueries({ queryKey: ['library'] });

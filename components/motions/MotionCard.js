@@ -6,10 +6,18 @@ import { RADII } from '../../styles/metrics';
 import SaveMotionButton from '../saved/SaveMotionButton';
 import { Badge, Card, Touchable, Typography } from '../ui';
 import FacetBadges from './FacetBadges';
+import InfoslideExcerpt from './InfoslideExcerpt';
 import MarkedText from './MarkedText';
 
 /** `onPress` receives the motion. `action` replaces the Save button in the corner. */
-function MotionCard({ motion, highlight = null, isSelected, action, onPress }) {
+function MotionCard({
+  motion,
+  highlight = null,
+  showsInfoslideExcerpt,
+  isSelected,
+  action,
+  onPress,
+}) {
   const origin = formatMotionOrigin(motion);
   return (
     <Card testID="motion-card" isSelected={isSelected} style={styles.card}>
@@ -20,6 +28,9 @@ function MotionCard({ motion, highlight = null, isSelected, action, onPress }) {
         style={styles.content}
       >
         <MarkedText variant="cardTitle" segments={markMatches(motion.text, highlight)} />
+        {showsInfoslideExcerpt && (
+          <InfoslideExcerpt text={motion.infoslide} highlight={highlight} />
+        )}
         {Boolean(origin) && (
           <Typography variant="caption" color="faint">
             {origin}

@@ -3,9 +3,10 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
+import { NewMotionsProvider } from '../../context/NewMotionsContext';
+import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import useDeferredScreens from '../../hooks/useDeferredScreens';
-import { NewMotionsProvider } from '../../context/NewMotionsContext';
 import { createDeepLinkOptions } from './deepLinks';
 import DeferredScreen from './DeferredScreen';
 import { STACK_ROUTES } from './routes';
@@ -21,7 +22,8 @@ const DOCUMENT_TITLE = {
 
 export default function RootNavigator() {
   const { scheme, colors } = useTheme();
-  const [deepLinkOptions] = useState(createDeepLinkOptions);
+  const { api } = useServices();
+  const [deepLinkOptions] = useState(() => createDeepLinkOptions(api.baseUrl));
   // Starts the download now, so that the first tap does not wait for it.
   useDeferredScreens();
 

@@ -5,9 +5,10 @@ function mapRoutesToPaths(routes) {
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 }
 
-export function createDeepLinkOptions() {
+/** Links open in the app by its own scheme, or by the address of the web app beside the API. */
+export function createDeepLinkOptions(apiBaseUrl) {
   return {
-    prefixes: [createURL('/')],
+    prefixes: [createURL('/'), apiBaseUrl.replace(/api$/, '')],
     config: {
       initialRouteName: 'Tabs',
       screens: {
