@@ -3,10 +3,10 @@ import { FORMATS } from '../facets.js';
 import { findDescriptionError, findNameError, normalizeListText } from '../lists/listDetails.js';
 
 const MAX_ID_LENGTH = 64;
-const MAX_LABEL_LENGTH = 500;
+const MAX_LABEL_LENGTH = 1000;
 const MAX_TOPIC_COUNT = 20;
 const MAX_TEXT_LENGTH = 5000;
-const MAX_INFOSLIDE_LENGTH = 20_000;
+const MAX_INFOSLIDE_LENGTH = 40_000;
 const MAX_SENT_LIST_COUNT = 1000;
 const EARLIEST_TIME = Date.UTC(1900, 0, 1);
 
