@@ -1,3 +1,40 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { createListFiles } from '../services/lists/listFiles';
+import { createListStore } from '../services/lists/listStore';
+import { createSyncScheduler } from '../services/lists/syncScheduler';
+import createRequiredContext from './createRequiredContext';
+import { useServices } from './ServicesContext';
+import { useSession } from './SessionContext';
+
+const [SavedListsContext, useSavedListsContext] = createRequiredContext('SavedLists');
+export { useSavedListsContext };
+
+/** Provides { store, scheduler }. The value never changes: components subscribe to the store. */
 export function SavedListsProvider({ children }) {
-  return children;
+  const { api } = useServices();
+  const userId = useSession().user?.id ?? null;
+  const [value] = useState(() => {
+    const store = createListStore(createListFiles());
+    return { store, scheduler: createSyncScheduler(api, store) };
+  });
+  const { store, scheduler } = value;
+
+  // A layout effect, so that no frame shows one account the lists of another.
+  useLayoutEffect(() => {
+    scheduler.startSyncing(userId);
+    return scheduler.stopSyncing;
+  }, [scheduler, userId]);
+
+  useEffect(() => store.followExternalWrites(), [store]);
+  useEffect(
+    () => focusManager.subscribe((isFocused) => isFocused && scheduler.syncLists()),
+    [scheduler],
+  );
+  useEffect(
+    () => onlineManager.subscribe((isOnline) => isOnline && scheduler.syncLists()),
+    [scheduler],
+  );
+
+  return <SavedListsContext value={value}>{children}</SavedListsContext>;
 }

@@ -10,13 +10,28 @@ export class File {
     this.uri = `${directory.uri}/${name}`;
   }
 
+  get exists() {
+    return storedFiles.has(this.uri);
+  }
+
   async text() {
+    return this.textSync();
+  }
+
+  textSync() {
     if (!storedFiles.has(this.uri)) throw new Error(`File "${this.uri}" does not exist`);
     return storedFiles.get(this.uri);
   }
 
   write(text) {
     writeFile(this.uri, text);
+  }
+
+  move(destination) {
+    if (destination.exists) throw new Error(`File "${destination.uri}" already exists`);
+    storedFiles.set(destination.uri, this.textSync());
+    this.delete();
+    this.uri = destination.uri;
   }
 
   delete() {

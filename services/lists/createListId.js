@@ -1,0 +1,1 @@
+export { randomUUID as createListId } from 'expo-crypto';

@@ -1,0 +1,88 @@
+import { clearPageCache } from '../library/pageCache';
+import {
+  buildDamagedKey,
+  DamagedEntryError,
+  decodeEntry,
+  encodeEntry,
+  parseEntryKey,
+} from './entryFormat';
+
+/**
+ * Mirrors `files` in memory as entries of { key, ownerId, kind, listId, value }, and calls
+ * `onChange` after each read or write. An entry that cannot be read has no `value`.
+ */
+export function createEntryStore(files, onChange) {
+  const entries = new Map();
+  let taskQueue = Promise.resolve();
+
+  // Tasks run in sequence, so that a slow read cannot replace the result of a later write.
+  function enqueueTask(task) {
+    const result = taskQueue.then(task).finally(onChange);
+    taskQueue = result.catch(() => {});
+    return result;
+  }
+
+  function cacheValue(key, value) {
+    if (value === undefined) entries.delete(key);
+    else entries.set(key, { ...parseEntryKey(key), value });
+  }
+
+  async function readEntry(key) {
+    try {
+      const text = await files.readText(key);
+      cacheValue(key, text === undefined ? undefined : decodeEntry(key, text));
+    } catch {
+      entries.set(key, parseEntryKey(key));
+    }
+  }
+
+  // Only pending changes need keeping: the server has the other kinds.
+  async function preserveDamagedText(key, text) {
+    const { ownerId, kind, listId } = parseEntryKey(key);
+    if (kind !== 'pending') return;
+    const damagedKey = buildDamagedKey(ownerId, listId);
+    await files.updateText(damagedKey, () => text);
+    await readEntry(damagedKey);
+  }
+
+  async function writeEntry(key, transform, damagedText) {
+    let value;
+    await files.updateText(key, (text) => {
+      const isUsable = text !== undefined && text !== damagedText;
+      value = transform(isUsable ? decodeEntry(key, text) : undefined);
+      return value && encodeEntry(value);
+    });
+    cacheValue(key, value);
+  }
+
+  async function writeEntryWithRecovery(key, transform) {
+    try {
+      await writeEntry(key, transform);
+    } catch (error) {
+      if (error instanceof DamagedEntryError) await preserveDamagedText(key, error.text);
+      else await clearPageCache();
+      await writeEntry(key, transform, error.text);
+    }
+  }
+
+  async function readAllEntries() {
+    await Promise.all((await files.listKeys()).map(readEntry));
+  }
+
+  async function deleteEntries(shouldDelete) {
+    for (const { key } of [...entries.values()].filter(shouldDelete)) {
+      await files.updateText(key, () => undefined);
+      entries.delete(key);
+    }
+  }
+
+  return {
+    listEntries: () => [...entries.values()],
+    getValue: (key) => entries.get(key)?.value,
+    loadEntries: () => enqueueTask(readAllEntries),
+    reloadEntry: (key) => enqueueTask(() => readEntry(key)),
+    /** Stores `transform(storedValue)`. Undefined stands for no entry, both ways. */
+    updateEntry: (key, transform) => enqueueTask(() => writeEntryWithRecovery(key, transform)),
+    removeEntries: (shouldDelete) => enqueueTask(() => deleteEntries(shouldDelete)),
+  };
+}
