@@ -10,6 +10,7 @@
     <meta name="theme-color" content="#f8fafc" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0b0e1e" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/icon-192.png" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <title>Crossbench</title>
     <style>
@@ -30,7 +31,7 @@
         scrollbar-width: thin;
         scrollbar-color: #8b9bb580 transparent;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #7b61ff;
         outline-offset: -2px;
       }
