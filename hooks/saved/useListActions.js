@@ -10,6 +10,10 @@ const WRITE_FAILED_SNACKBAR = {
   tone: 'error',
   message: "Couldn't store that change. This device may be full.",
 };
+const REMOVAL_FAILED_SNACKBAR = {
+  tone: 'error',
+  message: "The lists couldn't be taken off this device.",
+};
 
 function createListActions({ store, scheduler }, showSnackbar) {
   function getOwnerId(list) {
@@ -83,7 +87,19 @@ function createListActions({ store, scheduler }, showSnackbar) {
     editList(id, (list, now) => edits.moveMotion(list, motion.id, targetIndex, now));
   }
 
-  return { createLists, updateListDetails, deleteList, addMotion, removeMotion, moveMotion };
+  function removeOwnerLists(ownerId) {
+    return store.removeOwnerLists(ownerId).catch(() => showSnackbar(REMOVAL_FAILED_SNACKBAR));
+  }
+
+  return {
+    createLists,
+    updateListDetails,
+    deleteList,
+    addMotion,
+    removeMotion,
+    moveMotion,
+    removeOwnerLists,
+  };
 }
 
 /** Returns the functions that change lists. Each shows its own confirmation or failure. */

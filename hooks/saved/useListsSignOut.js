@@ -1,16 +1,11 @@
 import { useSavedListsContext } from '../../context/SavedListsContext';
 import { useSession } from '../../context/SessionContext';
-import { useShowSnackbar } from '../../context/SnackbarContext';
-
-const REMOVAL_FAILED_SNACKBAR = {
-  tone: 'error',
-  message: "Your lists couldn't be taken off this device.",
-};
+import useListActions from './useListActions';
 
 export default function useListsSignOut() {
   const { store, scheduler } = useSavedListsContext();
   const { user } = useSession();
-  const showSnackbar = useShowSnackbar();
+  const { removeOwnerLists } = useListActions();
 
   /** Resolves to true when nothing is left unsent. */
   async function syncBeforeSignOut() {
@@ -20,7 +15,7 @@ export default function useListsSignOut() {
 
   async function removeAccountLists() {
     scheduler.stopSyncing();
-    await store.removeOwnerLists(user?.id).catch(() => showSnackbar(REMOVAL_FAILED_SNACKBAR));
+    await removeOwnerLists(user?.id);
   }
 
   return { syncBeforeSignOut, removeAccountLists };

@@ -1,5 +1,82 @@
-import { Page } from '../../components/layout';
+import { useCallback, useState } from 'react';
+import { CardList, Page, SplitView } from '../../components/layout';
+import ListCard from '../../components/saved/ListCard';
+import ListContents from '../../components/saved/ListContents';
+import ListFormDialog from '../../components/saved/ListFormDialog';
+import LoadedLists from '../../components/saved/LoadedLists';
+import OtherAccountLists from '../../components/saved/status/OtherAccountLists';
+import StorageBanners from '../../components/saved/status/StorageBanners';
+import SyncStatus from '../../components/saved/status/SyncStatus';
+import { Button, EmptyState } from '../../components/ui';
+import useListActions from '../../hooks/saved/useListActions';
+import useSavedLists from '../../hooks/saved/useSavedLists';
+import useIsTablet from '../../hooks/useIsTablet';
+import { useSavedListsContext } from '../../context/SavedListsContext';
 
-export default function SavedScreen() {
-  return <Page title="Saved" />;
+export default function SavedScreen({ navigation, route }) {
+  const isTablet = useIsTablet();
+  const lists = useSavedLists();
+  const { scheduler } = useSavedListsContext();
+  const { createLists } = useListActions();
+  const [isCreating, setIsCreating] = useState(false);
+  const selectedList = lists.find(({ id }) => id === route.params?.selectedId) ?? lists[0];
+
+  const openList = useCallback(
+    (listId) =>
+      isTablet
+        ? navigation.setParams({ selectedId: listId })
+        : navigation.navigate('SavedList', { listId }),
+    [isTablet, navigation],
+  );
+
+  function createList(details) {
+    const result = createLists([details]);
+    if (!result) return;
+    setIsCreating(false);
+    if (isTablet) openList(result.listIds[0]);
+  }
+
+  const newListAction = { icon: 'add', label: 'New list', onPress: () => setIsCreating(true) };
+  const listPane = (
+    <CardList
+      data={lists}
+      onRefresh={scheduler.syncLists}
+      header={
+        <>
+          <StorageBanners />
+          <OtherAccountLists />
+          <SyncStatus />
+        </>
+      }
+      renderItem={({ item }) => (
+        <ListCard list={item} isSelected={isTablet && item === selectedList} onPress={openList} />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="bookmark-outline"
+          title="Create your first list"
+          message="Gather motions for a training block or a tournament. Lists work offline, too."
+          action={{ variant: 'main', ...newListAction }}
+        />
+      }
+    />
+  );
+  return (
+    <Page
+      title="Saved"
+      actions={selectedList && <Button isCompact variant="plain" {...newListAction} />}
+    >
+      <LoadedLists>
+        {selectedList ? (
+          <SplitView
+            list={listPane}
+            detail={<ListContents key={selectedList.id} list={selectedList} />}
+          />
+        ) : (
+          listPane
+        )}
+      </LoadedLists>
+      {isCreating && <ListFormDialog onSubmit={createList} onClose={() => setIsCreating(false)} />}
+    </Page>
+  );
 }

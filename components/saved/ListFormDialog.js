@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { listDetailsSchema } from '../../domain/schemas/lists.js';
+import { Button, ButtonRow, Dialog, FormField } from '../ui';
+import DiscardDialog from '../ui/surfaces/DiscardDialog';
+
+/** Asks for the name and description of `list`, or of a new list when there is none. */
+export default function ListFormDialog({ list, onSubmit, onClose }) {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(listDetailsSchema),
+    defaultValues: { name: list?.name ?? '', description: list?.description ?? '' },
+  });
+  const submitForm = handleSubmit((details) => onSubmit(details));
+
+  return (
+    <Dialog
+      title={list ? 'Edit list' : 'New list'}
+      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <FormField
+        autoFocus
+        control={control}
+        name="name"
+        label="List name"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <FormField multiline control={control} name="description" label="Description (optional)" />
+      <ButtonRow>
+        <Button variant="outline" label="Cancel" onPress={onClose} />
+        <Button label={list ? 'Save' : 'Create'} onPress={submitForm} />
+      </ButtonRow>
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          message="It hasn't been saved."
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatCount } from '../../domain/display.js';
+import useListActions from '../../hooks/saved/useListActions';
+import createThemedStyles from '../../styles/createThemedStyles';
+import { RADII } from '../../styles/metrics';
+import { ConfirmDialog, Icon, Touchable, Typography } from '../ui';
+import ListFormDialog from './ListFormDialog';
+import ShareListSheet from './sharing/ShareListSheet';
+
+function ToolbarButton({ icon, iconColor = 'accentText', label, ...props }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={`${label} list`} style={styles.button} {...props}>
+      <Icon name={icon} color={iconColor} />
+      <Typography variant="badge">{label}</Typography>
+    </Touchable>
+  );
+}
+
+export default function ListToolbar({ list, onDelete }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { updateListDetails, deleteList } = useListActions();
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  function saveDetails(details) {
+    updateListDetails(list, details);
+    closeDialog();
+  }
+  function confirmDeletion() {
+    onDelete?.();
+    deleteList(list);
+  }
+  return (
+    <View style={styles.toolbar}>
+      <ToolbarButton icon="create-outline" label="Edit" onPress={() => setOpenDialog('edit')} />
+      <ToolbarButton
+        icon="swap-vertical"
+        label="Reorder"
+        disabled={list.motions.length < 2}
+        onPress={() => navigation.navigate('ReorderList', { listId: list.id })}
+      />
+      <ToolbarButton icon="share-outline" label="Share" onPress={() => setOpenDialog('share')} />
+      <ToolbarButton
+        icon="trash-outline"
+        iconColor="danger"
+        label="Delete"
+        onPress={() => setOpenDialog('delete')}
+      />
+      {openDialog === 'edit' && (
+        <ListFormDialog list={list} onSubmit={saveDetails} onClose={closeDialog} />
+      )}
+      {openDialog === 'share' && <ShareListSheet list={list} onClose={closeDialog} />}
+      {openDialog === 'delete' && (
+        <ConfirmDialog
+          isDestructive
+          title={`Delete ${list.name}?`}
+          message={`This list holds ${formatCount(list.motions.length, 'motion')}. Deleting it can't be undone.`}
+          confirmLabel="Delete"
+          onConfirm={confirmDeletion}
+          onCancel={closeDialog}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginBottom: 4 },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 4,
+    minWidth: 64,
+    paddingVertical: 10,
+    paddingHorizontal: 6,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
+import { TYPE_SCALE } from '../../../styles/typeScale';
+import { Card, Icon, IconButton, Typography } from '../../ui';
+
+const LINE_COUNT = 3;
+const ROW_GAP = 10;
+const CARD_BORDER_HEIGHT = 2;
+const TEXT_PADDING = 24;
+
+/** Dragging needs rows of one height, which grows with the text size. */
+export function computeRowHeight(fontScale) {
+  const textHeight = Math.ceil(LINE_COUNT * TYPE_SCALE.label.lineHeight * fontScale) + TEXT_PADDING;
+  return Math.max(textHeight, 2 * MIN_TOUCH_SIZE) + CARD_BORDER_HEIGHT + ROW_GAP;
+}
+
+function ReorderRow({
+  motion,
+  index,
+  rowCount,
+  rowHeight,
+  isPlaceholder,
+  isLifted,
+  onMove,
+  onGrab,
+}) {
+  function grabRow() {
+    onGrab(motion, index);
+    return false;
+  }
+  return (
+    <View style={[styles.row, { height: rowHeight }, isPlaceholder && styles.placeholder]}>
+      <Card
+        role="group"
+        aria-label={`${index + 1}. ${motion.text}`}
+        testID="reorder-row"
+        isSelected={isLifted}
+        style={styles.card}
+      >
+        <View>
+          <IconButton
+            icon="chevron-up"
+            label="Move up"
+            size={20}
+            color="accentText"
+            disabled={index === 0}
+            onPress={() => onMove(motion, index - 1)}
+          />
+          <IconButton
+            icon="chevron-down"
+            label="Move down"
+            size={20}
+            color="accentText"
+            disabled={index === rowCount - 1}
+            onPress={() => onMove(motion, index + 1)}
+          />
+        </View>
+        <Typography variant="label" numberOfLines={LINE_COUNT} style={styles.text}>
+          <Typography variant="label" color="faint">{`${index + 1}. `}</Typography>
+          {motion.text}
+        </Typography>
+        <View
+          aria-hidden
+          testID="drag-handle"
+          onStartShouldSetResponder={grabRow}
+          style={styles.handle}
+        >
+          <Icon name="reorder-three" size={26} color="faint" />
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+export default memo(ReorderRow);
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: ROW_GAP / 2 },
+  placeholder: { opacity: 0.25 },
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, padding: 0 },
+  text: { flex: 1 },
+  handle: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 52,
+    cursor: 'pointer',
+    touchAction: 'none',
+  },
+});

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import useShareLink from '../../../hooks/saved/useShareLink';
+import useCopyText from '../../../hooks/useCopyText';
+import { Banner, Button, ButtonRow, Card, ConfirmDialog, Typography } from '../../ui';
+
+function ErrorBanner({ error, action }) {
+  const message =
+    error.status === 404 ? "This list hasn't reached your account yet." : error.message;
+  return <Banner tone="danger" icon="alert-circle-outline" message={message} action={action} />;
+}
+
+export default function ShareLink({ listId }) {
+  const { query, mutation, createLink, revokeLink } = useShareLink(listId);
+  const copyText = useCopyText();
+  const [isConfirmingRevoke, setIsConfirmingRevoke] = useState(false);
+  const url = query.data?.url;
+
+  function confirmRevoke() {
+    setIsConfirmingRevoke(false);
+    revokeLink();
+  }
+  if (query.isLoadingError) {
+    return (
+      <ErrorBanner
+        error={query.error}
+        action={{ label: 'Retry', onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return (
+    <>
+      {mutation.isError && <ErrorBanner error={mutation.error} />}
+      {url ? (
+        <>
+          <Card>
+            <Typography selectable variant="chip" color="accentText">
+              {url}
+            </Typography>
+          </Card>
+          <ButtonRow>
+            <Button icon="link" label="Copy link" onPress={() => copyText(url, 'Link copied')} />
+            <Button
+              variant="danger"
+              label="Revoke link"
+              isLoading={mutation.isPending}
+              onPress={() => setIsConfirmingRevoke(true)}
+            />
+          </ButtonRow>
+        </>
+      ) : (
+        <Button
+          icon="link"
+          label="Create link"
+          isLoading={query.isPending || mutation.isPending}
+          onPress={createLink}
+        />
+      )}
+      {isConfirmingRevoke && (
+        <ConfirmDialog
+          isDestructive
+          title="Revoke this link?"
+          message="It will stop working for everyone. Copies that people have saved stay theirs."
+          confirmLabel="Revoke"
+          onConfirm={confirmRevoke}
+          onCancel={() => setIsConfirmingRevoke(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { Page } from '../../components/layout';
+import MissingList from '../../components/saved/MissingList';
+import ReorderableMotions from '../../components/saved/reorder/ReorderableMotions';
+import { Button } from '../../components/ui';
+import useSavedList from '../../hooks/saved/useSavedList';
+import useGoBack from '../../hooks/useGoBack';
+
+export default function ReorderListScreen({ route }) {
+  const list = useSavedList(route.params.listId);
+  const goBack = useGoBack();
+  return (
+    <Page title="Reorder" footer={list && <Button label="Done" onPress={goBack} />}>
+      {list ? <ReorderableMotions list={list} /> : <MissingList />}
+    </Page>
+  );
+}
