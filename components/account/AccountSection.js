@@ -1,3 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSession } from '../../context/SessionContext';
+import { Row, RowGroup } from '../ui';
+import ProfileCard from './ProfileCard';
+import SignOutRow from './SignOutRow';
+
 export default function AccountSection() {
-  return null;
+  const navigation = useNavigation();
+  const { user } = useSession();
+  return (
+    <>
+      <ProfileCard user={user} />
+      {user && (
+        <RowGroup>
+          <Row
+            icon="key-outline"
+            label="Reset password"
+            onPress={() => navigation.navigate('ResetPassword')}
+          />
+          <Row
+            icon="trash-outline"
+            iconColor="danger"
+            label="Delete account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+          <SignOutRow />
+        </RowGroup>
+      )}
+    </>
+  );
 }

@@ -1,0 +1,59 @@
+import { useServices } from '../../../context/ServicesContext';
+import { useSession } from '../../../context/SessionContext';
+import { MIN_PASSWORD_LENGTH, setPasswordSchema } from '../../../domain/schemas/accounts.js';
+import useAccountForm from '../../../hooks/account/useAccountForm';
+import useCompleteSignIn from '../../../hooks/account/useCompleteSignIn';
+import { FormField, IconButton } from '../../ui';
+import { ReadOnlyEmailField } from './EmailField';
+import FormContainer from './FormContainer';
+import PasswordField from './PasswordField';
+import ResendCodeButton from './ResendCodeButton';
+import SubmitButton from './SubmitButton';
+
+export default function SetPasswordForm({ email, submitLabel, successMessage, onChangeEmail }) {
+  const { api } = useServices();
+  const { user } = useSession();
+  const completeSignIn = useCompleteSignIn();
+  const form = useAccountForm({
+    schema: setPasswordSchema,
+    defaultValues: { email, code: '', password: '' },
+    async onSubmit(body) {
+      await completeSignIn(await api.request('POST', '/auth/password', { body }), successMessage);
+    },
+  });
+  const changeEmailButton = !user && (
+    <IconButton
+      icon="pencil"
+      label="Use another address"
+      color="accentText"
+      size={20}
+      onPress={onChangeEmail}
+    />
+  );
+  return (
+    <FormContainer>
+      <ReadOnlyEmailField value={email} trailing={changeEmailButton} />
+      <FormField
+        autoFocus
+        control={form.control}
+        name="code"
+        label="Code"
+        icon="keypad-outline"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        label="New password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        autoComplete="new-password"
+        onSubmitEditing={form.submitForm}
+      />
+      <SubmitButton form={form} label={submitLabel} />
+      <ResendCodeButton email={email} />
+    </FormContainer>
+  );
+}

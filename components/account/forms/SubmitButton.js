@@ -1,0 +1,13 @@
+import { Banner, Button } from '../../ui';
+
+/** Submits a `form` of useAccountForm, beneath the error that belongs to none of its fields. */
+export default function SubmitButton({ form, ...props }) {
+  return (
+    <>
+      {Boolean(form.formError) && (
+        <Banner tone="danger" icon="alert-circle-outline" message={form.formError} />
+      )}
+      <Button isLoading={form.isSubmitting} onPress={form.submitForm} {...props} />
+    </>
+  );
+}
