@@ -83,5 +83,7 @@ CREATE TABLE record_requests (
   name text NOT NULL,
   details text NOT NULL,
   email text,
+  -- The profile that the request was sent from, if any.
+  person_id bigint REFERENCES people ON DELETE SET NULL,
   created_at timestamptz NOT NULL DEFAULT now()
 );

@@ -16,6 +16,8 @@ function createTextSchema(maxLength) {
     .max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
+const personIdSchema = z.string({ error: 'That is not a record.' }).regex(/^[1-9]\d{0,17}$/);
+
 export const peopleQuerySchema = tournamentQuerySchema
   .extend({ role: z.enum(['Debater', 'Judge'], 'Choose Debater or Judge.').optional() })
   .refine(({ q = '' }) => isSearchable(q), { error: SHORT_SEARCH_MESSAGE, path: ['q'] });
@@ -25,6 +27,7 @@ export const recordRequestQuerySchema = tournamentQuerySchema.pick({ page: true 
 export const recordRequestSchema = z
   .object(
     {
+      personId: personIdSchema.optional(),
       kind: z.enum(['Correction', 'Removal'], 'Choose a correction or a removal.'),
       name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter the name as it appears on the tab.'),
       details: createTextSchema(MAX_DETAILS_LENGTH).default(''),
@@ -39,13 +42,18 @@ export const recordRequestSchema = z
     path: ['details'],
   });
 
-export const correctionSchema = z.object({
-  name: createTextSchema(MAX_NAME_LENGTH).default(''),
-  institution: createTextSchema(MAX_NAME_LENGTH).default(''),
-});
+export const correctionSchema = z
+  .object({
+    name: createTextSchema(MAX_NAME_LENGTH).default(''),
+    institution: createTextSchema(MAX_NAME_LENGTH).default(''),
+  })
+  .refine(({ name, institution }) => name !== '' || institution !== '', {
+    error: 'Enter the correct name or institution.',
+    path: ['name'],
+  });
 
 const personIdsSchema = z
-  .array(z.string({ error: 'That is not a record.' }).regex(/^[1-9]\d{0,17}$/), {
+  .array(personIdSchema, {
     error: `Choose from 1 to ${MAX_RECORD_COUNT} records.`,
   })
   .min(1)
@@ -55,12 +63,7 @@ export const recordDecisionSchema = z.discriminatedUnion(
   'action',
   [
     z.object({ action: z.literal('remove'), personIds: personIdsSchema }),
-    correctionSchema
-      .extend({ action: z.literal('correct'), personIds: personIdsSchema })
-      .refine(({ name, institution }) => name !== '' || institution !== '', {
-        error: 'Enter the correct name or institution.',
-        path: ['name'],
-      }),
+    correctionSchema.safeExtend({ action: z.literal('correct'), personIds: personIdsSchema }),
     z.object({ action: z.literal('close') }),
   ],
   { error: 'Choose remove, correct or close.' },

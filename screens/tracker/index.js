@@ -1,1 +1,5 @@
+export { default as CompareScreen } from './CompareScreen';
+export { default as PersonProfileScreen } from './PersonProfileScreen';
+export { default as RecordRequestReviewScreen } from './RecordRequestReviewScreen';
+export { default as RecordRequestScreen } from './RecordRequestScreen';
 export { default as TrackerScreen } from './TrackerScreen';

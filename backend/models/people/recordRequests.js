@@ -1,10 +1,12 @@
-const REQUEST_FIELDS = 'id, kind, name, details, email, created_at AS "createdAt"';
+const REQUEST_FIELDS =
+  'id, kind, name, details, email, person_id AS "personId", created_at AS "createdAt"';
 
-export async function insertRecordRequest(database, { kind, name, details, email }) {
+export async function insertRecordRequest(database, { kind, name, details, email, personId }) {
   const { rows } = await database.query(
-    `INSERT INTO record_requests (kind, name, details, email) VALUES ($1, $2, $3, nullif($4, ''))
+    `INSERT INTO record_requests (kind, name, details, email, person_id)
+     VALUES ($1, $2, $3, nullif($4, ''), (SELECT id FROM people WHERE id = $5))
      RETURNING ${REQUEST_FIELDS}`,
-    [kind, name, details, email],
+    [kind, name, details, email, personId],
   );
   return rows[0];
 }

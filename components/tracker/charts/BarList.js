@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from '../../../context/ThemeContext';
+import { Button, Card, Typography } from '../../ui';
+
+const COLLAPSED_BAR_COUNT = 5;
+const BAR_HEIGHT = 8;
+
+function Bar({ label, valueText, sampleText, fraction, color }) {
+  const { colors } = useTheme();
+  const shape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${valueText}, ${sampleText}`}
+      style={styles.bar}
+    >
+      <View style={styles.labels}>
+        <View style={styles.description}>
+          <Typography variant="chip">{label}</Typography>
+          <Typography variant="caption" color="faint">
+            {sampleText}
+          </Typography>
+        </View>
+        <Typography variant="button">{valueText}</Typography>
+      </View>
+      {fraction !== null && (
+        <Svg width="100%" height={BAR_HEIGHT}>
+          <Rect {...shape} width="100%" fill={colors.track} />
+          <Rect {...shape} width={`${fraction * 100}%`} fill={colors[color]} />
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+/** A card of horizontal `bars`, each { id, label, valueText, sampleText, fraction (0 to 1, or null) }. */
+export default function BarList({ caption, bars, color = 'teal' }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = bars.length > COLLAPSED_BAR_COUNT + 1;
+  const visibleBars = isCollapsible && !isExpanded ? bars.slice(0, COLLAPSED_BAR_COUNT) : bars;
+  return (
+    <Card style={styles.card}>
+      <Typography variant="caption" color="secondary">
+        {caption}
+      </Typography>
+      {visibleBars.map(({ id, ...bar }) => (
+        <Bar key={id} color={color} {...bar} />
+      ))}
+      {isCollapsible && (
+        <Button
+          isCompact
+          variant="plain"
+          aria-expanded={isExpanded}
+          label={isExpanded ? 'Show fewer' : `Show all ${bars.length}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  bar: { gap: 6 },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+  description: { flex: 1 },
+  toggle: { marginVertical: -8 },
+});

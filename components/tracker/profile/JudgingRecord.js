@@ -1,0 +1,25 @@
+import { formatCount } from '../../../domain/display.js';
+import { Section } from '../../layout';
+import HeadlineStat from './HeadlineStat';
+
+export function listJudgingStats({ chair, panellist, trainee }) {
+  return [
+    { label: 'Chair', value: chair },
+    { label: 'Panellist', value: panellist },
+    { label: 'Trainee', value: trainee },
+  ];
+}
+
+export default function JudgingRecord({ stats }) {
+  const tournamentCount = stats.appearances.filter(({ role }) => role === 'Judge').length;
+  return (
+    <Section title="Judging">
+      <HeadlineStat
+        label="Rounds judged"
+        value={stats.roundsJudged}
+        caption={`At ${formatCount(tournamentCount, 'tournament')}`}
+        stats={listJudgingStats(stats.judging)}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../domain/display.js';
+import { formatPoints, formatRecord } from '../../../domain/tracker/statText.js';
+import { Button, Card, Typography } from '../../ui';
+
+export default function WeakestTopic({ topic }) {
+  const navigation = useNavigation();
+  const { name, rounds, pointsPerRound } = topic;
+  const resultText =
+    pointsPerRound === null
+      ? formatRecord(topic)
+      : `${formatPoints(pointsPerRound)} points a round`;
+
+  function openPractice() {
+    navigation.navigate('Tabs', { screen: 'Practice', params: { topic: name } }, { pop: true });
+  }
+  return (
+    <Card>
+      <View style={styles.text}>
+        <Typography variant="overline" color="orange">
+          Weakest topic
+        </Typography>
+        <Typography variant="heading">{name}</Typography>
+        <Typography variant="caption" color="faint">
+          {resultText} over {formatCount(rounds, 'round')}
+        </Typography>
+      </View>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="timer-outline"
+        label="Practise this"
+        onPress={openPractice}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ text: { gap: 2 } });
