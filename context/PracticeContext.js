@@ -1,3 +1,31 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import useRoundLifecycle from '../hooks/practice/useRoundLifecycle';
+import useRoundSignals from '../hooks/practice/useRoundSignals';
+import useScreenWakeLock from '../hooks/practice/useScreenWakeLock';
+import { createRoundStore } from '../services/practice/roundStore';
+import createRequiredContext from './createRequiredContext';
+import { useShowSnackbar } from './SnackbarContext';
+
+export const PAST_ROUNDS_QUERY_KEY = ['pastRounds'];
+
+const WRITE_ERROR_MESSAGE = "This device's storage is full, so this round may not be kept.";
+
+const [PracticeContext, useRoundStore] = createRequiredContext('Practice');
+export { useRoundStore };
+
+/** Holds the round above the navigator, so that it keeps running and ringing on every screen. */
 export function PracticeProvider({ children }) {
-  return children;
+  const queryClient = useQueryClient();
+  const showSnackbar = useShowSnackbar();
+  const [store] = useState(() =>
+    createRoundStore({
+      onPastRoundsChange: () => queryClient.invalidateQueries({ queryKey: PAST_ROUNDS_QUERY_KEY }),
+      onWriteError: () => showSnackbar({ tone: 'error', message: WRITE_ERROR_MESSAGE }),
+    }),
+  );
+  useRoundLifecycle(store);
+  useRoundSignals(store);
+  useScreenWakeLock(store);
+  return <PracticeContext value={store}>{children}</PracticeContext>;
 }

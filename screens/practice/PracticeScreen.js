@@ -1,5 +1,56 @@
-import { Page } from '../../components/layout';
+import { Columns, Page, ScrollContent } from '../../components/layout';
+import FormatSection from '../../components/practice/setup/FormatSection';
+import MotionSection from '../../components/practice/setup/MotionSection';
+import RecentRounds from '../../components/practice/setup/RecentRounds';
+import StartRoundButton from '../../components/practice/setup/StartRoundButton';
+import TimingSection from '../../components/practice/setup/TimingSection';
+import { Skeleton } from '../../components/ui';
+import useFormats from '../../hooks/practice/useFormats';
+import useMotionChoice from '../../hooks/practice/useMotionChoice';
+import usePracticeSettings from '../../hooks/practice/usePracticeSettings';
+import { useIsRoundLoaded } from '../../hooks/practice/useRound';
+import useRoundOptions from '../../hooks/practice/useRoundOptions';
+import useIsTablet from '../../hooks/useIsTablet';
 
 export default function PracticeScreen() {
-  return <Page title="Practice" />;
+  const isTablet = useIsTablet();
+  const isRoundLoaded = useIsRoundLoaded();
+  const { selectedFormat: format, isLoaded: areFormatsLoaded } = useFormats();
+  const { mode } = usePracticeSettings().settings;
+  const options = useRoundOptions(format);
+  const motionChoice = useMotionChoice();
+
+  const isLoaded = isRoundLoaded && areFormatsLoaded;
+  const { prepSeconds, side } = options;
+  const setup = { format, mode, prepSeconds, side, motion: motionChoice.motion };
+  return (
+    <Page
+      title="Practice"
+      footer={
+        isLoaded && <StartRoundButton setup={setup} onStarted={motionChoice.clearChosenMotion} />
+      }
+    >
+      <ScrollContent isWide>
+        {isLoaded ? (
+          <Columns
+            start={
+              <>
+                <MotionSection choice={motionChoice} />
+                {isTablet && <RecentRounds />}
+              </>
+            }
+            end={
+              <>
+                <FormatSection options={options} />
+                <TimingSection />
+                {!isTablet && <RecentRounds />}
+              </>
+            }
+          />
+        ) : (
+          <Skeleton />
+        )}
+      </ScrollContent>
+    </Page>
+  );
 }

@@ -1,8 +1,6 @@
 export const setAudioModeAsync = jest.fn(async () => {});
 export const createAudioPlayer = jest.fn(() => ({
-  play: playAudio,
+  play: jest.fn(),
   seekTo: jest.fn(async () => {}),
+  release: jest.fn(),
 }));
-
-/** The `play` method of every mock player. */
-export const playAudio = jest.fn();

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../domain/timer/durations.js';
+import { getElapsedSeconds } from '../../domain/timer/round.js';
+import { useRoundValue } from '../../hooks/practice/useRound';
+import { Typography } from '../ui';
+
+// DM Sans has no tabular figures, so each character gets a cell of fixed width, in em.
+const CELL_WIDTHS = { ':': 0.3, '-': 0.5 };
+const DIGIT_CELL_WIDTH = 0.7;
+const LINE_HEIGHT = 1.3;
+
+function getCellWidth(character) {
+  return CELL_WIDTHS[character] ?? DIGIT_CELL_WIDTH;
+}
+
+function measureTextWidth(text) {
+  return [...text].reduce((width, character) => width + getCellWidth(character), 0);
+}
+
+function describeTime(seconds, countsUp) {
+  if (countsUp) return `${formatDuration(seconds)} used`;
+  return seconds < 0 ? `${formatDuration(-seconds)} over` : `${formatDuration(seconds)} left`;
+}
+
+/** The ticking time of `slot`, at `maxFontSize` or as large as fits `maxWidth`. */
+export default function ClockDigits({ slot, countsUp, maxFontSize, maxWidth = Infinity }) {
+  const elapsedSeconds = useRoundValue(getElapsedSeconds);
+  const shownSeconds = countsUp ? elapsedSeconds : slot.seconds - elapsedSeconds;
+  const text = formatDuration(shownSeconds);
+  const fontSize = Math.floor(Math.min(maxFontSize, maxWidth / measureTextWidth(text)));
+  // Phones clip glyphs in a short line box, so the leading is removed with a negative margin.
+  const characterStyle = {
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT,
+    marginVertical: (fontSize * (1 - LINE_HEIGHT)) / 2,
+  };
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={describeTime(shownSeconds, countsUp)}
+      style={styles.row}
+    >
+      {[...text].map((character, index) => (
+        <Typography
+          key={index}
+          allowFontScaling={false}
+          variant="hero"
+          align="center"
+          color={elapsedSeconds >= slot.seconds ? 'danger' : 'text'}
+          style={[characterStyle, { width: fontSize * getCellWidth(character) }]}
+        >
+          {character}
+        </Typography>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', pointerEvents: 'none' },
+});

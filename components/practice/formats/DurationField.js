@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Typography } from '../../ui';
+import InputBox from '../../ui/inputs/InputBox';
+
+const UNIT_LABELS = { minutes: 'min', seconds: 'sec' };
+
+function parseDigits(text) {
+  return /^\d*$/.test(text) ? Number(text) : NaN;
+}
+
+/** Minutes and seconds inputs for the form field `name`, whose value is a number of seconds. */
+export default function DurationField({ control, name, label, hint }) {
+  const { field, fieldState } = useController({ control, name });
+  const [texts, setTexts] = useState({
+    minutes: String(Math.floor((field.value || 0) / 60)),
+    seconds: String((field.value || 0) % 60).padStart(2, '0'),
+  });
+  const error = fieldState.error?.message;
+
+  function changeText(unit, text) {
+    const nextTexts = { ...texts, [unit]: text };
+    setTexts(nextTexts);
+    field.onChange(parseDigits(nextTexts.minutes) * 60 + parseDigits(nextTexts.seconds));
+  }
+  return (
+    <View style={styles.field}>
+      <Typography aria-hidden variant="chip" color="secondary">
+        {label}
+      </Typography>
+      <View style={styles.inputs}>
+        {Object.entries(UNIT_LABELS).map(([unit, unitLabel]) => (
+          <View key={unit} style={styles.input}>
+            <InputBox
+              selectTextOnFocus
+              aria-label={`${label}, ${unit}`}
+              inputMode="numeric"
+              maxLength={4}
+              hasError={Boolean(error)}
+              value={texts[unit]}
+              onChangeText={(text) => changeText(unit, text)}
+              trailing={
+                <Typography aria-hidden variant="chip" color="faint" style={styles.unit}>
+                  {unitLabel}
+                </Typography>
+              }
+            />
+          </View>
+        ))}
+      </View>
+      {Boolean(error ?? hint) && (
+        <Typography
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'faint'}
+        >
+          {error ?? hint}
+        </Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  inputs: { flexDirection: 'row', gap: 10 },
+  input: { flex: 1 },
+  unit: { paddingRight: 10 },
+});

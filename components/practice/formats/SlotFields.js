@@ -1,0 +1,56 @@
+import { useController } from 'react-hook-form';
+import { WrapRow } from '../../layout';
+import { Chip, FormField, RowGroup, SwitchRow } from '../../ui';
+import DurationField from './DurationField';
+
+const BELL_FIELD_NAMES = ['protectedStart', 'protectedEnd', 'warningSeconds'];
+
+export default function SlotFields({ form, sides }) {
+  const { control } = form;
+  const { field: sideField } = useController({ control, name: 'side' });
+  const { field: poisField } = useController({ control, name: 'allowsPois' });
+
+  function setAllowsPois(allowsPois) {
+    // A field that is about to be hidden must not keep an invalid value, which would block Done.
+    BELL_FIELD_NAMES.forEach((name) => form.resetField(name));
+    poisField.onChange(allowsPois);
+  }
+  return (
+    <>
+      <FormField control={control} name="name" label="Speech name" autoCapitalize="words" />
+      <WrapRow role="radiogroup" aria-label="Side">
+        {sides.map((side) => (
+          <Chip
+            key={side}
+            role="radio"
+            label={side}
+            isSelected={side === sideField.value}
+            onPress={() => sideField.onChange(side)}
+          />
+        ))}
+      </WrapRow>
+      <DurationField control={control} name="seconds" label="Length" />
+      <RowGroup>
+        <SwitchRow
+          icon="hand-right-outline"
+          label="Points of information"
+          isOn={poisField.value}
+          onChange={setAllowsPois}
+        />
+      </RowGroup>
+      {poisField.value ? (
+        <>
+          <DurationField control={control} name="protectedStart" label="Protected at the start" />
+          <DurationField control={control} name="protectedEnd" label="Protected at the end" />
+        </>
+      ) : (
+        <DurationField
+          control={control}
+          name="warningSeconds"
+          label="Warning bell before the end"
+          hint="Use 0:00 for no warning."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '../../../domain/display.js';
+import { MAX_PREP_SECONDS } from '../../../domain/schemas/practice.js';
+import { describeSlotLengths, formatDuration } from '../../../domain/timer/durations.js';
+import { getFormatGroup } from '../../../domain/timer/formats/formatList.js';
+import useFormats from '../../../hooks/practice/useFormats';
+import { Section, WrapRow } from '../../layout';
+import { Button, Chip, IconButton, Row, RowGroup, Stepper, SwitchRow } from '../../ui';
+
+function SideRow({ side, drawSide, clearSide }) {
+  if (side) {
+    const clearButton = (
+      <IconButton icon="close" label="Clear side" size={20} onPress={clearSide} />
+    );
+    return <Row icon="dice-outline" label={side} description="Your side" trailing={clearButton} />;
+  }
+  const drawButton = (
+    <Button isCompact variant="plain" label="Draw" aria-label="Draw a side" onPress={drawSide} />
+  );
+  return (
+    <Row
+      icon="dice-outline"
+      label="Your side"
+      description="Leave it to chance"
+      trailing={drawButton}
+    />
+  );
+}
+
+/** `options` is the result of useRoundOptions. */
+export default function FormatSection({ options }) {
+  const navigation = useNavigation();
+  const { formats, selectedFormat, selectFormat } = useFormats();
+  const shownFormats = formats.filter(
+    (format) => format === selectedFormat || getFormatGroup(format.id) === 'default',
+  );
+  const hasPrep = options.prepSeconds > 0;
+  return (
+    <Section title="Format">
+      <WrapRow role="radiogroup" aria-label="Timer format">
+        {shownFormats.map((format) => (
+          <Chip
+            key={format.id}
+            role="radio"
+            label={format.name}
+            isSelected={format === selectedFormat}
+            onPress={() => selectFormat(format.id)}
+          />
+        ))}
+        <Chip
+          label="More formats"
+          trailingIcon="chevron-forward"
+          onPress={() => navigation.navigate('PracticeFormats')}
+        />
+      </WrapRow>
+      <RowGroup>
+        <Row
+          icon="list-outline"
+          label={formatCount(selectedFormat.slots.length, 'speech', 'speeches')}
+          description={describeSlotLengths(selectedFormat.slots)}
+          value="Edit"
+          onPress={() => navigation.navigate('FormatEditor', { formatId: selectedFormat.id })}
+        />
+        <SwitchRow
+          icon="hourglass-outline"
+          label="Prep time"
+          isOn={hasPrep}
+          onChange={options.setHasPrep}
+        />
+        {hasPrep && (
+          <Row
+            label="Prep length"
+            labelColor="secondary"
+            trailing={
+              <Stepper
+                label="prep length"
+                value={options.prepSeconds}
+                min={60}
+                max={MAX_PREP_SECONDS}
+                step={60}
+                formatValue={formatDuration}
+                onChange={options.setPrepSeconds}
+              />
+            }
+          />
+        )}
+        <SideRow {...options} />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+import { formatDuration } from '../../../domain/timer/durations.js';
+import {
+  describeSlotResult,
+  getOvertimeSeconds,
+  OUTCOME_LABELS,
+} from '../../../domain/timer/summary.js';
+import createThemedStyles from '../../../styles/createThemedStyles';
+import { WrapRow } from '../../layout';
+import { Badge, Typography } from '../../ui';
+
+/** One slot's time as a bar against its limit. `scaleSeconds` is the full width of every bar. */
+export default function SlotResultRow({ result, scaleSeconds, isOwnSide }) {
+  const styles = useStyles();
+  const { name, seconds, usedSeconds, outcome } = result;
+  const overtimeSeconds = getOvertimeSeconds(result);
+  const isSkipped = outcome === 'skipped';
+  const toPercent = (duration) => `${(duration / scaleSeconds) * 100}%`;
+  const badges = [
+    overtimeSeconds > 0 && { tone: 'danger', label: `${formatDuration(overtimeSeconds)} over` },
+    outcome in OUTCOME_LABELS && { label: OUTCOME_LABELS[outcome] },
+    isOwnSide && { tone: 'accent', label: 'Your side' },
+  ].filter(Boolean);
+  return (
+    <View
+      accessible
+      role="group"
+      testID="slot-result"
+      aria-label={describeSlotResult(result)}
+      style={styles.row}
+    >
+      <View style={styles.heading}>
+        <Typography variant="label" color={isSkipped ? 'secondary' : 'text'} style={styles.name}>
+          {name}
+        </Typography>
+        <Typography variant="button" color={isSkipped ? 'secondary' : 'text'}>
+          {formatDuration(usedSeconds)}
+          <Typography
+            variant="caption"
+            color="faint"
+          >{` of ${formatDuration(seconds)}`}</Typography>
+        </Typography>
+      </View>
+      <View style={styles.chart}>
+        <View style={[styles.bar, styles.track, { width: toPercent(seconds) }]} />
+        <View
+          style={[
+            styles.bar,
+            isSkipped ? styles.skipped : styles.used,
+            { width: toPercent(usedSeconds - overtimeSeconds) },
+          ]}
+        />
+        <View
+          style={[
+            styles.bar,
+            styles.overtime,
+            { left: toPercent(seconds), width: toPercent(overtimeSeconds) },
+          ]}
+        />
+        <View style={[styles.limit, { left: toPercent(seconds) }]} />
+      </View>
+      {badges.length > 0 && (
+        <WrapRow>
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </WrapRow>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { gap: 6, paddingVertical: 12, paddingHorizontal: 16 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flex: 1 },
+  chart: { height: 16 },
+  bar: { position: 'absolute', top: 4, left: 0, height: 8, borderRadius: 2 },
+  track: { backgroundColor: colors.track },
+  used: { backgroundColor: colors.teal },
+  skipped: { backgroundColor: colors.faint },
+  overtime: { backgroundColor: colors.danger },
+  limit: {
+    position: 'absolute',
+    width: 2,
+    height: 16,
+    marginLeft: -1,
+    borderRadius: 1,
+    backgroundColor: colors.secondary,
+  },
+}));

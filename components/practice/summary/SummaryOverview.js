@@ -1,0 +1,40 @@
+import { formatDate, joinDetails } from '../../../domain/display.js';
+import { formatDuration } from '../../../domain/timer/durations.js';
+import { calculateTotals, describeSlotResult } from '../../../domain/timer/summary.js';
+import { Card, StatStrip, Typography } from '../../ui';
+import PracticeMotionButton from '../PracticeMotionButton';
+import PracticeMotionCard from '../PracticeMotionCard';
+
+export default function SummaryOverview({ summary }) {
+  const { completedCount, usedSeconds, overtimeSeconds } = calculateTotals(summary);
+  const stats = [
+    { label: 'Speeches', value: `${completedCount} of ${summary.slotResults.length}` },
+    { label: 'Spoken', value: formatDuration(usedSeconds) },
+    { label: 'Overtime', value: formatDuration(overtimeSeconds) },
+  ];
+  return (
+    <>
+      <Card variant="hero">
+        <Typography variant="label" color="teal" align="center">
+          {joinDetails([summary.formatName, summary.side, formatDate(summary.startedAt)])}
+        </Typography>
+        <StatStrip stats={stats} />
+        {summary.prepResult && (
+          <Typography variant="caption" color="faint" align="center">
+            {describeSlotResult(summary.prepResult)}
+          </Typography>
+        )}
+      </Card>
+      {summary.motion && (
+        <PracticeMotionCard motion={summary.motion}>
+          <PracticeMotionButton
+            isCompact
+            variant="outline"
+            label="Practise this again"
+            motion={{ ...summary.motion, format: summary.format }}
+          />
+        </PracticeMotionCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { createSeed, shuffleFirst } from '../../domain/catalogue/shuffle.js';
+import useSavedLists from '../saved/useSavedLists';
+
+/** Draws motions from one saved list, each once before any repeats. */
+export default function useListMotion() {
+  const lists = useSavedLists().filter(({ motions }) => motions.length > 0);
+  const [listId, selectList] = useState(null);
+  const [seed] = useState(createSeed);
+  const [drawCount, setDrawCount] = useState(0);
+
+  const selectedList = lists.find(({ id }) => id === listId) ?? lists[0];
+  const motions = selectedList?.motions ?? [];
+  const index = drawCount % motions.length;
+  return {
+    lists,
+    selectedList,
+    selectList,
+    motion: shuffleFirst(motions, index + 1, seed)[index],
+    drawAnother: () => setDrawCount(drawCount + 1),
+  };
+}
