@@ -1,7 +1,7 @@
 import { parseTabAddress, removePrivateKeys } from '../../domain/tabs/tabAddress.js';
 import { createGuardedHttpClient } from '../clients/guardedHttp.js';
 import { OperatorError } from '../errors/operatorError.js';
-import { listFailedPages } from '../importers/tabbycat/failedPages.js';
+import { listFailedPages } from '../importers/tabbycat/pageReports.js';
 import { readTab } from '../importers/tabbycat/readTab.js';
 import { TabReadError } from '../importers/tabbycat/tabReadError.js';
 import { getConfirmedLevel, importTab } from '../services/tabs/importTab.js';

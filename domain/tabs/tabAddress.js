@@ -2,6 +2,7 @@ const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i;
 const DOTTED_HOST = /^[^./]+\.[^./]/;
 const API_PREFIX = /^\/api\/v1\/tournaments(?=\/)/;
 const SLUG = /^[\w-]{1,100}$/;
+const MAX_HOST_LENGTH = 260;
 const SITE_PATHS = ['api', 'accounts', 'database', 'static', 'inactive', 'privateurls'];
 const PRIVATE_PATH = /privateurls\/\S*/gi;
 
@@ -30,8 +31,8 @@ function findSlug(pathname) {
  */
 export function parseTabAddress(text) {
   const link = parseWebUrl(text.trim());
-  if (!link) return null;
-  const host = link.host.replace(/\.(?=:|$)/, '');
+  if (!link || link.host.length > MAX_HOST_LENGTH) return null;
+  const host = link.host.replace(/(?<=\w)\.+(?=:|$)/, '');
   const origin = `${link.protocol}//${host}`;
   const slug = findSlug(link.pathname);
   return {
@@ -45,4 +46,9 @@ export function parseTabAddress(text) {
 /** Returns `text` with every private URL in it truncated before its key. */
 export function removePrivateKeys(text) {
   return text.replace(PRIVATE_PATH, '');
+}
+
+/** Returns `url` for display, without its scheme and trailing slash. */
+export function formatTabUrl(url) {
+  return url.replace(/^https?:\/\/|\/$/g, '');
 }

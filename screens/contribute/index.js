@@ -1,1 +1,3 @@
-export {};
+export { default as ContributeScreen } from './ContributeScreen';
+export { default as ModerationScreen } from './ModerationScreen';
+export { default as TabReviewScreen } from './TabReviewScreen';

@@ -74,6 +74,6 @@ export async function readTab(httpClient, address) {
     speakers,
     judges: assembleJudges(pages, rounds),
     parts: describeParts(pages, rounds),
-    pageDigests: createPageDigests(pages),
+    pageDigests: createPageDigests({ ...pages, home: { status: 'read', content: homePage.name } }),
   };
 }

@@ -1,7 +1,13 @@
 const SELECT_SUBMISSIONS = `
   SELECT submissions.id, url, coalesce(tournament_name, tournaments.name) AS "tournamentName", note,
     status, reason, can_resubmit AS "canResubmit", tournaments.id AS "tournamentId",
-    created_at AS "createdAt"
+    created_at AS "createdAt",
+    CASE
+      WHEN status <> 'Pending' THEN NULL
+      WHEN next_read_at IS NULL THEN 'review'
+      WHEN failing_since IS NULL THEN 'reading'
+      ELSE 'retrying'
+    END AS stage
   FROM submissions
   JOIN tabs ON tabs.id = tab_id
   LEFT JOIN tournaments ON tournaments.id = tournament_id AND status = 'Imported'`;

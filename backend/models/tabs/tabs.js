@@ -1,4 +1,4 @@
-const TAB_FIELDS = `id, key, url, source_id IS NOT NULL AS "isImported",
+const TAB_FIELDS = `id, url, source_id IS NOT NULL AS "isImported",
   (SELECT name FROM sources WHERE sources.id = source_id) AS "sourceName",
   tournament_id AS "tournamentId", reviewed_digests AS "reviewedDigests",
   needs_people AS "needsPeople"`;
@@ -38,24 +38,22 @@ export async function findOtherTabTournamentIds(database, name) {
 export async function markTabImported(
   client,
   tabId,
-  { name, sourceId, tournamentId, needsPeople, watchDays },
+  { name, sourceId, tournamentId, needsPeople, watchDays, pageDigests },
 ) {
   await client.query(
     `UPDATE tabs
      SET name = $2, source_id = $3, tournament_id = $4, needs_people = $5,
-       watch_until = coalesce(watch_until, now() + make_interval(days => $6))
+       watch_until = coalesce(watch_until, now() + make_interval(days => $6)),
+       reviewed_digests = reviewed_digests || $7
      WHERE id = $1`,
-    [tabId, name, sourceId, tournamentId, needsPeople, watchDays],
+    [tabId, name, sourceId, tournamentId, needsPeople, watchDays, pageDigests],
   );
 }
 
-export async function addReviewedDigests(client, tabId, pageDigests) {
-  await client.query('UPDATE tabs SET reviewed_digests = reviewed_digests || $2 WHERE id = $1', [
-    tabId,
-    pageDigests,
-  ]);
-}
-
-export async function clearNeedsPeople(client, tabId) {
-  await client.query('UPDATE tabs SET needs_people = false WHERE id = $1', [tabId]);
+/** Records the rejected pages, so that they neither return to review nor have their people stored. */
+export async function markTabRejected(client, tabId, pageDigests) {
+  await client.query(
+    'UPDATE tabs SET reviewed_digests = reviewed_digests || $2, needs_people = false WHERE id = $1',
+    [tabId, pageDigests],
+  );
 }

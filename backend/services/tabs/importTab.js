@@ -5,12 +5,7 @@ import { findSourceByName } from '../../models/library/sources.js';
 import { deleteTabPreview } from '../../models/tabs/previews.js';
 import { scheduleDailyRead } from '../../models/tabs/readSchedule.js';
 import { settleSubmissions } from '../../models/tabs/submissions.js';
-import {
-  addReviewedDigests,
-  findOtherTabTournamentIds,
-  markTabImported,
-  upsertTab,
-} from '../../models/tabs/tabs.js';
+import { findOtherTabTournamentIds, markTabImported, upsertTab } from '../../models/tabs/tabs.js';
 import { correctTournament } from '../import/correctTournament.js';
 import { importMotions } from '../import/importMotions.js';
 import { storeTabPeople } from '../people/storeTabPeople.js';
@@ -59,15 +54,14 @@ export async function publishTabMotions(
   const tournament = await correctTournament(client, tournamentId, corrections);
   const { id: sourceId } = await findSourceByName(client, tabSourceName);
 
-  const watchDays = tab.isFinished ? null : UNFINISHED_TAB_WATCH_DAYS;
   await markTabImported(client, storedTab.id, {
     name: tab.name,
     sourceId,
     tournamentId,
     needsPeople,
-    watchDays,
+    watchDays: tab.isFinished ? null : UNFINISHED_TAB_WATCH_DAYS,
+    pageDigests: tab.pageDigests,
   });
-  await addReviewedDigests(client, storedTab.id, tab.pageDigests);
   await deleteTabPreview(client, storedTab.id);
   await settleSubmissions(client, storedTab.id, { status: 'Imported' });
   return {

@@ -5,7 +5,7 @@ import { generateTournament } from './generateTournament.js';
 const SAMPLE_FILE = new URL('../../../sample/tabs.json', import.meta.url);
 const TEAM_COUNT = 16;
 const ATTENDING_INSTITUTION_COUNT = 8;
-const SKILL_GAIN_PER_TOURNAMENT = 0.12;
+const SKILL_GAIN_PER_TOURNAMENT = 0.1;
 
 /** Returns the sample tournaments, oldest first. They share their people, who improve over time. */
 export function generateSampleTournaments() {

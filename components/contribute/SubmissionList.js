@@ -1,0 +1,33 @@
+import { useSubmissions } from '../../hooks/contribute/useSubmissions';
+import { Section } from '../layout';
+import { Button, EmptyState, QueryContent } from '../ui';
+import RefreshFailureBanner from './RefreshFailureBanner';
+import SubmissionCard from './SubmissionCard';
+
+export default function SubmissionList() {
+  const query = useSubmissions();
+  const emptyState = (
+    <EmptyState
+      icon="file-tray-outline"
+      title="No submissions yet"
+      message="Send the tab of a tournament you went to, and follow its review here."
+    />
+  );
+  const cards = query.items.map((item) => <SubmissionCard key={item.id} submission={item} />);
+  return (
+    <Section title="My submissions">
+      <RefreshFailureBanner query={query} />
+      <QueryContent query={query} skeletonCardCount={2}>
+        {() => (cards.length > 0 ? cards : emptyState)}
+      </QueryContent>
+      {query.hasNextPage && (
+        <Button
+          variant="outline"
+          label="Show more"
+          isLoading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
