@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { DAILY_REQUEST_LIMIT } from '../../domain/ai/options.js';
+import useIsTrackerHidden from '../../hooks/tracker/useIsTrackerHidden';
 import { RADII } from '../../styles/metrics';
 import { TONES } from '../../styles/tones';
 import { Card, Icon, Typography } from '../ui';
 
-const FEATURES = [
+const AI_FEATURES = [
   {
     icon: 'chatbubbles',
     tone: 'accent',
@@ -18,14 +19,14 @@ const FEATURES = [
     name: 'AutoMotion',
     description: 'New motions for your topics, format and level, checked against the library.',
   },
-  {
-    icon: 'stats-chart',
-    tone: 'teal',
-    name: 'Tracker',
-    description:
-      'Debaters’ and judges’ records from public tabs. It holds no school pupils or redacted speakers.',
-  },
 ];
+const TRACKER_FEATURE = {
+  icon: 'stats-chart',
+  tone: 'teal',
+  name: 'Tracker',
+  description:
+    'Debaters’ and judges’ records from public tabs. It holds no school pupils or redacted speakers.',
+};
 
 function Feature({ icon, tone, name, description }) {
   const { colors } = useTheme();
@@ -46,9 +47,10 @@ function Feature({ icon, tone, name, description }) {
 }
 
 export default function IncludedFeatures() {
+  const features = useIsTrackerHidden() ? AI_FEATURES : [...AI_FEATURES, TRACKER_FEATURE];
   return (
     <Card variant="hero" style={styles.card}>
-      {FEATURES.map((feature) => (
+      {features.map((feature) => (
         <Feature key={feature.name} {...feature} />
       ))}
       <Typography variant="caption" color="faint">

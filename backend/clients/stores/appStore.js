@@ -28,7 +28,7 @@ function buildSubscriptionState(status, transaction, renewalInfo) {
   };
 }
 
-export function createAppStoreClient(settings, { rootFingerprint = APPLE_ROOT_FINGERPRINT } = {}) {
+export function createAppStoreClient(settings, rootFingerprint = APPLE_ROOT_FINGERPRINT) {
   async function verifyTransaction(jws, environments) {
     const transaction = await verifySignedData(jws, rootFingerprint);
     assertField(transaction, 'bundleId', [settings.APPLE_BUNDLE_ID]);

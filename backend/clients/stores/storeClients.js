@@ -26,10 +26,10 @@ function hasSettings(settings, settingNames) {
  *
  * Apple's root and Google's endpoints decide whose receipts are believed, so no setting changes them.
  */
-export function createStoreClients(settings, { appleTrust, googleEndpoints } = {}) {
+export function createStoreClients(settings, { appleRootFingerprint, googleEndpoints } = {}) {
   return {
     appStore: hasSettings(settings, APPLE_SETTING_NAMES)
-      ? createAppStoreClient(settings, appleTrust)
+      ? createAppStoreClient(settings, appleRootFingerprint)
       : null,
     googlePlay: hasSettings(settings, GOOGLE_SETTING_NAMES)
       ? createGooglePlayClient(settings, googleEndpoints)

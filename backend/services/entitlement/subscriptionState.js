@@ -1,18 +1,17 @@
-import { createHash } from 'node:crypto';
 import { createNotConfiguredError } from '../../errors/apiError.js';
 import {
   markPurchaseReplaced,
   updateSubscriptionState,
 } from '../../models/entitlement/subscriptions.js';
 import { enqueueJob } from '../../models/jobQueue.js';
+import { createHashKey } from '../hashKey.js';
 
 export const ACKNOWLEDGE_JOB_NAME = 'acknowledge_purchase';
 export const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
 const OVERDUE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
 
 export function createPurchaseKey({ store, environment, purchaseId }) {
-  const identity = JSON.stringify([store, environment, purchaseId]);
-  return createHash('sha256').update(identity).digest('base64url');
+  return createHashKey(store, environment, purchaseId);
 }
 
 export function getStoreClient({ appStore, googlePlay }, store) {

@@ -1,0 +1,34 @@
+import { isGeneratedMotionId } from '../../../domain/ai/generatedMotions.js';
+import { PAGE_SIZE } from '../../../domain/catalogue/limits.js';
+import { createNotFoundError } from '../../errors/apiError.js';
+import {
+  countGeneratedMotions,
+  findGeneratedMotion,
+  listGeneratedMotions,
+} from '../../models/ai/generatedMotions.js';
+
+/** Gives each of `motions` a `closeMatch`: the library motion that it resembles, or null. */
+export async function addCloseMatches({ library }, motions) {
+  const { items } = await library.getCatalogue().checkDrafts(motions.map((motion) => motion.text));
+  return motions.map((motion, index) => {
+    const { verdict, matches } = items[index];
+    return { ...motion, closeMatch: verdict === 'new' ? null : matches[0] };
+  });
+}
+
+export async function getHistoryPage(pool, userId, page = 1) {
+  const [items, total] = await Promise.all([
+    listGeneratedMotions(pool, userId, { limit: PAGE_SIZE, offset: (page - 1) * PAGE_SIZE }),
+    countGeneratedMotions(pool, userId),
+  ]);
+  return { items, total, page, size: PAGE_SIZE };
+}
+
+export async function getGeneratedMotion(dependencies, userId, motionId) {
+  const motion =
+    isGeneratedMotionId(motionId) &&
+    (await findGeneratedMotion(dependencies.pool, motionId, userId));
+  if (!motion) throw createNotFoundError('motion');
+  const [checkedMotion] = await addCloseMatches(dependencies, [motion]);
+  return checkedMotion;
+}

@@ -1,0 +1,54 @@
+import { GENERATION_FORMATS, MAX_GENERATED_MOTIONS } from '../../../domain/ai/options.js';
+import { FORMAT_LABELS, LEVELS, TOPICS } from '../../../domain/facets.js';
+import { toggleValue } from '../../../domain/motionFilters.js';
+import { Section, WrapRow } from '../../layout';
+import { Chip, SegmentedControl, Stepper } from '../../ui';
+
+const FORMAT_OPTIONS = GENERATION_FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
+const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: value }));
+
+/** `onChange` receives the fields of `request` that changed. */
+export default function GenerationForm({ request, onChange }) {
+  return (
+    <>
+      <Section title="Topic areas">
+        <WrapRow role="group" aria-label="Topic areas">
+          {TOPICS.map((topic) => (
+            <Chip
+              key={topic}
+              role="checkbox"
+              label={topic}
+              isSelected={request.topicAreas.includes(topic)}
+              onPress={() => onChange({ topicAreas: toggleValue(request.topicAreas, topic) })}
+            />
+          ))}
+        </WrapRow>
+      </Section>
+      <Section title="Format">
+        <SegmentedControl
+          label="Format"
+          options={FORMAT_OPTIONS}
+          value={request.format}
+          onChange={(format) => onChange({ format })}
+        />
+      </Section>
+      <Section title="Level">
+        <SegmentedControl
+          label="Level"
+          options={LEVEL_OPTIONS}
+          value={request.level}
+          onChange={(level) => onChange({ level })}
+        />
+      </Section>
+      <Section title="Number of motions">
+        <Stepper
+          label="number of motions"
+          value={request.count}
+          min={1}
+          max={MAX_GENERATED_MOTIONS}
+          onChange={(count) => onChange({ count })}
+        />
+      </Section>
+    </>
+  );
+}

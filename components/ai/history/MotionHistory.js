@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { convertToMotion } from '../../../domain/ai/generatedMotions.js';
+import { formatCount } from '../../../domain/display.js';
+import { useMotionHistory } from '../../../hooks/ai/useGeneratedMotions';
+import useIsTablet from '../../../hooks/useIsTablet';
+import { PagedList, ScrollContent, SplitView } from '../../layout';
+import MotionCard from '../../motions/MotionCard';
+import { EmptyState, Typography } from '../../ui';
+import GeneratedMotionDetail from './GeneratedMotionDetail';
+
+function EmptyHistory() {
+  const navigation = useNavigation();
+  const openAutoMotion = () => navigation.navigate('AutoMotion', undefined, { pop: true });
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon="sparkles-outline"
+        title="No generated motions yet"
+        message="Motions from AutoMotion are kept here, even after a subscription ends."
+        action={{ label: 'Open AutoMotion', variant: 'main', onPress: openAutoMotion }}
+      />
+    </ScrollContent>
+  );
+}
+
+export default function MotionHistory() {
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const history = useMotionHistory();
+  const [pressedId, setPressedId] = useState(null);
+  if (history.total === 0) return <EmptyHistory />;
+
+  const selected = history.items.find(({ id }) => id === pressedId) ?? history.items[0];
+  function openMotion({ id }) {
+    if (isTablet) setPressedId(id);
+    else navigation.navigate('GeneratedMotion', { motionId: id });
+  }
+  return (
+    <SplitView
+      list={
+        <PagedList
+          query={history}
+          header={
+            history.total && (
+              <Typography variant="caption" color="faint">
+                {formatCount(history.total, 'AI-generated motion')}, newest first
+              </Typography>
+            )
+          }
+          renderItem={({ item }) => (
+            <MotionCard
+              motion={convertToMotion(item)}
+              isSelected={isTablet && item.id === selected.id}
+              onPress={openMotion}
+            />
+          )}
+        />
+      }
+      detail={
+        selected && (
+          <GeneratedMotionDetail key={selected.id} motionId={selected.id} preview={selected} />
+        )
+      }
+    />
+  );
+}
