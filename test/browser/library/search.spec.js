@@ -1,0 +1,93 @@
+import { expect, test } from '../support/fixtures.js';
+import { collectCardTexts, expectResultCount, searchMotions } from '../support/motions.js';
+
+const FORMAT_BADGE = /\n(BP|Asians\/Australs|World Schools|CP|Other format)(\n|$)/;
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test(
+  'a search shows only motions with the word, each with a format badge',
+  { tag: '@acceptance' },
+  async ({ page, backend }) => {
+    const { total } = await searchMotions(page, backend, 'nuclear');
+    await expect(page.getByTestId('marked-text').first()).toHaveText(/^nuclear$/i);
+
+    const cardTexts = await collectCardTexts(page, total);
+    expect(cardTexts).toHaveLength(total);
+    for (const cardText of cardTexts) {
+      expect(cardText.split('\n')[0]).toMatch(/\bnuclear\b/i);
+      expect(cardText).toMatch(FORMAT_BADGE);
+    }
+  },
+);
+
+test(
+  'filters narrow every card, and Clear filters restores the list',
+  { tag: '@acceptance' },
+  async ({ page, backend }) => {
+    const { body: filtered } = await backend.request(
+      'GET',
+      '/motions?format=WorldSchools&level=School',
+    );
+    const { body: summary } = await backend.request('GET', '/library/summary');
+
+    await page.getByRole('button', { name: 'Format' }).click();
+    await page.getByRole('checkbox', { name: /^World Schools/ }).click();
+    await page.getByRole('checkbox', { name: `School, ${filtered.total}` }).click();
+    await page.getByRole('button', { name: `Apply · ${filtered.total} motions` }).click();
+    await expectResultCount(page, filtered.total);
+    for (const cardText of await collectCardTexts(page, filtered.total)) {
+      expect(cardText).toContain('\nWorld Schools\nSchool');
+    }
+
+    await page.getByRole('button', { name: 'Clear filters' }).click();
+    await expectResultCount(page, summary.motionCount);
+  },
+);
+
+test('a related form is one tap away', async ({ page, backend }) => {
+  await searchMotions(page, backend, 'feminism');
+  await page.getByRole('button', { name: /^feminist, \d+/ }).click();
+  await expect(page.getByTestId('marked-text').first()).toHaveText(/^feminists?$/i);
+});
+
+test('matches in infoslides are one tap away', async ({ page, backend }) => {
+  const { body } = await backend.request('GET', '/motions?q=nuclear&searchIn=infoslides');
+  await searchMotions(page, backend, 'nuclear');
+  await page.getByRole('button', { name: `${body.total} more in infoslides` }).click();
+  await expect(page.getByTestId('motion-card').first()).toContainText(body.items[0].text);
+  await expect(page.getByTestId('marked-text').first()).toHaveText(/^nuclear$/i);
+});
+
+test('a misspelt search offers the right word', async ({ page, backend }) => {
+  await searchMotions(page, backend, 'nucelar');
+  await expect(page.getByRole('heading', { name: 'No motions match' })).toBeVisible();
+  await page.getByRole('button', { name: 'Did you mean “nuclear”?' }).click();
+  await expect(page.getByRole('searchbox')).toHaveValue('nuclear');
+});
+
+test('a search that names a tournament offers it', async ({ page, backend }) => {
+  await searchMotions(page, backend, 'harbourlight open 2025');
+  await page.getByRole('link', { name: /Harbourlight Open 2025/ }).click();
+  await expect(
+    page.getByRole('heading', { name: 'Harbourlight Open 2025 (sample)' }),
+  ).toBeVisible();
+});
+
+test('the random feed gives a new sample on request', async ({ page }) => {
+  const readCards = () => page.getByTestId('motion-card').allInnerTexts();
+  await page.goto('/?seed=1');
+  await expect(page.getByRole('switch', { name: 'Random feed' })).toBeChecked();
+  await page.getByTestId('motion-card').first().waitFor();
+  const firstSample = (await readCards()).slice(0, 3);
+
+  await page.getByRole('button', { name: 'New sample' }).click();
+  await expect.poll(async () => (await readCards()).slice(0, 3)).not.toEqual(firstSample);
+});
+
+test('a reload keeps the search', async ({ page, backend }) => {
+  const { total } = await searchMotions(page, backend, 'nuclear');
+  await expect(page).toHaveURL(/q=nuclear/);
+  await page.reload();
+  await expectResultCount(page, total);
+});
