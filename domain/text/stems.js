@@ -1,8 +1,9 @@
 // The lazy stem of at least four letters makes the longest suffix win.
 const SUFFIX =
-  /^(.{4,}?)(?:abil|able|acy|al|an|ance|ant|ary|at|ation|e|ed|ence|ency|ent|er|ese|i|ic|ing|ion|ish|ism|ist|ition|ity|ive|iz|ly|ment|ness|or|ous|ship|y)$/;
+  /^(.{4,}?)(?:a|abil|able|acy|al|an|ance|ant|ary|at|ation|e|ed|ence|ency|ent|er|ese|i|ic|ing|ion|ish|ism|ist|ition|ity|ive|iz|ly|ment|ness|or|ous|ship|y)$/;
 const DOUBLED_CONSONANT_SUFFIX = /^(.{2,}([bdgmnprt]))\2(?:ed|er|ing)$/;
-const SHORT_STEM_SUFFIX = /^(.{3})(?:ation|ed|ing)$/;
+const SHORT_STEM_SUFFIX = /^(.{3})(?:ation|ed|ing|ism|ist)$/;
+const SUFFIX_AFTER_SILENT_E = /^([^aeiou][aeiou][^aeiouwxy]|polic)(?:ed|er|ing|ial|ism|ist)$/;
 
 // Each would share a stem with an unrelated word: animal with anime, organ with organize.
 const UNSTEMMED_TERMS = new Set([
@@ -25,6 +26,7 @@ const UNSTEMMED_TERMS = new Set([
  */
 export function convertToStem(term) {
   if (UNSTEMMED_TERMS.has(term)) return term;
+  if (SUFFIX_AFTER_SILENT_E.test(term)) return term.replace(SUFFIX_AFTER_SILENT_E, '$1e');
   const match =
     DOUBLED_CONSONANT_SUFFIX.exec(term) ?? SHORT_STEM_SUFFIX.exec(term) ?? SUFFIX.exec(term);
   return !match || UNSTEMMED_TERMS.has(match[1]) ? term : convertToStem(match[1]);

@@ -3,6 +3,8 @@ import { foldText } from '../../text/terms.js';
 import { locateTerms } from '../../text/tokens.js';
 
 const MAX_RELATED_FORMS = 4;
+// Beside a form with this many results, one with a single result is usually a typing mistake.
+const COMMON_FORM_COUNT = 10;
 // Each candidate costs a search, so these three bound the work for a long `q`.
 const MAX_WORDS_FOR_RELATED_FORMS = 6;
 const MAX_CORRECTED_WORDS = 3;
@@ -27,7 +29,7 @@ function replaceWord(q, { start, end }, replacement) {
 function findWordsWithSameStem(term, vocabulary) {
   const stem = convertToStem(term);
   const entries = vocabulary
-    .findByPrefix(stem)
+    .findByPrefix(stem.replace(/e$/, ''))
     .filter((entry) => entry.term !== term && convertToStem(entry.term) === stem)
     .sort((left, right) => left.count - right.count);
   return [...new Map(entries.map((entry) => [entry.term, entry.word])).values()];
@@ -37,7 +39,7 @@ function findWordsWithSameStem(term, vocabulary) {
 export function findRelatedForms(q, { textIndex, countResults, prefix }) {
   const queryWords = listReplaceableWords(q);
   if (queryWords.length > MAX_WORDS_FOR_RELATED_FORMS) return [];
-  return queryWords
+  const forms = queryWords
     .flatMap((queryWord) =>
       findWordsWithSameStem(queryWord.term, textIndex.vocabulary)
         .filter((word) => prefix === null || !word.startsWith(prefix))
@@ -45,7 +47,9 @@ export function findRelatedForms(q, { textIndex, countResults, prefix }) {
     )
     .map((form) => ({ ...form, count: countResults(form.q) }))
     .filter(({ count }) => count > 0)
-    .sort((left, right) => right.count - left.count)
+    .sort((left, right) => right.count - left.count);
+  return forms
+    .filter(({ count }) => count > 1 || forms[0].count < COMMON_FORM_COUNT)
     .slice(0, MAX_RELATED_FORMS);
 }
 
@@ -61,6 +65,7 @@ export function findCorrectedSearch(q, { textIndex, countResults, prefix }) {
   for (const queryWord of unknownWords.reverse()) {
     const replacements = textIndex.vocabulary
       .findCorrections(queryWord.text)
+      .filter((word) => word.length >= MIN_WORD_LENGTH)
       .slice(0, MAX_CORRECTIONS_PER_WORD);
     if (queryWord.text === prefix) replacements.unshift(prefix);
     candidates = candidates.flatMap((candidate) =>

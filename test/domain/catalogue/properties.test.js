@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { parseSnapshot, serializeSnapshot } from '../../../domain/catalogue/snapshotFormat.js';
+import { assertProperty } from '../../support/properties.js';
+import { createCatalogue, createSnapshot } from './fixtures/catalogues.js';
+import { entriesArbitrary, queryArbitrary, scanEntries } from './fixtures/plainScan.js';
+
+async function collectIds(readPage) {
+  const ids = [];
+  for (let page = 1; ; page += 1) {
+    const { items } = await readPage(page);
+    if (items.length === 0) return ids;
+    ids.push(...items.map(({ id }) => id));
+  }
+}
+
+function assertForAnyQuery(checkQuery) {
+  const queriesArbitrary = fc.array(queryArbitrary, { minLength: 8, maxLength: 8 });
+  return assertProperty(
+    fc.asyncProperty(entriesArbitrary, queriesArbitrary, async (entries, queries) => {
+      const catalogue = await createCatalogue(entries);
+      for (const query of queries) await checkQuery(catalogue, entries, query);
+    }),
+    { numRuns: 40 },
+  );
+}
+
+test('a search gives what a plain scan gives, in the same order', () =>
+  assertForAnyQuery(async (catalogue, entries, query) => {
+    const ids = await collectIds((page) => catalogue.searchMotions({ ...query, page }));
+    assert.deepEqual(ids, scanEntries(entries, query));
+  }));
+
+test('the random feed gives each result once', () =>
+  assertForAnyQuery(async (catalogue, entries, query) => {
+    const ids = await collectIds((page) => catalogue.sampleMotions({ ...query, page, seed: 'a' }));
+    assert.deepEqual(ids.sort(), scanEntries(entries, query).sort());
+  }));
+
+test('a facet count is the total that choosing only that value gives', () =>
+  assertForAnyQuery(async (catalogue, entries, query) => {
+    const counts = await catalogue.countFacets(query);
+    for (const [count, choice] of [
+      [counts.total, {}],
+      [counts.format.BP, { format: ['BP'] }],
+      [counts.level.Unknown, { level: ['Unknown'] }],
+      [counts.topic.Sport, { topic: ['Sport'] }],
+      [counts.hasInfoslide.false, { hasInfoslide: false }],
+      [counts.year[2020] ?? 0, { yearFrom: 2020, yearTo: 2020 }],
+    ]) {
+      assert.equal(count, (await catalogue.searchMotions({ ...query, ...choice })).total);
+    }
+  }));
+
+test('another seed gives another random order', async () => {
+  const catalogue = await createCatalogue(Array(30).fill('THW fly'));
+  const [first, second] = await Promise.all(
+    [1, 2].map((seed) => catalogue.sampleMotions({ seed })),
+  );
+  assert.notDeepEqual(first.items, second.items);
+});
+
+const writeSnapshot = (snapshot) => [...serializeSnapshot(snapshot)].join('');
+
+test('a snapshot is read back unchanged, wherever its text is split', () =>
+  assertProperty(
+    fc.asyncProperty(fc.array(fc.string({ unit: 'binary' })), fc.nat(), async (texts, offset) => {
+      const snapshot = createSnapshot(texts);
+      const text = writeSnapshot(snapshot);
+      const splitIndex = offset % text.length;
+      const chunks = [text.slice(0, splitIndex), text.slice(splitIndex)];
+      assert.deepEqual(await parseSnapshot(chunks), snapshot);
+    }),
+  ));
+
+test('a snapshot that is cut off anywhere is refused', async () => {
+  const text = writeSnapshot(createSnapshot(['THW fly', 'THW swim']));
+  for (let length = 0; length < text.length; length += 1) {
+    await assert.rejects(parseSnapshot([text.slice(0, length)]), { code: 'corrupt' });
+  }
+});
+
+test('a web page in place of a snapshot is refused', async () => {
+  await assert.rejects(parseSnapshot(['<html>\nSign in to the Wi-Fi\n']), { code: 'corrupt' });
+});
+
+test('a snapshot in a later format is refused as unsupported', async () => {
+  await assert.rejects(parseSnapshot(['{"formatVersion":2}\n']), { code: 'unsupported_version' });
+});
+
+test('a download in format 1 can be read', async () => {
+  const lines = [
+    '{"formatVersion":1,"version":7,"updatedAt":"2026-03-01T10:00:00.000Z","rowCounts":{"sources":1,"tournaments":1,"motions":1}}\n',
+    '{"table":"sources","rows":[["Club archive",null,1]]}\n',
+    '{"table":"tournaments","rows":[["1","Cup 1",[],2020,"BP","Open","Asia"]]}\n',
+    '{"table":"motions","rows":[["1","1","",0,"THW fly","Wings.",[],null,"4"]]}\n',
+  ];
+  const tournament = { year: 2020, format: 'BP', level: 'Open', region: 'Asia' };
+  assert.deepEqual(
+    await parseSnapshot(lines),
+    createSnapshot([{ ...tournament, text: 'THW fly', infoslide: 'Wings.', videoId: '4' }]),
+  );
+});
