@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { OperatorError } from './errors/operatorError.js';
+import { createMessageClasses } from './messageClasses.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -17,7 +18,8 @@ async function closeServer(server) {
 
 /** Listens on `port`. `close` lets running requests finish, for at most SHUTDOWN_TIMEOUT_MS. */
 export async function startHttpServer(app, { port, host }) {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...createMessageClasses(app) };
+  const server = createServer(options, app);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {

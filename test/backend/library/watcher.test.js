@@ -47,6 +47,6 @@ test('search goes on while the database refuses connections', async (context) =>
     `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
      WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
   );
-  await waitUntil(() => server.logLines.some((line) => line.includes('too many connections')));
+  await assert.rejects(server.library.refresh());
   assert.equal(await countResults('balloons'), 1);
 });
