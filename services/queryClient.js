@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
 const STALE_TIME_MS = 30_000;
@@ -12,9 +12,9 @@ focusManager.setEventListener((setFocused) => {
 });
 
 onlineManager.setEventListener((setOnline) => {
-  const subscription = addNetworkStateListener(({ isConnected }) =>
-    setOnline(Boolean(isConnected)),
-  );
+  const applyNetworkState = ({ isConnected }) => setOnline(Boolean(isConnected));
+  getNetworkStateAsync().then(applyNetworkState);
+  const subscription = addNetworkStateListener(applyNetworkState);
   return () => subscription.remove();
 });
 

@@ -15,6 +15,7 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `crossbench:/${path}`,
 }));
 jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
