@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmDialog } from '../ui';
+import { DiscardDialog } from '../ui';
 
 /** While `isActive`, asks before the screen is left with what the user typed. */
 export default function DiscardGuard({ isActive, message }) {
@@ -14,12 +14,8 @@ export default function DiscardGuard({ isActive, message }) {
     navigation.dispatch(blockedAction);
   }
   return (
-    <ConfirmDialog
-      isDestructive
-      title="Discard what you typed?"
+    <DiscardDialog
       message={message}
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
       onConfirm={leaveScreen}
       onCancel={() => setBlockedAction(null)}
     />

@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import useIsTrackerHidden from '../../hooks/tracker/useIsTrackerHidden';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { CONTENT_MAX_WIDTH, MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { Icon, Touchable, Typography } from '../ui';
@@ -10,6 +11,7 @@ const MAX_LABEL_SCALE = 1.3;
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const isTrackerHidden = useIsTrackerHidden();
   const isCompact = height < COMPACT_MAX_HEIGHT && width > height;
 
   function openTab(route) {
@@ -21,6 +23,7 @@ export default function TabBar({ state, navigation, insets }) {
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TAB_ROUTES.map(({ name, title, icon }, index) => {
+          if (name === 'Tracker' && isTrackerHidden) return null;
           const isActive = index === state.index;
           return (
             <Touchable

@@ -5,7 +5,7 @@ import { useOpenMotion } from '../../hooks/library/useOpenMotion';
 import { CardList, Section } from '../layout';
 import OfflineBanner from '../library/OfflineBanner';
 import FacetBadges from '../motions/FacetBadges';
-import { Card, QueryContent, Typography } from '../ui';
+import { Button, Card, QueryContent, Typography } from '../ui';
 import RoundMotion from './RoundMotion';
 
 // One row a motion, since a collection without rounds puts thousands of motions in one.
@@ -39,10 +39,12 @@ function TournamentHeading({ tournament, rounds }) {
   );
 }
 
-export default function TournamentRounds({ tournamentId }) {
+/** With a `roundLabel` that the tournament has, shows only that round until `onShowAllRounds`. */
+export default function TournamentRounds({ tournamentId, roundLabel, onShowAllRounds }) {
   const query = useTournamentRounds(tournamentId);
   const openMotion = useOpenMotion();
   const { tournament, items: rounds = [], isCached } = query.data ?? {};
+  const linkedRound = rounds.find((round) => round.label === roundLabel);
 
   function renderRow({ item: { motion, roundTitle } }) {
     const card = <RoundMotion motion={motion} onPress={openMotion} />;
@@ -52,12 +54,15 @@ export default function TournamentRounds({ tournamentId }) {
     <>
       {isCached && <OfflineBanner onRetry={query.refetch} />}
       <TournamentHeading tournament={tournament} rounds={rounds} />
+      {linkedRound && (
+        <Button isCompact variant="outline" label="Show all rounds" onPress={onShowAllRounds} />
+      )}
     </>
   );
   return (
     <CardList
       testID="tournament-rounds"
-      data={flattenRounds(rounds)}
+      data={flattenRounds(linkedRound ? [linkedRound] : rounds)}
       initialNumToRender={12}
       header={header}
       renderItem={renderRow}

@@ -21,6 +21,7 @@ export { default as SwitchRow } from './rows/SwitchRow';
 export { default as Card } from './surfaces/Card';
 export { default as ConfirmDialog } from './surfaces/ConfirmDialog';
 export { default as Dialog } from './surfaces/Dialog';
+export { default as DiscardDialog } from './surfaces/DiscardDialog';
 export { default as Sheet } from './surfaces/Sheet';
 export { default as Badge } from './text/Badge';
 export { default as Icon } from './text/Icon';
