@@ -1,7 +1,7 @@
 import { formatCategory, isKnownCategory, prefixCategory } from './categories.js';
 import { OUTROUND_BASE_ORDER, ROUND_ORDER_STEP } from './roundOrder.js';
 
-// "OF" and "DO" are also English words, so in lower case they count only at the end of a label.
+// "Of" and "do" are also English words, so they count only where no word follows.
 const ABBREVIATIONS = [
   [/\b(esl|efl)(qf|sf|gf)\b/i, '$1 $2'],
   [/\bo(of|qf|sf|gf|pdo|pdq)\b/i, 'open $1'],
@@ -9,7 +9,7 @@ const ABBREVIATIONS = [
   [/\br(qf|sf|gf)\b/i, 'rookie $1'],
   [/\bp(dof?|dqf?|double|of|qf|sf)(?![a-z])/i, 'partial $1'],
   [/\bdqf?\b/i, 'double qf'],
-  [/\bdof\b|\bdo$|\bdoubles?$|\bround of 32\b/i, 'double octo'],
+  [/\bdof\b|\bdo(?= ?[\d(]|$)|\bdoubles?$|\bround of 32\b/i, 'double octo'],
   [/\btof\b|\btriples$|\bround of 64\b/i, 'triple octo'],
   [/\bround of 16\b/i, 'octo'],
   [/\bOF\b|\b[Oo]f$/, 'octo'],

@@ -6,7 +6,7 @@ const MAX_LABEL_LENGTH = 80;
 const SHARED_LABEL_SEPARATOR = ' / ';
 
 const INTRODUCTION = /^motions? for (the )?/i;
-const THEME = /\s*(:|：|\btheme\b| [-–—]+(?! ?(semi|quarter|octo|final))).*/i;
+const THEME = /\s*(:|\btheme\b| [-–—]+(?! ?(semi|quarter|octo|final))).*/i;
 const ROUND_SEPARATOR = /[,+&]|\/(?!\d)/;
 // As in "Open/ESL SF".
 const SHARED_STAGE = /^(open|esl|efl|novice) ?\/ ?(open|esl|efl|novice) (.+)/i;
@@ -51,6 +51,7 @@ function createUnrecognizedRound(text) {
  */
 export function parseRoundLabel(label) {
   const text = String(label ?? '')
+    .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .trim();
   const boundedText = Array.from(text).slice(0, MAX_LABEL_LENGTH).join('');

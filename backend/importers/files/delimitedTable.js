@@ -7,6 +7,8 @@ const DELIMITERS = ['\t', ',', ';', '|'];
 // The ASCII unit separator does not occur in text, so each line stays one cell.
 const SINGLE_COLUMN_DELIMITER = '\u001f';
 const MAX_SAMPLE_LINE_LENGTH = 10_000;
+// Exports put an apostrophe before a cell that a spreadsheet would run as a formula.
+const FORMULA_GUARD = /^'(?=\s*[=+\-@])/;
 
 function findBestDelimiter(getScore) {
   const scores = DELIMITERS.map(getScore);
@@ -45,26 +47,49 @@ function findMajorityDelimiter(text) {
   });
 }
 
-/** Reads CSV or TSV. Rows are numbered as a spreadsheet shows them, whatever lines they span. */
-export function readDelimitedTable(text, aliases) {
+function createUnclosedQuoteError(row) {
+  return new UnreadableFileError(`a quotation mark in row ${row} is never closed.`);
+}
+
+function parseRows(text, delimiter) {
   try {
-    const rows = parse(text, {
-      delimiter:
-        findHeaderDelimiter(text, aliases) ??
-        findMajorityDelimiter(text) ??
-        SINGLE_COLUMN_DELIMITER,
+    return parse(text, {
+      delimiter,
       record_delimiter: '\n',
       relax_column_count: true,
       relax_quotes: true,
       ltrim: true,
     });
-    return { rows: rows.map((cells, index) => ({ row: index + 1, cells })) };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const cause =
-      error.code === 'CSV_QUOTE_NOT_CLOSED'
-        ? `a quotation mark in row ${error.records + 1} is never closed.`
-        : `row ${error.records + 1} is not valid CSV (${error.code}).`;
-    throw new UnreadableFileError(cause, { cause: error });
+    if (error.code === 'CSV_QUOTE_NOT_CLOSED') throw createUnclosedQuoteError(error.records + 1);
+    throw new UnreadableFileError(`row ${error.records + 1} is not valid CSV (${error.code}).`);
   }
+}
+
+// With relax_quotes, a stray opening quote silently joins every line up to the next quote into one
+// cell. A cell that really starts with a quotation mark has it doubled in `text`.
+function hasStrayOpeningQuote(cell, text) {
+  const firstLine = cell.match(/^"[^"\n]*\n/)?.[0];
+  return firstLine !== undefined && !text.includes(`""${firstLine}`);
+}
+
+function detectDelimiter(text, aliases) {
+  const [firstLine = ''] = readSampleLines(text);
+  return (
+    findHeaderDelimiter(text, aliases) ??
+    findMajorityDelimiter(text) ??
+    findBestDelimiter((delimiter) => countHeaderFields(firstLine.split(delimiter), aliases)) ??
+    SINGLE_COLUMN_DELIMITER
+  );
+}
+
+/** Reads CSV or TSV. Rows are numbered as a spreadsheet shows them, whatever lines they span. */
+export function readDelimitedTable(text, aliases) {
+  const rows = parseRows(text, detectDelimiter(text, aliases)).map((cells, index) => {
+    const row = index + 1;
+    if (cells.some((cell) => hasStrayOpeningQuote(cell, text))) throw createUnclosedQuoteError(row);
+    return { row, cells: cells.map((cell) => cell.replace(FORMULA_GUARD, '')) };
+  });
+  return { rows };
 }

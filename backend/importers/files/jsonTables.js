@@ -38,7 +38,7 @@ function formatCell(value) {
 
 /** Returns [[header, cell]]. { tournament: { name, year } } gives "tournament" and "tournament year". */
 function listFields(item, itemName) {
-  if (!isObject(item)) return [['motion', formatCell(item)]];
+  if (!isObject(item)) return [[itemName, formatCell(item)]];
   return Object.entries(item).flatMap(([key, value]) => {
     if (!isObject(value)) return [[key === 'name' ? itemName : key, formatCell(value)]];
     return Object.entries(value).map(([childKey, childValue]) => [

@@ -1,11 +1,8 @@
-// Headers that could name the motion or something else. Their cells decide (see tableRecords.js).
-const AMBIGUOUS_MOTION_HEADERS =
-  'content, text, title, topic, statement, question, proposition, name';
-
+// Best header first. Where a header could name several fields, tableRecords.js looks at its cells.
 const HEADERS_BY_FIELD = {
   motion: `motion, motion text, motions, debate motion, motion wording, motion title, motion name,
     full motion, resolution, resolutions, debate topic, moot, moción, moção, mosi, 論題, 辩题,
-    ${AMBIGUOUS_MOTION_HEADERS}`,
+    content, text, title, topic, statement, question, proposition`,
   infoslide: `infoslide, infoslides, infoslide text, information slide, motion infoslide, slide,
     info, information, context slide, context, background, factsheet, description, text, content`,
   tournament: `tournament, tournament name, tournament title, competition, competition name, event,

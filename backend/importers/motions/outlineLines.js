@@ -4,7 +4,8 @@ import { hasMotionOpening } from '../records/text.js';
 // Series, edition and round stand above a motion.
 const FULL_OUTLINE_MOTION_DEPTH = 3;
 const MAX_OUTLINE_DEPTH = 8;
-const MAX_ROUND_HEADING_WORDS = 4;
+const MAX_ROUND_HEADING_WORDS = 3;
+const ROUND_NAME_ENDING = /(\d|finals?|semis?|quarters?|octos?|\b[oqsg]f|\bpdo):?$/i;
 const COMMENT_OR_CODE_FENCE = /^(#(?!\w+ \w)|```)/;
 
 function measureIndent(line, indentPattern) {
@@ -31,9 +32,12 @@ export function parseOutlineLines(text) {
   }));
 }
 
+/** Whether `text` is only a round's name. "Finals should be abolished" merely starts like one. */
 export function isRoundHeading(text) {
+  const words = text.split(' ', MAX_ROUND_HEADING_WORDS + 1);
   return (
-    text.split(' ', MAX_ROUND_HEADING_WORDS + 1).length <= MAX_ROUND_HEADING_WORDS &&
+    words.length <= MAX_ROUND_HEADING_WORDS &&
+    ROUND_NAME_ENDING.test(text) &&
     !hasMotionOpening(text) &&
     isRecognizedRound(parseRoundLabel(text))
   );

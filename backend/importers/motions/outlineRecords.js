@@ -17,6 +17,7 @@ function removeCsvQuoting(text) {
 
 function getLineKind({ depth, text }, motionDepth) {
   if (isStatsLine(text) || INFOSLIDE_LABEL.test(text)) return 'detail';
+  if (motionDepth === 0 && depth === 0 && isRoundHeading(text)) return 'heading';
   if (depth === motionDepth) return 'motion';
   const mayBeMisindented = depth < motionDepth || motionDepth === 0;
   if (mayBeMisindented && MOTION_START.test(text)) return 'motion';
@@ -35,7 +36,7 @@ function groupLines(lines, motionDepth) {
       block = null;
       headings.length = depth;
       headings.push(text);
-      const hasChildren = lines[index + 1]?.depth > depth;
+      const hasChildren = motionDepth === 0 || lines[index + 1]?.depth > depth;
       if (!hasChildren) blocks.push({ row, skipReason: 'it is a heading with no motion under it' });
       return;
     }
@@ -52,6 +53,7 @@ function groupLines(lines, motionDepth) {
 }
 
 function readHeadings(headings, motionDepth) {
+  if (motionDepth === 0) return { round: headings[0] };
   const [round, edition, series] = [1, 2, 3].map((offset) => headings[motionDepth - offset]);
   if (motionDepth === 1 && round && !isRoundHeading(round)) return { tournament: round };
   return { round, series, tournament: edition ? completeEditionName(edition, series) : series };

@@ -3,21 +3,27 @@ import { hasMotionOpening } from '../records/text.js';
 
 const SAMPLE_ROW_COUNT = 200;
 
-function countMotionOpenings(rows, columnIndexes) {
+function sampleColumn(rows, columnIndexes) {
   return rows
     .slice(0, SAMPLE_ROW_COUNT)
-    .filter(({ cells }) => hasMotionOpening(getCell(cells, columnIndexes) ?? '')).length;
+    .map(({ cells }) => getCell(cells, columnIndexes))
+    .filter(Boolean);
+}
+
+function holdsMotions(rows, columnIndexes) {
+  const cells = sampleColumn(rows, columnIndexes);
+  return cells.filter(hasMotionOpening).length > cells.length / 2;
 }
 
 // "Title" is the motion beside "Text" in one file and the tournament in another.
 function chooseColumns({ cells, columns, dataRows }, aliases) {
-  const usualCount = countMotionOpenings(dataRows, columns.motion);
-  const minCount = Math.max(2 * usualCount, Math.min(dataRows.length, SAMPLE_ROW_COUNT) / 2);
-  const betterAlias = aliases.motion.find(
-    (alias) =>
-      countMotionOpenings(dataRows, mapColumns(cells, { motion: [alias] }).motion) > minCount,
+  const motionAlias = aliases.motion.find((alias) =>
+    holdsMotions(dataRows, mapColumns(cells, { motion: [alias] }).motion),
   );
-  return betterAlias ? mapColumns(cells, { ...aliases, motion: [betterAlias] }) : columns;
+  const isExplicit = /motion/i.test(cells[columns.motion[0]]);
+  return motionAlias && !isExplicit
+    ? mapColumns(cells, { ...aliases, motion: [motionAlias] })
+    : columns;
 }
 
 function createRecord({ row, cells }, columns, motionIndex) {
@@ -55,7 +61,7 @@ function readRow(tableRow, columns, columnCount) {
 // Beside other sheets, a column of text is more often notes than motions.
 function isBareList({ name, rows }) {
   if (rows.some(({ cells }) => cells.findLastIndex(Boolean) > 0)) return false;
-  return !name || countMotionOpenings(rows, [0]) > Math.min(rows.length, SAMPLE_ROW_COUNT) / 2;
+  return !name || holdsMotions(rows, [0]);
 }
 
 /** Returns { records, fields } for `table`, or null when it has no motion column. */

@@ -17,7 +17,7 @@ function isPlausibleYear(year) {
 
 /** Returns the first plausible four-digit year in `text`, or null. */
 export function findYear(text) {
-  const numbers = text.match(/(?<!\d)\d{4}(?!\d)/g) ?? [];
+  const numbers = text.normalize('NFKC').match(/(?<!\d)\d{4}(?!\d)/g) ?? [];
   return numbers.map(Number).find(isPlausibleYear) ?? null;
 }
 

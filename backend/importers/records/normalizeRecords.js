@@ -1,17 +1,29 @@
 import { mapTopicLabels } from '../../../domain/classification/topicLabels.js';
 import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { detectDateOrder, findYear, parseDate } from './dates.js';
-import { cleanInfoslide, cleanLine, cleanMotionText, isPlaceholder } from './text.js';
+import {
+  cleanInfoslide,
+  cleanLine,
+  cleanMotionText,
+  isFragment,
+  isMissingValue,
+  isPlaceholder,
+} from './text.js';
 import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from './tournamentNames.js';
 
 const MAX_MOTION_LENGTH = 2000;
 const MAX_INFOSLIDE_LENGTH = 20_000;
 
+function cleanField(value) {
+  const text = cleanLine(value);
+  return isMissingValue(text) ? '' : text;
+}
+
 // Names, dates and labels repeat on thousands of rows.
 function memoize(parse) {
   const results = new Map();
   return (value) => {
-    if (!results.has(value)) results.set(value, parse(cleanLine(value)));
+    if (!results.has(value)) results.set(value, parse(cleanField(value)));
     return results.get(value);
   };
 }
@@ -28,11 +40,11 @@ function describeExcessLength(fieldName, text, maxLength) {
 function findSkipReason({ text, infoslide, tournament }) {
   if (text === '') return 'the motion is empty';
   if (isPlaceholder(text)) return `"${text}" is a placeholder`;
-  if (!/\p{L}/u.test(text) || /^https?:\/\/\S+$/.test(text)) return 'the motion has no words';
   return (
     describeExcessLength('motion', text, MAX_MOTION_LENGTH) ??
     describeExcessLength('infoslide', infoslide ?? '', MAX_INFOSLIDE_LENGTH) ??
-    describeExcessLength('tournament name', tournament.name, MAX_TOURNAMENT_NAME_LENGTH)
+    describeExcessLength('tournament name', tournament.name, MAX_TOURNAMENT_NAME_LENGTH) ??
+    (isFragment(text) ? 'the motion is not a sentence' : null)
   );
 }
 

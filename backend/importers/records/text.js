@@ -7,8 +7,14 @@ const LIST_MARKER =
   /^(?:[-–*•] |[・:\\]|\.(?!\.)|[A-E] ?:|\(?[A-Ea-e]\)|[A-E]\. (?=TH|This |That )|\(?\d{1,2}[.):] |[Mm]otion(?: ?[\dA-E])? ?:) ?/;
 const MOTION_OPENING =
   /\bTH(?:W|BT?|R|S|O|P)?\b|\b[Tt]his [Hh]ouse\b|\bTHIS HOUSE\b|^\W*(?:That|Resolved|BIRT)\b/;
-const PLACEHOLDER =
-  /^\W*(?:(?:open|no|unknown|missing|secret|closed|impromptu|prepared) ?)?(?:motions?|info ?(?:slide)?|none|null|unknown|missing|unreleased|n\/?a|tb[acd]|to be (?:announced|confirmed|decided)|not (?:released|available|known))?(?: (?:missing|unknown|lost|not (?:released|available)))?\W*$/i;
+const MISSING_VALUE =
+  'none|null|nan|unknown|missing|lost|unreleased|n ?a|tb[acd]|to be \\w+|not (?:released|available|known)';
+const ONLY_MISSING_VALUE = new RegExp(`^(?:${MISSING_VALUE})?$`);
+// As in "Open Motion", "No info slide" and "motion missing".
+const PLACEHOLDER = new RegExp(
+  `^(?:(?:open|no|secret|closed|impromptu|prepared|${MISSING_VALUE}) )?` +
+    `(?:motions?|info ?(?:slide)?)(?: (?:${MISSING_VALUE}))?$`,
+);
 const MAX_PLACEHOLDER_LENGTH = 40;
 
 /** Returns `value` as trimmed text without what PostgreSQL rejects or a terminal would execute. */
@@ -29,14 +35,31 @@ export function cleanMotionText(value) {
 /** Returns the infoslide with its line breaks, or null when it says nothing. */
 export function cleanInfoslide(value) {
   const text = toSafeText(value).replace(/\r\n?/g, '\n');
-  return text === '' || isPlaceholder(text) ? null : text;
+  return isPlaceholder(text) ? null : text;
+}
+
+function matchesWords(text, pattern) {
+  if (text.length > MAX_PLACEHOLDER_LENGTH) return false;
+  return pattern.test(
+    text
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]+/gu, ' ')
+      .trim(),
+  );
+}
+
+/** Whether `text` is how people mark an empty cell, such as "-" or "n/a". */
+export function isMissingValue(text) {
+  return matchesWords(text, ONLY_MISSING_VALUE);
 }
 
 export function isPlaceholder(text) {
-  // \W in PLACEHOLDER also matches the letters of other scripts.
-  return (
-    text.length <= MAX_PLACEHOLDER_LENGTH && PLACEHOLDER.test(text) && !/[^\P{L}a-zA-Z]/u.test(text)
-  );
+  return isMissingValue(text) || matchesWords(text, PLACEHOLDER);
+}
+
+/** Whether `text` is a number, a link or one word, like a stray "Total". Unspaced scripts pass. */
+export function isFragment(text) {
+  return !/\p{L}/u.test(text) || /^[!-~]+$/.test(text);
 }
 
 /** Whether `text` has the formula of an English motion. Many real motions lack one. */

@@ -6,6 +6,7 @@ import {
   insertListings,
   saveTournaments,
 } from '../../models/library/tournaments.js';
+import { deleteTournamentSpeakers } from '../people/deleteTabPeople.js';
 
 function applyCorrections(tournament, { name = tournament.name, ...values }) {
   const corrections = Object.entries(values).filter(([, value]) => value !== undefined);
@@ -36,7 +37,9 @@ export async function correctTournament(client, tournamentId, corrections) {
 
   await incrementLibraryVersion(client);
   await saveTournaments(client, [tournament]);
-  const { name, year } = tournament;
+  const { name, year, level } = tournament;
   await insertListings(client, [{ ...parseTournamentName(name), tournamentId, year }]);
+  // Speakers are kept only where they are known not to be school pupils.
+  if (level === 'School' || level === null) await deleteTournamentSpeakers(client, tournamentId);
   return tournament;
 }

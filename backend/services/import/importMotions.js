@@ -31,12 +31,21 @@ function hasChanges(plan, storedSource, credit) {
 
 /**
  * Merges `records` into the library inside the caller's transaction. `defaults` ({ tournament, year,
- * format, level, region }) fill what records lack, and `tournamentId` overrides tournament matching.
+ * format, level, region }) fill what records lack. `tournamentId` overrides tournament matching,
+ * which never joins one of `excludedTournamentIds`.
  * `placements[i]` is the { motionId, tournamentId } of `records[i]`, or null when it was skipped.
  */
 export async function importMotions(
   client,
-  { sourceName, credit, records, defaults = {}, tournamentId, onProgress },
+  {
+    sourceName,
+    credit,
+    records,
+    defaults = {},
+    tournamentId,
+    excludedTournamentIds = [],
+    onProgress,
+  },
 ) {
   const source = { name: cleanLine(sourceName), credit: cleanLine(credit) || null };
   const { entries, skipped } = normalizeRecords(records, {
@@ -55,7 +64,9 @@ export async function importMotions(
   });
   const plan = planImport({
     listings,
-    tournaments: tournamentsById.values(),
+    tournaments: [...tournamentsById.values()].filter(
+      ({ id }) => !excludedTournamentIds.includes(id),
+    ),
     pinnedTournament: tournamentsById.get(tournamentId),
     sourceId,
     defaults,

@@ -1,0 +1,234 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import writeWorkbook from 'write-excel-file/node';
+import { findKindByName } from '../../../backend/importers/files/fileKinds.js';
+import { readMotionFile } from '../../../backend/importers/motions/readMotionFile.js';
+
+function readContent(name, content, options) {
+  return readMotionFile({ name, kind: findKindByName(name), bytes: Buffer.from(content) }, options);
+}
+
+/** Asserts the fields that `expectedRecords` name, and ignores the others. */
+async function assertRecords(pendingRecords, expectedRecords) {
+  const actualRecords = (await pendingRecords).map((record, index) =>
+    Object.fromEntries(
+      Object.keys(expectedRecords[index] ?? record).map((key) => [key, record[key]]),
+    ),
+  );
+  assert.deepEqual(actualRecords, expectedRecords);
+}
+
+describe('CSV and TSV', () => {
+  const SPELLINGS = {
+    commas: 'Motion,Round\n"THW tax kites, gently",1\n',
+    semicolons: 'Motion;Round\nTHW tax kites, gently;1',
+    tabs: 'Motion\tRound\nTHW tax kites, gently\t1',
+    'a byte-order mark and mixed line ends': '\ufeffMotion,Round\r\n"THW tax kites, gently",1\r',
+    'spaces after separators': 'ROUND_NAME , motion text\n1, "THW tax kites, gently"',
+    'a title and empty rows': 'Motions\n\nMotion,Round\n,\n"THW tax kites, gently",1\n,,\n',
+  };
+  for (const [description, content] of Object.entries(SPELLINGS)) {
+    test(`reads ${description}`, () =>
+      assertRecords(readContent('a.csv', content), [
+        { text: 'THW tax kites, gently', round: '1' },
+      ]));
+  }
+
+  test('keeps empty cells of a TSV in their columns', () =>
+    assertRecords(readContent('a.tsv', 'Round\tInfo\tMotion\n\t\tTHW tax kites'), [
+      { text: 'THW tax kites', round: undefined },
+    ]));
+
+  test('recognises the columns of a database export', () => {
+    const content =
+      'motion,infoslide,types,tournament_name,round,region,country,city,level,style,adjudicators,tab_url,date\n' +
+      'THW tax kites,Kites fly.,Sport|Economics,Alder Open,R1,Europe,Norway,Oslo,Open,BP,A,B,2020-01-02';
+    return assertRecords(readContent('a.csv', content), [
+      {
+        infoslide: 'Kites fly.',
+        topics: ['Sport|Economics'],
+        tournament: 'Alder Open',
+        region: 'Europe',
+        level: 'Open',
+        format: 'BP',
+        date: '2020-01-02',
+      },
+    ]);
+  });
+
+  test('decides by its cells whether "title" is the motion or the tournament', async () => {
+    const expected = [{ text: 'THW tax kites', tournament: 'Alder Open' }];
+    await assertRecords(readContent('a.csv', 'title,text\nAlder Open,THW tax kites'), expected);
+    await assertRecords(readContent('a.csv', 'title,event\nTHW tax kites,Alder Open'), expected);
+  });
+
+  test('gives a record for each of several motion columns', () =>
+    assertRecords(readContent('a.csv', 'Round,Motion 1,Motion 2,Motion 3\n4,THW fly,THW sail,'), [
+      { text: 'THW fly', round: '4' },
+      { text: 'THW sail', round: '4' },
+    ]));
+
+  test("puts a bare list under its file's name, commas included", () =>
+    assertRecords(readContent('Club night.csv', 'TH, as a kite, would fly\nTHW sail, slowly'), [
+      { text: 'TH, as a kite, would fly', tournament: 'Club night' },
+      { text: 'THW sail, slowly', tournament: 'Club night' },
+    ]));
+
+  test('reads an unusual header that `columns` names', () =>
+    assertRecords(
+      readContent('a.csv', 'Ort,Antrag\nBonn,THW fly', { columns: { motion: 'antrag' } }),
+      [{ text: 'THW fly' }],
+    ));
+
+  test('skips a row that an unquoted separator has shifted', async () => {
+    const [record] = await readContent('a.csv', 'Motion,Round\nTHW fly, slowly,1');
+    assert.match(record.skipReason, /more cells than the header/);
+  });
+});
+
+describe('JSON', () => {
+  const SHAPES = {
+    'an array': [{ content: 'THW fly', event: 'Alder Open' }],
+    'a wrapped array': {
+      description: 'An export',
+      data: { items: [{ text: 'THW fly', tournament: { name: 'Alder Open' } }] },
+    },
+    'nested tournaments and rounds': {
+      tournaments: [{ name: 'Alder Open', rounds: [{ name: 'R1', motions: ['THW fly'] }] }],
+    },
+  };
+  for (const [description, document] of Object.entries(SHAPES)) {
+    test(`reads ${description}`, () =>
+      assertRecords(readContent('a.json', JSON.stringify(document)), [
+        { row: 1, text: 'THW fly', tournament: 'Alder Open', infoslide: undefined },
+      ]));
+  }
+
+  test('reads JSON Lines', () =>
+    assertRecords(readContent('a.jsonl', '{"motion":"THW fly"}\n\n{"motion":"THW sail"}\n'), [
+      { row: 1, text: 'THW fly' },
+      { row: 3, text: 'THW sail' },
+    ]));
+});
+
+test('reads each sheet of a workbook, and reports one without motions', async () => {
+  const date = { value: new Date('2021-03-04'), format: 'dd/mm/yyyy' };
+  const bytes = await writeWorkbook([
+    { sheet: 'Notes', data: [['Ask before sharing']] },
+    {
+      sheet: 'Alder Open',
+      data: [
+        ['Round', 'Motion', 'Date'],
+        [1, 'THW fly', date],
+      ],
+    },
+    { sheet: '2019', data: [['Motion'], ['THW sail']] },
+  ]).toBuffer();
+  await assertRecords(readContent('Birch Cup.xlsx', bytes), [
+    { skipReason: '"Notes" has no motion column' },
+    { row: '2 of "Alder Open"', tournament: 'Alder Open', round: '1', date: '2021-03-04' },
+    { text: 'THW sail', tournament: 'Birch Cup 2019' },
+  ]);
+});
+
+describe('text', () => {
+  function readOutline(...roundLines) {
+    const lines = ['Birch Cup', '\t2019', '\t\tR1', ...roundLines.map((line) => `\t\t\t${line}`)];
+    return readContent('a.txt', lines.join('\n'));
+  }
+
+  function createPositionLines(...counts) {
+    return ['OG', 'OO', 'CG', 'CO'].map(
+      (position, index) => `\t${position} $stats ${counts[index]}`,
+    );
+  }
+
+  test('names an edition that is only a year after its series', () =>
+    assertRecords(readOutline('THW fly'), [
+      { row: 4, text: 'THW fly', tournament: 'Birch Cup 2019', round: 'R1' },
+    ]));
+
+  test('keeps $stats out of the infoslide, and removes CSV quoting', () =>
+    assertRecords(
+      readOutline('THW fly', '\tBalance $stats 1, 2', '\t"A ""kite"" flies.', '\tIt lands."'),
+      [{ infoslide: 'A "kite" flies.\nIt lands.' }],
+    ));
+
+  test('gives an infoslide that opens a round to the motion after it', () =>
+    assertRecords(readOutline('Info: Kites fly.', 'THW fly'), [
+      { text: 'THW fly', infoslide: 'Kites fly.' },
+    ]));
+
+  test('reads ranks by position', async () => {
+    const [{ results }] = await readOutline(
+      'THW fly',
+      ...createPositionLines('1, 0, 0, 0', '0, 1, 0, 0', '0, 0, 1, 0', '0, 0, 0, 1'),
+    );
+    assert.deepEqual(results, {
+      kind: 'ranks',
+      positions: { OG: [1, 0, 0, 0], OO: [0, 1, 0, 0], CG: [0, 0, 1, 0], CO: [0, 0, 0, 1] },
+    });
+  });
+
+  test('reads teams advancing by position', async () => {
+    const [{ results }] = await readOutline(
+      'THW fly',
+      ...createPositionLines('2, 0', '1, 1', '1, 1', '0, 2'),
+    );
+    assert.deepEqual(results, {
+      kind: 'advancing',
+      positions: { OG: [2, 0], OO: [1, 1], CG: [1, 1], CO: [0, 2] },
+    });
+  });
+
+  test('adds up the wins of parallel rounds, and keeps vetoes', async () => {
+    const [{ results }] = await readOutline(
+      'THW fly',
+      '\tQF Balance $stats 1, 2, 4',
+      '\tESL SF Balance $stats 1, 0, 2',
+      '\tQF Veto $stats 0, 1, 8',
+    );
+    assert.deepEqual(results, {
+      kind: 'wins',
+      governmentWins: 2,
+      oppositionWins: 2,
+      roundRoomCount: 6,
+      governmentVetoes: 0,
+      oppositionVetoes: 1,
+    });
+  });
+
+  test('reads a shallower outline indented with spaces', () =>
+    assertRecords(readContent('a.txt', 'Alder Open\n  Final\n    THW fly'), [
+      { text: 'THW fly', tournament: 'Alder Open', round: 'Final' },
+    ]));
+
+  test('reads one motion a line, under any round headings', () =>
+    assertRecords(readContent('Club.txt', 'THW fly\n\nRound 2\nFinals are unfair'), [
+      { text: 'THW fly', tournament: 'Club', round: undefined },
+      { text: 'Finals are unfair', tournament: 'Club', round: 'Round 2' },
+    ]));
+});
+
+describe('an unreadable file names the cause', () => {
+  const CASES = [
+    ['a.csv', Buffer.from('Motion\nTHW open cafés', 'latin1'), /not UTF-8 text/],
+    ['a.csv', '', /is empty/],
+    ['a.csv', '<!DOCTYPE html><title>Sign in</title>', /web page/],
+    ['a.csv', 'Ort,Antrag\nBonn,THW fly', /Ort, Antrag.*--column motion=/],
+    ['a.csv', 'Motion,Round\nTHW fly,1', /no column "Stage"/, { columns: { round: 'Stage' } }],
+    ['a.csv', 'Motion,Round\nTHW fly,1\n"THW sail,2', /row 3 is never closed/],
+    ['a.csv', 'Motion,Round\n"THW fly,1\n"THW sail",2', /row 2 is never closed/],
+    ['a.json', '[{"motion": ', /not valid JSON/],
+    ['a.json', '{"count": 0}', /no array/],
+    ['a.json', `${'{"motions":['.repeat(20)}${']}'.repeat(20)}`, /nested more than/],
+    ['a.xlsx', 'Motion\nTHW fly', /not a readable xlsx/],
+  ];
+  for (const [name, content, message, options] of CASES) {
+    test(`${name}: ${message.source}`, () =>
+      assert.rejects(readContent(name, content, options), {
+        name: 'UnreadableFileError',
+        message,
+      }));
+  }
+});
