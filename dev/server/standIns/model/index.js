@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import express from 'express';
-import { startHttpServer } from '../../../../backend/httpServer.js';
+import { startLoopbackServer } from '../loopbackServer.js';
 import { buildCannedOutput } from './cannedOutput.js';
 import { createCompletionReply, createErrorReply, createOutputReply } from './replies.js';
 
@@ -41,7 +41,8 @@ export async function startModelStandIn({ environment = {} } = {}) {
   }
   const setMode = (mode) => setResponder(respondersByMode[mode]);
 
-  const app = express().post('/v1/chat/completions', express.json(), async (request, response) => {
+  const api = express.Router();
+  api.post('/v1/chat/completions', express.json(), async (request, response) => {
     requests.push(request.body);
     const isAuthorized = request.get('Authorization') === `Bearer ${apiKey}`;
     const {
@@ -53,11 +54,11 @@ export async function startModelStandIn({ environment = {} } = {}) {
       : createErrorReply(401, 'invalid_api_key');
     response.status(status).set(headers).send(body);
   });
-  const server = await startHttpServer(app, { port: 0, host: '127.0.0.1' });
+  const server = await startLoopbackServer(api);
 
   return {
     environment: {
-      AI_BASE_URL: `http://127.0.0.1:${server.port}/v1`,
+      AI_BASE_URL: `${server.url}/v1`,
       AI_MODEL: 'canned',
       AI_API_KEY: apiKey,
     },
@@ -65,9 +66,6 @@ export async function startModelStandIn({ environment = {} } = {}) {
     requests,
     setMode,
     setResponder,
-    close() {
-      setMode('fail');
-      return server.close();
-    },
+    close: server.close,
   };
 }

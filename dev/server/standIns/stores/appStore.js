@@ -2,9 +2,10 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { jwtVerify } from 'jose';
 import { getBearerToken } from '../../../../backend/middleware/authentication.js';
+import { startLoopbackServer } from '../loopbackServer.js';
+import { generateApiKey } from './apiKey.js';
 import { createCertificateChain, signPayload } from './certificateChain.js';
 import { APP_IDENTIFIER, getPeriodEndTime, MONTHLY_PRODUCT_ID } from './products.js';
-import { generateApiKey, startStoreServer } from './storeServer.js';
 
 const APP_FIELDS = { bundleId: APP_IDENTIFIER, appAppleId: 1234567890 };
 const ISSUER_ID = randomUUID();
@@ -71,8 +72,8 @@ export async function startAppStoreStandIn(applyFault) {
       response.json({ ...APP_FIELDS, environment, data: [group] });
     });
   }
-  const production = await startStoreServer(applyFault, createStatusRouter('Production'));
-  const sandbox = await startStoreServer(applyFault, createStatusRouter('Sandbox'));
+  const production = await startLoopbackServer(applyFault, createStatusRouter('Production'));
+  const sandbox = await startLoopbackServer(applyFault, createStatusRouter('Sandbox'));
 
   /** Creates or replaces a subscription. `overrides` are fields in Apple's own terms. */
   async function saveSubscription(order = {}, overrides = {}) {

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import express from 'express';
 import { jwtVerify } from 'jose';
 import { getBearerToken } from '../../../../backend/middleware/authentication.js';
+import { startLoopbackServer } from '../loopbackServer.js';
+import { generateApiKey } from './apiKey.js';
 import { APP_IDENTIFIER, getPeriodEndTime, MONTHLY_PRODUCT_ID } from './products.js';
-import { generateApiKey, startStoreServer } from './storeServer.js';
 
 const CLIENT_EMAIL = 'billing@crossbench.test';
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${APP_IDENTIFIER}/purchases`;
@@ -45,7 +46,7 @@ export async function startGooglePlayStandIn(applyFault) {
   const accessToken = randomUUID();
   const subscriptions = new Map();
   const router = express.Router();
-  const server = await startStoreServer(applyFault, router);
+  const server = await startLoopbackServer(applyFault, router);
   const tokenUrl = `${server.url}/token`;
 
   router.post('/token', express.urlencoded(), async (request, response) => {

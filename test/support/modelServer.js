@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { startModelStandIn } from '../../dev/server/standIns/model/index.js';
+import { addMotions } from './library.js';
+import { startTestServer } from './server.js';
+
+/** Starts a test server whose real model client calls the stand-in `model`. */
+export async function startServerWithModel(environment) {
+  const model = await startModelStandIn();
+  const server = await startTestServer({ environment: { ...model.environment, ...environment } });
+  return {
+    ...server,
+    model,
+    resetModel() {
+      model.setMode('answer');
+      model.requests.length = 0;
+    },
+    close: () => Promise.all([server.close(), model.close()]),
+  };
+}
+
+/** Adds a motion that no other test has asked about, and returns its id. */
+export async function addUniqueMotion(server, fields) {
+  const text = `THW adopt plan ${randomUUID()}`;
+  const [{ motionId }] = await addMotions(server, [
+    { text, tournament: `${randomUUID()} Open`, ...fields },
+  ]);
+  return motionId;
+}
+
+export function requestArguments(server, { token }, body) {
+  return server.request('POST', '/ai/arguments', { token, body: { side: 'Prop', ...body } });
+}
+
+export function requestMotions(server, { token }, overrides) {
+  const body = { topicAreas: ['Economics'], format: 'BP', level: 'Open', count: 1, ...overrides };
+  return server.request('POST', '/ai/motions', { token, body });
+}
+
+export async function getRemainingRequests(server, { token }) {
+  const { body } = await server.request('GET', '/ai/quota', { token });
+  return body.remaining;
+}
