@@ -1,6 +1,8 @@
 import path from 'node:path';
+import { removePrivateKeys } from '../../domain/tabs/tabAddress.js';
 import { OperatorError } from '../errors/operatorError.js';
 import { downloadFile, getUrlDisplayName } from '../importers/files/downloadFile.js';
+import { findKindByUrl } from '../importers/files/fileKinds.js';
 import { listFiles } from '../importers/files/listFiles.js';
 import { loadFile } from '../importers/files/loadFile.js';
 import { cleanLine } from '../importers/records/text.js';
@@ -41,7 +43,15 @@ async function importFile({ runTransaction }, file, options) {
   return [result];
 }
 
+// The shape of the URL decides, because a link into a tab may hold a key that must not be requested.
 async function importUrl(context, url, options) {
+  const isFileUrl = findKindByUrl(url) && removePrivateKeys(url.href) === url.href;
+  if (!isFileUrl) {
+    // Loaded on demand to keep the command's start-up short.
+    const { importTabUrl } = await import('./importTab.js');
+    const tabResult = await importTabUrl(context, url, options);
+    if (tabResult) return [tabResult];
+  }
   return importFile(context, await downloadFile(url), options);
 }
 

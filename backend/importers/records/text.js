@@ -2,9 +2,17 @@ import { stripVTControlCharacters } from 'node:util';
 
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n\r]/gu;
 const INVISIBLE_PREFIX = /^[\u200b\u202a\u2060]+/;
-// A bullet, a list number, an option letter ("A:") or a "Motion:" label.
-const LIST_MARKER =
-  /^(?:[-–*•] |[・:\\]|\.(?!\.)|[A-E] ?:|\(?[A-Ea-e]\)|[A-E]\. (?=TH|This |That )|\(?\d{1,2}[.):] |[Mm]otion(?: ?[\dA-E])? ?:) ?/;
+const LIST_MARKERS = {
+  bullet: /[-–*•] |[・:\\]|\.(?!\.)/,
+  number: /\(?\d{1,2}[.):] |\d{3,6}\. /,
+  optionLetter: /[A-E] ?:|\(?[A-Ea-e]\)|[A-E]\. (?=TH|This |That )/,
+  label: /(?:[Mm]otion|Room)(?: ?[\dA-E])? ?:|\(Info ?[Ss]lide\) (?=TH|This )/,
+};
+const LIST_MARKER = new RegExp(
+  `^(?:${Object.values(LIST_MARKERS)
+    .map(({ source }) => source)
+    .join('|')}) ?`,
+);
 const MOTION_OPENING =
   /\bTH(?:W|BT?|R|S|O|P)?\b|\b[Tt]his [Hh]ouse\b|\bTHIS HOUSE\b|^\W*(?:That|Resolved|BIRT)\b/;
 const MISSING_VALUE =

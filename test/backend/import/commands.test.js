@@ -66,13 +66,30 @@ test('a dry run counts overlapping files and changes nothing', async () => {
   assert.deepEqual(await library.readState(), expectedState);
 });
 
-test("imports a URL, and shows none of the URL's secrets", async (context) => {
+/** Serves CSV at every path with "motions" in it, and records the paths requested. */
+async function startFileServer(context) {
+  const requestedPaths = [];
   const server = createServer((request, response) => {
-    response.writeHead(request.url.includes('motions.csv') ? 200 : 404).end(CSV);
+    requestedPaths.push(request.url);
+    const status = request.url.includes('motions') ? 200 : 404;
+    response.writeHead(status, { 'Content-Type': 'text/csv' }).end(CSV);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   context.after(() => server.close());
-  const baseUrl = `http://user:secret@127.0.0.1:${server.address().port}/secret`;
+  return { host: `127.0.0.1:${server.address().port}`, requestedPaths };
+}
+
+test('downloads a URL that is no tab, unless it holds a private key', async (context) => {
+  const { host, requestedPaths } = await startFileServer(context);
+  const privateUrl = `http://${host}/alder/privateurls/secret/?format=csv`;
+  const { stdout } = await runCommand('import', `http://${host}/files/motions`, privateUrl);
+  assert.match(stdout, /1 added/);
+  assert.doesNotMatch(requestedPaths.join(' '), /secret/);
+});
+
+test("imports a URL, and shows none of the URL's secrets", async (context) => {
+  const { host } = await startFileServer(context);
+  const baseUrl = `http://user:secret@${host}/secret`;
 
   const { stdout, stderr } = await runCommand(
     'import',
