@@ -17,13 +17,13 @@ export default function AccountSection() {
             label="Reset password"
             onPress={() => navigation.navigate('ResetPassword')}
           />
+          <SignOutRow />
           <Row
             icon="trash-outline"
             iconColor="danger"
             label="Delete account"
             onPress={() => navigation.navigate('DeleteAccount')}
           />
-          <SignOutRow />
         </RowGroup>
       )}
     </>

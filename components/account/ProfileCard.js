@@ -48,8 +48,8 @@ export default function ProfileCard({ user }) {
       <Card variant="hero">
         <ProfileHeader
           initial={user.email[0].toUpperCase()}
-          title={user.email}
-          caption={user.isModerator ? 'Signed in as a moderator' : 'Signed in'}
+          title={user.isModerator ? 'Signed in as a moderator' : "You're signed in"}
+          caption={user.email}
         />
         <ListTotals />
       </Card>

@@ -46,6 +46,17 @@ async function openSignedIn(page, backend, path) {
   return user;
 }
 
+async function createUnsentList(page, backend) {
+  await page.route('**/api/lists/sync', (route) => route.abort());
+  const user = await openSignedIn(page, backend, '/saved');
+  await getButton(page, 'New list').first().click();
+  await getField(page, 'List name').fill('Novice term');
+  await getButton(page, 'Create').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goto('/more');
+  return user;
+}
+
 test('creating an account returns to the screen that asked for it', async ({ page, backend }) => {
   const email = generateEmail();
   await page.goto('/more');
@@ -105,6 +116,31 @@ test('signing out revokes the token', async ({ page, backend }) => {
   await getButton(page, 'Sign out').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect.poll(() => getTokenStatus(backend, user)).toBe(401);
+});
+
+test('signing out sends unsent lists first', async ({ page, backend }) => {
+  const user = await createUnsentList(page, backend);
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Stay signed in').click();
+  await page.unrouteAll();
+  await getButton(page, 'Sign out').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+
+  const { token } = (await backend.request('POST', '/auth/sign-in', { body: user })).body;
+  const { body } = await backend.request('POST', '/lists/sync', { token, body: { lists: [] } });
+  expect(body.items).toMatchObject([{ name: 'Novice term' }]);
+});
+
+test('signing out anyway takes the lists and the token off the device', async ({
+  page,
+  backend,
+}) => {
+  const { token } = await createUnsentList(page, backend);
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Sign out anyway').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  const storedText = await page.evaluate(() => Object.values(localStorage).join());
+  expect(storedText).not.toMatch(new RegExp(`Novice term|${token}`));
 });
 
 test('the deletion page works by its address alone', async ({ page, backend }) => {
