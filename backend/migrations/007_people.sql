@@ -11,12 +11,15 @@ CREATE TABLE people (
   name text NOT NULL,
   institution text NOT NULL,
   roles text[] NOT NULL,
+  name_keys text[] COLLATE "C" NOT NULL,
+  institution_keys text[] NOT NULL,
   search_text text COLLATE "C" NOT NULL,
   typo_keys text[] COLLATE "C" NOT NULL
 );
 -- Without fastupdate, a search after an import does not scan a list of pending index entries.
 CREATE INDEX people_search_text_index ON people USING gin (search_text gin_trgm_ops)
   WITH (fastupdate = off);
+CREATE INDEX people_name_keys_index ON people USING gin (name_keys) WITH (fastupdate = off);
 CREATE INDEX people_typo_keys_index ON people USING gin (typo_keys) WITH (fastupdate = off);
 
 -- Keeps the id of a merged record valid.
@@ -46,7 +49,6 @@ CREATE TABLE appearances (
 );
 CREATE INDEX appearances_person_id_index ON appearances (person_id);
 CREATE INDEX appearances_tournament_id_index ON appearances (tournament_id);
-CREATE INDEX appearances_name_key_index ON appearances USING hash (name_key);
 
 CREATE TABLE round_entries (
   appearance_id bigint NOT NULL REFERENCES appearances ON DELETE CASCADE,

@@ -26,15 +26,6 @@ export async function findPeopleAppearances(database, personIds) {
   return rows;
 }
 
-/** Returns the id of each person whom some tab lists under one of `nameKeys`. */
-export async function findPersonIdsByNameKeys(database, nameKeys) {
-  const { rows } = await database.query(
-    'SELECT DISTINCT person_id FROM appearances WHERE name_key = ANY ($1)',
-    [nameKeys],
-  );
-  return rows.map((row) => row.person_id);
-}
-
 export async function saveAppearances(database, appearances, { tournamentId, sourceId }) {
   const rows = appearances.map(({ entries, ...fields }) => fields);
   await database.query(

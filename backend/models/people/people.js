@@ -8,13 +8,27 @@ export async function resolvePersonId(database, personId) {
   return rows[0]?.id ?? null;
 }
 
+/** Returns the people who have one of `nameKeys` and no appearance at `tournamentId`. */
+export async function findCandidatePeople(database, nameKeys, tournamentId) {
+  const { rows } = await database.query(
+    `SELECT id, name_key AS "nameKey", institution_keys AS "institutionKeys"
+     FROM unnest($1::text[]) AS name_key JOIN people ON name_keys @> ARRAY[name_key]
+     WHERE id NOT IN (SELECT person_id FROM appearances WHERE tournament_id = $2)`,
+    [nameKeys, tournamentId],
+  );
+  return rows;
+}
+
 export async function savePeople(database, people) {
   await database.query(
-    `INSERT INTO people (id, name, institution, roles, search_text, typo_keys)
+    `INSERT INTO people (id, name, institution, roles, name_keys, institution_keys, search_text,
+       typo_keys)
      SELECT * FROM json_to_recordset($1) AS person (id bigint, name text, institution text,
-       roles text[], "searchText" text, "typoKeys" text[])
+       roles text[], "nameKeys" text[], "institutionKeys" text[], "searchText" text,
+       "typoKeys" text[])
      ON CONFLICT (id) DO UPDATE
      SET name = excluded.name, institution = excluded.institution, roles = excluded.roles,
+         name_keys = excluded.name_keys, institution_keys = excluded.institution_keys,
          search_text = excluded.search_text, typo_keys = excluded.typo_keys`,
     [JSON.stringify(people)],
   );

@@ -17,14 +17,12 @@ export async function findPerson(database, personId) {
   return rows[0] ?? null;
 }
 
-/** Returns the other people whom a tab lists under one of the names of `personId`. */
+/** Returns the other people who share a name with `personId`. */
 export async function findNamesakes(database, personId) {
   const { rows } = await database.query(
     `SELECT ${PERSON_FIELDS} FROM people
-     WHERE id <> $1 AND id IN (
-       SELECT person_id FROM appearances
-       WHERE name_key IN (SELECT name_key FROM appearances WHERE person_id = $1))
-     ORDER BY id LIMIT $2`,
+     WHERE id <> $1 AND name_keys && (SELECT name_keys FROM people WHERE id = $1)
+     ORDER BY institution, id LIMIT $2`,
     [personId, MAX_NAMESAKE_COUNT],
   );
   return rows;

@@ -1,8 +1,8 @@
 import { matchNamesakes } from '../../../domain/tracker/identity.js';
 import { createInstitutionKeys } from '../../../domain/tracker/names.js';
 import { reserveIds } from '../../models/library/ids.js';
-import { findPeopleAppearances, findPersonIdsByNameKeys } from '../../models/people/appearances.js';
-import { appendValue, groupItems } from '../import/merge/multimap.js';
+import { findCandidatePeople } from '../../models/people/people.js';
+import { groupItems } from '../import/merge/multimap.js';
 import { excludeRemovedPeople } from './removals.js';
 
 function indexUniqueItems(items, getKey) {
@@ -46,32 +46,17 @@ export async function matchStoredAppearances(client, { tournamentId, participant
   return { pairs: [...exactMatch.pairs, ...nameMatch.pairs], unpaired: nameMatch.unpaired };
 }
 
-/** Returns a Map from name key to the people of that name who are not yet in the tournament. */
-async function loadCandidatePeople(client, nameKeys, tournamentId) {
-  const personIds = await findPersonIdsByNameKeys(client, nameKeys);
-  const appearances = await findPeopleAppearances(client, personIds);
-  const peopleByNameKey = new Map();
-  for (const career of groupItems(appearances, ({ personId }) => personId)) {
-    if (career.some((appearance) => appearance.tournamentId === tournamentId)) continue;
-    const person = {
-      id: career[0].personId,
-      institutionKeys: career.flatMap(createInstitutionKeys),
-    };
-    for (const nameKey of new Set(career.map((appearance) => appearance.nameKey))) {
-      appendValue(peopleByNameKey, nameKey, person);
-    }
-  }
-  return peopleByNameKey;
-}
-
 /** Returns new `participants` as appearances, each with an `id` and a known or new `personId`. */
 export async function identifyParticipants(client, participants, tournamentId) {
-  const nameKeys = participants.map(({ nameKey }) => nameKey);
-  const peopleByNameKey = await loadCandidatePeople(client, nameKeys, tournamentId);
-  const matches = groupItems(participants, ({ nameKey }) => nameKey).flatMap((namesakes) => {
+  const namesakeGroups = groupItems(participants, ({ nameKey }) => nameKey);
+  const nameKeys = namesakeGroups.map(([{ nameKey }]) => nameKey);
+  const candidates = await findCandidatePeople(client, nameKeys, tournamentId);
+  // A merged person who matches two differently spelt participants could be either of them.
+  const unambiguousCandidates = [...indexUniqueItems(candidates, ({ id }) => id).values()];
+  const matches = namesakeGroups.flatMap((namesakes) => {
     const people = matchNamesakes(
       namesakes.map((namesake) => ({ institutionKeys: createInstitutionKeys(namesake) })),
-      peopleByNameKey.get(namesakes[0].nameKey) ?? [],
+      unambiguousCandidates.filter(({ nameKey }) => nameKey === namesakes[0].nameKey),
     );
     return namesakes.map((participant, index) => ({ participant, person: people[index] }));
   });

@@ -1,3 +1,4 @@
+import { createInstitutionKeys, createNameKey } from '../../../domain/tracker/names.js';
 import { buildSearchFields } from '../../../domain/tracker/nameSearch.js';
 import { findPeopleAppearances } from '../../models/people/appearances.js';
 import { deletePeople, findCorrections, savePeople } from '../../models/people/people.js';
@@ -5,15 +6,18 @@ import { groupItems } from '../import/merge/multimap.js';
 
 function derivePerson(appearances, corrections) {
   const [{ personId, name: latestName }] = appearances;
-  const correction = corrections.get(personId);
-  const name = correction?.name ?? latestName;
+  const correction = corrections.get(personId) ?? {};
+  const name = correction.name ?? latestName;
+  const names = [name, ...appearances.map((appearance) => appearance.name)];
   const latestInstitution = appearances.find(({ institution }) => institution)?.institution;
   return {
     id: personId,
     name,
-    institution: correction?.institution ?? latestInstitution ?? '',
+    institution: correction.institution ?? latestInstitution ?? '',
     roles: [...new Set(appearances.map(({ role }) => role))].sort(),
-    ...buildSearchFields([name, ...appearances.map((appearance) => appearance.name)]),
+    nameKeys: [...new Set(names.map(createNameKey))],
+    institutionKeys: [...new Set([correction, ...appearances].flatMap(createInstitutionKeys))],
+    ...buildSearchFields(names),
   };
 }
 
