@@ -1,8 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { createListFiles } from '../services/lists/listFiles';
 import { createListStore } from '../services/lists/listStore';
 import { createSyncScheduler } from '../services/lists/syncScheduler';
+import { blockUpdateReload } from '../services/serviceWorker';
 import createRequiredContext from './createRequiredContext';
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
@@ -35,6 +36,13 @@ export function SavedListsProvider({ children }) {
     () => onlineManager.subscribe((isOnline) => isOnline && scheduler.syncLists()),
     [scheduler],
   );
+
+  // A reload into a new release would lose the changes that exist only in memory.
+  const hasFailedWrite = useSyncExternalStore(
+    store.subscribe,
+    () => store.getSnapshot().hasFailedWrite,
+  );
+  useEffect(() => (hasFailedWrite ? blockUpdateReload() : undefined), [hasFailedWrite]);
 
   return <SavedListsContext value={value}>{children}</SavedListsContext>;
 }

@@ -39,7 +39,7 @@ export default function ListContents({ list, banners, onDelete }) {
         {list.motions.length > 0 && (
           <Button
             icon="timer-outline"
-            label="Practise from this list"
+            label="Practice with this list"
             onPress={() => openTab('Practice', { listId })}
           />
         )}
@@ -58,7 +58,7 @@ export default function ListContents({ list, banners, onDelete }) {
         <EmptyState
           icon="albums-outline"
           title="No motions yet"
-          message="Tap the bookmark on any motion to save it here."
+          message="Tap a motion's bookmark to save it here."
           action={{ variant: 'main', label: 'Browse motions', onPress: () => openTab('Motions') }}
         />
       }

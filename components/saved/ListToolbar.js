@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatCount } from '../../domain/display.js';
 import useListActions from '../../hooks/saved/useListActions';
 import createThemedStyles from '../../styles/createThemedStyles';
@@ -9,10 +9,13 @@ import { ConfirmDialog, Icon, Touchable, Typography } from '../ui';
 import ListFormDialog from './ListFormDialog';
 import ShareListSheet from './sharing/ShareListSheet';
 
+const MIN_BUTTON_WIDTH = 64;
+
 function ToolbarButton({ icon, iconColor = 'accentText', label, ...props }) {
   const styles = useStyles();
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable aria-label={`${label} list`} style={styles.button} {...props}>
+    <Touchable aria-label={`${label} list`} style={[styles.button, { flexBasis }]} {...props}>
       <Icon name={icon} color={iconColor} />
       <Typography variant="badge">{label}</Typography>
     </Touchable>
@@ -74,7 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 4,
-    minWidth: 64,
     paddingVertical: 10,
     paddingHorizontal: 6,
     borderRadius: RADII.button,

@@ -8,6 +8,7 @@ const MAX_TOPIC_COUNT = 20;
 const MAX_TEXT_LENGTH = 5000;
 const MAX_INFOSLIDE_LENGTH = 40_000;
 const MAX_SENT_LIST_COUNT = 1000;
+const MAX_SENT_ITEM_COUNT = 30_000;
 const EARLIEST_TIME = Date.UTC(1900, 0, 1);
 
 function createListTextSchema(findError) {
@@ -16,6 +17,10 @@ function createListTextSchema(findError) {
     .max(MAX_TEXT_LENGTH, { error: 'That is far too long.', abort: true })
     .overwrite(normalizeListText)
     .refine((text) => !findError(text), { error: ({ input }) => findError(input) });
+}
+
+function countItems(lists) {
+  return lists.reduce((sum, list) => sum + (Array.isArray(list?.items) ? list.items.length : 0), 0);
 }
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
@@ -37,7 +42,7 @@ const motionCopySchema = z.object({
   roundLabel: labelSchema.nullish(),
   roundOrder: z.int().nullish(),
   format: z.enum(FORMATS).nullish(),
-  topicTypes: z.array(labelSchema).max(MAX_TOPIC_COUNT).nullish(),
+  topicTypes: z.array(z.unknown()).max(MAX_TOPIC_COUNT).pipe(z.array(labelSchema)).nullish(),
   region: labelSchema.min(1).nullish(),
   level: labelSchema.min(1).nullish(),
   year: z.int().nullish(),
@@ -81,8 +86,14 @@ const listSchema = listDetailsSchema.extend({
 });
 
 export const listSyncSchema = z.object({
+  // Sizes are checked first, because zod collects an issue for every invalid element.
   lists: z
-    .array(listSchema, { error: 'Send the changed lists, or none.' })
-    .max(MAX_SENT_LIST_COUNT, 'That is more lists than can be sent at once.'),
+    .array(z.unknown(), { error: 'Send the changed lists, or none.' })
+    .max(MAX_SENT_LIST_COUNT, 'That is more lists than can be sent at once.')
+    .refine(
+      (lists) => countItems(lists) <= MAX_SENT_ITEM_COUNT,
+      'That is more motions than can be sent at once.',
+    )
+    .pipe(z.array(listSchema)),
   cursor: z.iso.datetime({ error: 'Send the cursor of an earlier sync, or none.' }).nullish(),
 });

@@ -9,7 +9,8 @@ export default function useListsSignOut() {
 
   /** Resolves to true when nothing is left unsent. */
   async function syncBeforeSignOut() {
-    await scheduler.syncLists();
+    const { isLoaded, hasUnsentChanges } = store.getSnapshot();
+    if (!isLoaded || hasUnsentChanges) await scheduler.syncLists();
     return !store.getSnapshot().hasUnsentChanges;
   }
 

@@ -59,9 +59,13 @@ export function createEntryStore(files, onChange) {
     try {
       await writeEntry(key, transform);
     } catch (error) {
-      if (error instanceof DamagedEntryError) await preserveDamagedText(key, error.text);
-      else await clearPageCache();
-      await writeEntry(key, transform, error.text);
+      if (error instanceof DamagedEntryError) {
+        await preserveDamagedText(key, error.text);
+        await writeEntry(key, transform, error.text);
+      } else {
+        await clearPageCache();
+        await writeEntry(key, transform);
+      }
     }
   }
 

@@ -4,11 +4,12 @@ import { createUnknownShareLinkError } from '../../errors/listErrors.js';
 import { findItemsByListIds } from '../../models/lists/savedItems.js';
 import { findListByShareToken, setShareTokenIfMissing } from '../../models/lists/shareTokens.js';
 
-const TOKEN_BYTE_COUNT = 18;
+const TOKEN_BYTE_COUNT = 16;
 
 /** Returns { token }, which stays the same until it is revoked, or undefined for an unknown list. */
 export function shareList(pool, userId, listId) {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  // Hexadecimal, because a chat app may leave a final "-" or "_" out of a link.
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
   return setShareTokenIfMissing(pool, userId, listId, token);
 }
 

@@ -77,7 +77,7 @@ export default memo(ReorderRow);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: ROW_GAP / 2 },
-  placeholder: { opacity: 0.25 },
+  placeholder: { opacity: 0 },
   card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, padding: 0 },
   text: { flex: 1 },
   handle: {

@@ -57,10 +57,7 @@ export default function ReorderableMotions({ list }) {
         {...listProps}
       />
       {drag && (
-        <Animated.View
-          aria-hidden
-          style={[styles.liftedRow, { transform: [{ translateY: animatedRowTop }] }]}
-        >
+        <Animated.View style={[styles.liftedRow, { transform: [{ translateY: animatedRowTop }] }]}>
           <ReorderRow isLifted motion={drag.row} index={drag.targetIndex} {...rowProps} />
         </Animated.View>
       )}

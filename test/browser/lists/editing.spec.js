@@ -1,0 +1,135 @@
+import { readFile } from 'node:fs/promises';
+import { findSeriousViolations } from '../support/accessibility.js';
+import { expect, test } from '../support/fixtures.js';
+import { waitForServiceWorker } from '../support/productionFixtures.js';
+import {
+  createList,
+  expectListedMotions,
+  fetchServerMotionIds,
+  getButton,
+  getListCard,
+  openTab,
+  saveFeedMotion,
+  signInWithList,
+} from './listPages.js';
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test(
+    'a list with two motions saved and one removed holds one after an offline relaunch',
+    { tag: '@acceptance' },
+    async ({ page, context }) => {
+      await page.goto('/saved');
+      await expect(page.getByRole('heading', { name: 'Create your first list' })).toBeVisible();
+      await createList(page, 'Training Week 1');
+      await openTab(page, 'Motions');
+      await saveFeedMotion(page, 'Training Week 1');
+      await saveFeedMotion(page, 'Training Week 1');
+      await openTab(page, 'Saved');
+      await expect(getListCard(page, 'Training Week 1')).toContainText('2 motions');
+      await getListCard(page, 'Training Week 1').click();
+      await getButton(page, 'Remove from list').first().click();
+      await expect(getButton(page, 'Undo')).toBeVisible();
+
+      await waitForServiceWorker(page);
+      await context.setOffline(true);
+      await page.close();
+      const relaunchedPage = await context.newPage();
+      await relaunchedPage.goto('/saved');
+      const card = getListCard(relaunchedPage, 'Training Week 1');
+      await expect(card.getByText('1 motion', { exact: true })).toBeVisible();
+      await card.click();
+      await relaunchedPage.getByTestId('list-contents').getByRole('link').click();
+      await expect(getButton(relaunchedPage, 'Saved to list')).toBeVisible();
+    },
+  );
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('dragging a motion to the bottom edge scrolls it to the end of a long list', async ({
+    page,
+    context,
+    backend,
+  }) => {
+    const motionIds = Array.from({ length: 40 }, (_, index) => String(index + 1));
+    const { user, list } = await signInWithList(page, backend, { motionIds });
+    await page.goto(`/saved/${list.id}/reorder`);
+    const handle = await page.getByTestId('drag-handle').first().boundingBox();
+    const session = await context.newCDPSession(page);
+    const dispatchTouch = (type, y) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: y ? [{ x: handle.x + 20, y }] : [],
+      });
+
+    await dispatchTouch('touchStart', handle.y + 40);
+    await dispatchTouch('touchMove', handle.y + 200);
+    await dispatchTouch('touchMove', page.viewportSize().height - 10);
+    await page.getByRole('group', { name: '40. THW adopt proposal 1' }).first().waitFor();
+    await dispatchTouch('touchEnd');
+    await expect
+      .poll(() => fetchServerMotionIds(backend, user))
+      .toEqual([...motionIds.slice(1), '1']);
+  });
+});
+
+test('a list downloads as CSV', async ({ page, backend }) => {
+  const { list } = await signInWithList(page, backend, { motionIds: ['1'] });
+  await page.goto(`/saved/${list.id}`);
+  await getButton(page, 'Share list').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export as CSV' }).click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('Term-plan.csv');
+  expect(await readFile(await download.path(), 'utf8')).toContain('"THW adopt proposal 1"');
+});
+
+test('a share link offers a copy without an account until it is revoked', async ({
+  page,
+  browser,
+  backend,
+}) => {
+  const { list } = await signInWithList(page, backend, { motionIds: ['1', '2'] });
+  await page.goto(`/saved/${list.id}`);
+  await getButton(page, 'Share list').click();
+  await getButton(page, 'Create link').click();
+  await getButton(page, 'Copy link').click();
+  const url = await page.evaluate(() => navigator.clipboard.readText());
+
+  const visitorPage = await browser.newPage();
+  await visitorPage.goto(url);
+  await getButton(visitorPage, 'Save a copy').click();
+  await expectListedMotions(visitorPage, ['1', '2']);
+
+  await getButton(page, 'Revoke link').click();
+  await getButton(page, 'Revoke').click();
+  await getButton(page, 'Create link').waitFor();
+  await visitorPage.goto(url);
+  await expect(visitorPage.getByText('This link no longer works')).toBeVisible();
+  await visitorPage.close();
+});
+
+test('a list beside the lists opens another tab', { tag: '@tablet' }, async ({ page }) => {
+  await page.goto('/saved');
+  await createList(page, 'Week 1');
+  await getButton(page, 'Browse motions').click();
+  await expect(page.getByRole('searchbox', { name: 'Search motions' })).toBeVisible();
+});
+
+test('the Saved screens have no serious accessibility violations', async ({ page, backend }) => {
+  await signInWithList(page, backend, { motionIds: ['1', '2'] });
+  await page.goto('/saved');
+  for (const nextControl of [
+    getListCard(page, 'Term plan'),
+    getButton(page, 'Reorder list'),
+    getButton(page, 'Done'),
+  ]) {
+    await nextControl.waitFor();
+    expect(await findSeriousViolations(page)).toEqual([]);
+    await nextControl.click();
+  }
+});

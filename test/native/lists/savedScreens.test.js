@@ -1,0 +1,156 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { GUEST_ID } from '../../../services/lists/entryFormat';
+import { createListFiles } from '../../../services/lists/listFiles';
+import { createListStore } from '../../../services/lists/listStore';
+import { buildList, buildMotion } from '../../support/lists.js';
+import { storedFiles } from '../support/memoryFileSystem';
+import { renderApp } from '../support/renderApp';
+import { storeSession, TEST_USER } from '../support/session';
+import { createFakeListServer } from './fakeListServer';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+const LIST = buildList({ motionIds: ['1', '2', '3'] });
+const LIST_PATH = `saved/${LIST.id}`;
+
+function storeList(ownerId, list) {
+  return createListStore(createListFiles()).applyChange(ownerId, list);
+}
+
+async function renderGuestList(path, list = LIST) {
+  await storeList(GUEST_ID, list);
+  await renderApp({ path });
+}
+
+async function renderSignedIn({ path, listOwnerId, handleSync }) {
+  await storeList(listOwnerId, LIST);
+  await storeSession();
+  await renderApp({ path, routes: { 'POST /lists/sync': handleSync } });
+}
+
+async function pressButton(name, index = 0) {
+  fireEvent.press((await screen.findAllByRole('button', { name }))[index]);
+}
+
+function getListedMotionIds() {
+  return screen.getAllByLabelText(/^\d\. THW adopt/).map((row) => row.props['aria-label'].at(-1));
+}
+
+function countListFiles() {
+  return [...storedFiles.keys()].filter((path) => path.startsWith('document/lists/')).length;
+}
+
+describe('editing', () => {
+  test('a motion is saved into a new list', async () => {
+    await renderApp({ path: 'motions/1' });
+    await pressButton('Save to list');
+    fireEvent.changeText(await screen.findByLabelText('List name'), 'Week 1');
+    await pressButton('Create and save');
+    expect(await screen.findByText('Saved to Week 1')).toBeOnTheScreen();
+  });
+
+  test('a full list refuses another motion', async () => {
+    const motionIds = Array.from({ length: 1000 }, (_, index) => String(index + 100));
+    await renderGuestList('motions/1', buildList({ motionIds }));
+    await pressButton('Save to list');
+    fireEvent.press(await screen.findByRole('checkbox'));
+    expect(await screen.findByText(/A list can hold up to 1,000 motions/)).toBeOnTheScreen();
+  });
+
+  test('a list is renamed and described', async () => {
+    await renderGuestList(LIST_PATH);
+    await pressButton('Edit list');
+    fireEvent.changeText(screen.getByLabelText('List name'), 'Finals');
+    fireEvent.changeText(screen.getByLabelText('Description (optional)'), 'For the seniors');
+    await pressButton('Save');
+    expect(await screen.findByRole('heading', { name: 'Finals' })).toBeOnTheScreen();
+    expect(screen.getByText('For the seniors')).toBeOnTheScreen();
+  });
+
+  test('a list is deleted after confirmation', async () => {
+    await renderGuestList(LIST_PATH);
+    await pressButton('Delete list');
+    await screen.findByText('Delete Term plan?');
+    fireEvent.press(screen.getByLabelText('Delete'));
+    expect(await screen.findByText('Create your first list')).toBeOnTheScreen();
+  });
+
+  test('Undo restores a removed motion', async () => {
+    await renderGuestList(LIST_PATH);
+    await pressButton('Remove from list');
+    expect(screen.queryByText('THW adopt proposal 1')).toBeNull();
+    await pressButton('Undo');
+    expect(await screen.findByText('THW adopt proposal 1')).toBeOnTheScreen();
+  });
+
+  test('Move down swaps a motion with the next', async () => {
+    await renderGuestList(`${LIST_PATH}/reorder`);
+    await pressButton('Move down');
+    await waitFor(() => expect(getListedMotionIds()).toEqual(['2', '1', '3']));
+  });
+
+  test('a generated motion opens from its copy without a server', async () => {
+    const motion = buildMotion(LIST.id, { source: 'Generated', infoslide: 'Stored context' });
+    const list = buildList({ motions: [motion] });
+    await renderGuestList(`saved/${list.id}/motions/${motion.id}`, list);
+    expect(await screen.findByText('Stored context')).toBeOnTheScreen();
+  });
+
+  test('the CSV export goes to the share sheet', async () => {
+    await renderGuestList(LIST_PATH);
+    await pressButton('Share list');
+    await pressButton(/Export as CSV/);
+    expect(storedFiles.get(shareAsync.mock.calls[0][0])).toContain('THW adopt proposal 3');
+  });
+
+  test('a share link opens as a deep link', async () => {
+    const sharedList = { name: 'From a coach', description: null, items: [buildMotion('1')] };
+    await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': () => sharedList } });
+    expect(await screen.findByRole('heading', { name: 'From a coach' })).toBeOnTheScreen();
+  });
+});
+
+describe('accounts', () => {
+  test('lists stay visible after a 401', async () => {
+    const handleSync = () => ({
+      status: 401,
+      error: { code: 'unauthenticated', message: 'Expired' },
+    });
+    await renderSignedIn({ path: 'saved', listOwnerId: TEST_USER.id, handleSync });
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(screen.getByText(LIST.name)).toBeOnTheScreen();
+  });
+
+  test("another account's lists are neither shown nor sent", async () => {
+    const { handleSync, listsById } = createFakeListServer();
+    await renderSignedIn({ path: 'saved', listOwnerId: 'other', handleSync });
+    await screen.findByText('Synced with your account');
+    expect(screen.queryByText(LIST.name)).toBeNull();
+    expect(listsById.size).toBe(0);
+  });
+
+  test("another account's lists are sent once the user moves them", async () => {
+    const { handleSync, listsById } = createFakeListServer();
+    await renderSignedIn({ path: 'saved', listOwnerId: 'other', handleSync });
+    await pressButton('Review');
+    await pressButton('Move to my account');
+    await waitFor(() => expect([...listsById.values()]).toMatchObject([{ name: LIST.name }]));
+  });
+
+  test('signing out takes the synced lists off the device', async () => {
+    const { handleSync, listsById } = createFakeListServer();
+    await renderSignedIn({ path: 'more', listOwnerId: TEST_USER.id, handleSync });
+    await pressButton(/Sign out/);
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(listsById.get(LIST.id)).toEqual(LIST);
+    expect(countListFiles()).toBe(0);
+  });
+
+  test('signing out asks first when a change is unsent', async () => {
+    await renderSignedIn({ path: 'more', listOwnerId: TEST_USER.id });
+    await pressButton(/Sign out/);
+    await pressButton('Stay signed in');
+    expect(countListFiles()).toBe(1);
+  });
+});
