@@ -1,4 +1,4 @@
-import ModeratorGate from '../../components/contribute/review/ModeratorGate';
+import ModeratorGate from '../../components/account/ModeratorGate';
 import ReviewQueue from '../../components/contribute/review/ReviewQueue';
 import { Page } from '../../components/layout';
 

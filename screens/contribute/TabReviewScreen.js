@@ -1,4 +1,4 @@
-import ModeratorGate from '../../components/contribute/review/ModeratorGate';
+import ModeratorGate from '../../components/account/ModeratorGate';
 import TabReview from '../../components/contribute/review/TabReview';
 import { Page } from '../../components/layout';
 

@@ -2,6 +2,7 @@ import { createGuardedHttpClient } from '../../backend/clients/guardedHttp.js';
 import { readTab } from '../../backend/importers/tabbycat/readTab.js';
 import { runInTransaction } from '../../backend/models/database.js';
 import { importTab } from '../../backend/services/tabs/importTab.js';
+import { generateTournament } from '../../dev/server/standIns/tabSite/generateTournament.js';
 import { parseTabAddress } from '../../domain/tabs/tabAddress.js';
 
 export function createClientTrusting(...trustedOrigins) {
@@ -21,4 +22,26 @@ export function readLoopbackTab(url) {
 export async function importLoopbackTab({ pool }, url, corrections) {
   const tab = await readLoopbackTab(url);
   return runInTransaction(pool, (client) => importTab(client, tab, { corrections }));
+}
+
+/**
+ * Adds a generated tournament to a site from startTabSite. The result also has its `url`, and
+ * `replacePage(path, status, body)`, which returns the function that restores the page.
+ */
+export function addTournament(site, options) {
+  const tournament = generateTournament({ slug: `cup-${site.tournaments.length}-tab`, ...options });
+  site.tournaments.push(tournament);
+  const url = site.getTabUrl(tournament);
+  function replacePage(path, status, body) {
+    const { pathname } = new URL(path, url);
+    site.handlersByPath.set(pathname, (request, response) => response.status(status).send(body));
+    return () => site.handlersByPath.delete(pathname);
+  }
+  return Object.assign(tournament, { url, replacePage });
+}
+
+/** Hides a generated round's motions and results. Returns the function that releases them. */
+export function withholdRound(round) {
+  Object.assign(round, { isMotionReleased: false, isResultPublic: false });
+  return () => Object.assign(round, { isMotionReleased: true, isResultPublic: true });
 }

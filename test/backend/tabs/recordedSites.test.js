@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { NEEDS_REFERENCE_DATA } from '../../support/referenceData.js';
 import { readLoopbackTab } from '../../support/tabs.js';
+import { findStoredTexts } from './support/findStoredTexts.js';
 import { PUBLIC_SITE_NAMES, startRecordedSite } from './support/recordedSites.js';
+import { startSubmissionServer } from './support/submissionServer.js';
 
 const POINTS_BY_RESULT = { first: 3, second: 2, third: 1, win: 1 };
 
@@ -77,6 +79,30 @@ describe('recorded Tabbycat sites', NEEDS_REFERENCE_DATA, () => {
         assertJudges(tab.judges, expected.adjudicators);
       }
       assert.deepEqual(site.unrecordedPaths, []);
+    });
+  }
+
+  // One database each, because a name that one site withholds can be public on another.
+  for (const siteName of [...PUBLIC_SITE_NAMES, 'bp-private']) {
+    test(`${siteName} leaves nothing withheld in the database or log`, async (testContext) => {
+      const site = await startRecordedSite(testContext, siteName);
+      const server = await startSubmissionServer(site.origin);
+      testContext.after(() => server.close());
+      for (const { slug, speakers, mustNotAppear } of site.tournaments) {
+        const { review } = await server.prepareReview(
+          site.origin + (site.privatePath ?? `/${slug}/`),
+        );
+        assert.deepEqual(await findStoredTexts(server, mustNotAppear), []);
+
+        if (review) await server.approveReview(review, { year: 2024, level: 'Open' });
+        await server.runJobs();
+
+        const publicNames = speakers.filter(({ swing }) => !swing).map(({ name }) => name);
+        assert.deepEqual(
+          await findStoredTexts(server, [...mustNotAppear, ...publicNames]),
+          publicNames,
+        );
+      }
     });
   }
 

@@ -2,7 +2,7 @@
 const PLACEHOLDER_WORD =
   /(?<![\p{L}-])(?:swings?|dummy|placeholder|iron ?(?:man|person))(?![\p{L}-])/iu;
 const NUMBERED_PLACEHOLDER =
-  /^(?:(?:speaker|debater|member|judge|adjudicator|adj|chair) ?#?(?:\d{1,3}|[a-z]|one|two|three)?|tb[acd]|n\/a|bye|\P{L}*)$/iu;
+  /^(?:(?:speaker|debater|member|judge|adjudicator) ?#?(?:\d{1,3}|[a-z]|one|two|three)?|tb[acd]|n\/a|bye|\P{L}*)$/iu;
 const SWING_TEAM = /^(?:swings?|dummy)(?: ?team)?[ #-]*(?:\d{1,3}|[a-z])?$/i;
 
 export function isPlaceholderPerson(name) {

@@ -1,0 +1,209 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
+import { createSignedInUser } from '../../support/accounts.js';
+import { addTournament, importLoopbackTab, withholdRound } from '../../support/tabs.js';
+import { findImportedTournament } from './support/findImportedTournament.js';
+import { findStoredTexts } from './support/findStoredTexts.js';
+import { startSubmissionServer } from './support/submissionServer.js';
+
+let site;
+let server;
+before(async () => {
+  site = await startTabSite();
+  server = await startSubmissionServer(site.origin);
+});
+after(() => Promise.all([server.close(), site.close()]));
+
+async function submitNewTournament(options) {
+  const tournament = addTournament(site, options);
+  return { tournament, url: tournament.url, ...(await server.prepareReview(tournament.url)) };
+}
+
+describe('reviewing a tab', () => {
+  test('is for moderators only', async () => {
+    const { user, review } = await submitNewTournament();
+    const path = `/tab-reviews/${review.id}`;
+    const routes = [
+      ['GET', '/tab-reviews'],
+      ['GET', path],
+      ['POST', `${path}/approve`],
+      ['POST', `${path}/reject`],
+    ];
+
+    for (const route of routes) {
+      assert.equal((await server.request(...route, { token: user.token })).status, 403);
+    }
+  });
+
+  test('publishes nothing and stores no name before a decision', async () => {
+    const { tournament, url } = await submitNewTournament();
+    const people = [...tournament.teams.flatMap((team) => team.speakers), ...tournament.judges];
+
+    assert.equal(await findImportedTournament(server, url), undefined);
+    assert.deepEqual(
+      await findStoredTexts(
+        server,
+        people.map(({ name }) => name),
+      ),
+      [],
+    );
+  });
+
+  test('never suggests a level that would publish speakers', async () => {
+    const { review } = await submitNewTournament({ name: 'Gannet Open 2025' });
+
+    assert.deepEqual(review.details, {
+      name: 'Gannet Open 2025',
+      year: 2025,
+      format: 'BP',
+      level: null,
+      region: null,
+    });
+  });
+
+  test("publishes the tab under the moderator's details", async () => {
+    const { url, review } = await submitNewTournament();
+    const details = {
+      name: 'Puffin IV',
+      year: 2023,
+      format: 'Other',
+      level: 'Novice',
+      region: 'Asia',
+    };
+
+    await server.approveReview(review, details);
+    await server.runJobs();
+
+    const stored = await findImportedTournament(server, url);
+    assert.deepEqual(stored, { ...stored, ...details, motionCount: 5, speakerCount: 16 });
+  });
+
+  for (const level of ['School', null]) {
+    test(`stores no speaker for level=${level}`, async () => {
+      const { url, review } = await submitNewTournament();
+
+      await server.approveReview(review, { level });
+      await server.runJobs();
+
+      assert.equal((await findImportedTournament(server, url)).speakerCount, 0);
+    });
+  }
+
+  test('requires a year to approve', async () => {
+    const { review } = await submitNewTournament({ name: 'Undated Cup' });
+
+    assert.equal((await server.approveReview(review)).body.error.field, 'year');
+  });
+
+  test('requires a reason to reject', async () => {
+    const { review } = await submitNewTournament();
+
+    assert.equal((await server.rejectReview(review, ' ')).body.error.field, 'reason');
+  });
+
+  for (const [status, reason, decideReview] of [
+    ['Imported', null, (review) => server.approveReview(review)],
+    ['Rejected', 'A test tab.', (review) => server.rejectReview(review, 'A test tab.')],
+  ]) {
+    test(`settles every submission as ${status} and deletes the preview`, async () => {
+      const { url, user, review } = await submitNewTournament();
+      const otherUser = await createSignedInUser(server);
+      await server.submitTab(otherUser, `${url}motions/`);
+
+      await decideReview(review);
+      await server.runJobs();
+
+      for (const sender of [user, otherUser]) {
+        const [submission] = await server.listSubmissions(sender);
+        assert.deepEqual([submission.status, submission.reason], [status, reason]);
+      }
+      assert.equal(await server.findReview(url), undefined);
+    });
+  }
+
+  test('accepts one of two simultaneous decisions', async () => {
+    const { review } = await submitNewTournament();
+
+    const replies = await Promise.all([
+      server.approveReview(review),
+      server.rejectReview(review, 'No.'),
+    ]);
+
+    assert.equal(replies.filter(({ status }) => status === 404).length, 1);
+  });
+
+  test('returns a tab to review instead of publishing what changed after its preview', async () => {
+    const { tournament, url, review } = await submitNewTournament();
+    tournament.teams[0].speakers[0].name = 'Unreviewed Name';
+
+    await server.approveReview(review, { level: 'Open' });
+    await server.runJobs();
+
+    assert.deepEqual(await findStoredTexts(server, ['Unreviewed Name']), []);
+    assert.deepEqual((await server.findReview(url)).changedPages, ['Speaker tab']);
+  });
+
+  for (const path of ['', 'tab/speaker/']) {
+    test(`stores the speakers later when path="${path}" fails after approval`, async () => {
+      const { tournament, url, review } = await submitNewTournament();
+      const restorePage = tournament.replacePage(path, 503);
+      await server.approveReview(review, { level: 'Open' });
+      await server.runJobs();
+      restorePage();
+
+      await server.advanceTime(url, '1 minute');
+
+      assert.equal((await findImportedTournament(server, url)).speakerCount, 16);
+    });
+  }
+});
+
+describe('a tab imported before its final', () => {
+  async function importUnfinishedTab() {
+    const { url, rounds } = addTournament(site);
+    const releaseFinal = withholdRound(rounds.at(-1));
+    await importLoopbackTab(server, url, { level: 'Open' });
+    return { url, releaseFinal };
+  }
+
+  test('stays out of review while it is unchanged', async () => {
+    const { url } = await importUnfinishedTab();
+
+    await server.advanceTime(url, '1 day');
+
+    assert.equal(await server.findReview(url), undefined);
+  });
+
+  test('gains its final only after another approval', async () => {
+    const { url, releaseFinal } = await importUnfinishedTab();
+    await server.advanceTime(url, '28 days');
+    releaseFinal();
+
+    await server.advanceTime(url, '1 day');
+    assert.equal((await findImportedTournament(server, url)).motionCount, 4);
+    await server.approveReview(await server.findReview(url));
+    assert.equal((await findImportedTournament(server, url)).motionCount, 5);
+  });
+
+  test('does not return with a change that was rejected', async () => {
+    const { url, releaseFinal } = await importUnfinishedTab();
+    releaseFinal();
+    await server.advanceTime(url, '1 day');
+    await server.rejectReview(await server.findReview(url), 'Wrong motion.');
+
+    await server.advanceTime(url, '1 day');
+
+    assert.equal(await server.findReview(url), undefined);
+  });
+
+  test('is no longer read after 30 days', async () => {
+    const { url, releaseFinal } = await importUnfinishedTab();
+    await server.advanceTime(url, '31 days');
+    releaseFinal();
+
+    await server.advanceTime(url, '1 day');
+
+    assert.equal(await server.findReview(url), undefined);
+  });
+});
