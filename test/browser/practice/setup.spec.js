@@ -1,0 +1,103 @@
+import { findSeriousViolations } from '../support/accessibility.js';
+import { expect, test } from '../support/fixtures.js';
+import { getButton, getClockCard, getHeading, getMotion } from './timerPage.js';
+
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+async function editFirstSpeech(page, minutes) {
+  await page.getByRole('button', { name: /^Prime Minister/ }).click();
+  await getField(page, 'Length, minutes').fill(minutes);
+  await page.getByRole('switch', { name: /Use these times for all 8/ }).click();
+  await getButton(page, 'Done').click();
+}
+
+test('the topic parameter draws a motion of that topic, and Another replaces it', async ({
+  page,
+}) => {
+  const responsePromise = page.waitForResponse(/motions\/random\?.*topic=Economics/);
+  await page.goto('/practice?topic=Economics');
+  const { items } = await (await responsePromise).json();
+  await expect(getMotion(page)).toHaveText(items[0].text);
+  await getButton(page, 'Another').click();
+  await expect(getMotion(page)).toHaveText(items[1].text);
+});
+
+test(
+  '"Practice with this" carries a motion and its format to the timer',
+  { tag: '@acceptance' },
+  async ({ page }) => {
+    const responsePromise = page.waitForResponse(/api\/motions\?/);
+    await page.goto('/?format=WorldSchools');
+    const [motion] = (await (await responsePromise).json()).items;
+    await page.getByText(motion.text).first().click();
+    await getButton(page, 'Practice with this').click();
+    await expect(getMotion(page)).toHaveText(motion.text);
+    await getButton(page, 'Start').click();
+    await expect(getHeading(page, 'First Proposition')).toBeVisible();
+    await expect(getMotion(page)).toHaveText(motion.text);
+  },
+);
+
+test('a typed motion, prep and a drawn side reach the timer', async ({ page }) => {
+  await page.goto('/practice');
+  await page.getByRole('radio', { name: 'Type' }).click();
+  await getField(page, 'Your motion').fill('THW give every village a library');
+  await page.getByRole('switch', { name: 'Prep time' }).click();
+  await getButton(page, 'Draw a side').click();
+  await getButton(page, 'Start').click();
+  await expect(getClockCard(page)).toContainText(/You are (Opening|Closing).*Prep time/);
+  await expect(getMotion(page)).toHaveText('THW give every village a library');
+});
+
+test('a custom format is selected, and survives a reload', async ({ page }) => {
+  await page.goto('/practice');
+  await page.getByRole('button', { name: /8 speeches/ }).click();
+  await getField(page, 'Format name').fill('Club night');
+  await editFirstSpeech(page, '4');
+  await getButton(page, 'Add a speech').click();
+  await getField(page, 'Speech name').fill('Floor speech');
+  await getField(page, 'Length, minutes').fill('3');
+  await getButton(page, 'Done').click();
+  await page.getByRole('button', { name: /^Opposition Whip/ }).click();
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Save as new').click();
+  await expect(page).toHaveURL(/practice$/);
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Club night' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /8 speeches/ })).toContainText(
+    '7 × 4:00 + 1 × 3:00',
+  );
+});
+
+test('Restore defaults reverts an edited format', async ({ page }) => {
+  await page.goto('/practice/formats');
+  await getButton(page, 'Edit BP').click();
+  await editFirstSpeech(page, '4');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('radio', { checked: true })).toContainText('8 × 4:00');
+  await getButton(page, 'Restore defaults').click();
+  await getButton(page, 'Restore').click();
+  await expect(page.getByRole('radio', { checked: true })).toContainText('8 × 7:00');
+});
+
+test('a speech over 20 minutes is refused beside its field', async ({ page }) => {
+  await page.goto('/practice/formats/BP');
+  await editFirstSpeech(page, '21');
+  await expect(page.getByRole('alert')).toHaveText('A speech lasts from 0:30 to 20:00.');
+});
+
+test('the Practice screens have no serious accessibility violation', async ({ page }) => {
+  await page.goto('/practice');
+  const steps = [
+    ['Start', 'Prime Minister'],
+    ['End round', 'Summary'],
+    ['Back to Practice', 'Past rounds'],
+    ['More formats', 'Formats'],
+    ['Edit BP', 'Edit format'],
+  ];
+  for (const [buttonName, heading] of steps) {
+    await getButton(page, buttonName).click();
+    await expect(getHeading(page, heading)).toBeVisible();
+    expect(await findSeriousViolations(page)).toEqual([]);
+  }
+});

@@ -1,0 +1,68 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { AppState } from 'react-native';
+import { renderApp } from '../support/renderApp';
+
+const appStateListeners = new Set();
+
+/** Makes `setAppState` reach the app's listeners. Call it before each test. */
+export function mockAppState() {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+}
+
+export function setAppState(appState) {
+  AppState.currentState = appState;
+  return act(async () => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+export function advanceSeconds(seconds) {
+  return act(async () => jest.advanceTimersByTime(seconds * 1000));
+}
+
+/** Moves wall time only: neither timers nor monotonic time run while a phone sleeps. */
+export function shiftWallTime(seconds) {
+  jest.setSystemTime(Date.now() + seconds * 1000);
+}
+
+export async function backgroundApp(seconds) {
+  await setAppState('background');
+  shiftWallTime(seconds);
+  await setAppState('active');
+}
+
+/** Kills the app without a background event, and launches it `seconds` later. */
+export async function relaunchApp(seconds) {
+  screen.unmount();
+  shiftWallTime(seconds);
+  await renderApp({ path: 'practice/timer' });
+  await screen.findByTestId('clock-card');
+}
+
+export async function pressButton(label) {
+  const button = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(button));
+}
+
+/** Launches the app and starts the clock of a BP round without prep. */
+export async function startRound({ isManual } = {}) {
+  await renderApp({ path: 'practice' });
+  if (isManual) {
+    fireEvent.press(await screen.findByText(/Timing a room/));
+    await advanceSeconds(0);
+  }
+  await pressButton('Start');
+  if (isManual) await pressButton('Start');
+}
+
+export function countPlayedSounds() {
+  return createAudioPlayer.mock.results.flatMap(({ value }) => value.play.mock.calls).length;
+}
+
+export function listScheduledNotifications() {
+  return scheduleNotificationAsync.mock.calls.map(([request]) => request);
+}
