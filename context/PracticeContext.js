@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
+import { isRoundActive } from '../domain/timer/round.js';
 import useRoundLifecycle from '../hooks/practice/useRoundLifecycle';
 import useRoundSignals from '../hooks/practice/useRoundSignals';
 import useScreenWakeLock from '../hooks/practice/useScreenWakeLock';
@@ -24,8 +25,11 @@ export function PracticeProvider({ children }) {
       onWriteError: () => showSnackbar({ tone: 'error', message: WRITE_ERROR_MESSAGE }),
     }),
   );
-  useRoundLifecycle(store);
-  useRoundSignals(store);
+  const isActive = useSyncExternalStore(store.subscribe, () =>
+    isRoundActive(store.getSnapshot().round),
+  );
+  useRoundLifecycle(store, isActive);
+  useRoundSignals(store, isActive);
   useScreenWakeLock(store);
   return <PracticeContext value={store}>{children}</PracticeContext>;
 }

@@ -5,8 +5,8 @@ import { useRoundValue } from '../../hooks/practice/useRound';
 import { Typography } from '../ui';
 
 // DM Sans has no tabular figures, so each character gets a cell of fixed width, in em.
-const CELL_WIDTHS = { ':': 0.3, '-': 0.5 };
-const DIGIT_CELL_WIDTH = 0.7;
+const CELL_WIDTHS = { ':': 0.3, '-': 0.58 };
+const DIGIT_CELL_WIDTH = 0.71;
 const LINE_HEIGHT = 1.3;
 
 function getCellWidth(character) {
@@ -27,9 +27,14 @@ export default function ClockDigits({ slot, countsUp, maxFontSize, maxWidth = In
   const elapsedSeconds = useRoundValue(getElapsedSeconds);
   const shownSeconds = countsUp ? elapsedSeconds : slot.seconds - elapsedSeconds;
   const text = formatDuration(shownSeconds);
-  const fontSize = Math.floor(Math.min(maxFontSize, maxWidth / measureTextWidth(text)));
+  const fitFontSize = (sample) =>
+    Math.floor(Math.min(maxFontSize, maxWidth / measureTextWidth(sample)));
+  const fontSize = fitFontSize(text);
+  // The shortest text sets the height, so that a minus sign moves nothing below the clock.
+  const height = fitFontSize(formatDuration(0));
   // Phones clip glyphs in a short line box, so the leading is removed with a negative margin.
   const characterStyle = {
+    flexShrink: 0,
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT,
     marginVertical: (fontSize * (1 - LINE_HEIGHT)) / 2,
@@ -39,7 +44,7 @@ export default function ClockDigits({ slot, countsUp, maxFontSize, maxWidth = In
       accessible
       role="timer"
       aria-label={describeTime(shownSeconds, countsUp)}
-      style={styles.row}
+      style={[styles.row, { height }]}
     >
       {[...text].map((character, index) => (
         <Typography
@@ -58,5 +63,10 @@ export default function ClockDigits({ slot, countsUp, maxFontSize, maxWidth = In
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', pointerEvents: 'none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

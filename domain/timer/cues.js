@@ -21,7 +21,8 @@ function createCue(event) {
   const { type, time, slot, nextSlot } = event;
   const { ringCount, buildMessage } = CUE_TYPES[type];
   const slotName = (type === 'autoAdvance' && nextSlot ? nextSlot : slot).name;
-  return { type, time, ringCount, slotName, message: buildMessage(event) };
+  const endsRound = type === 'autoAdvance' && !nextSlot;
+  return { type, time, ringCount, slotName, endsRound, message: buildMessage(event) };
 }
 
 /** Returns the cues that `round` gives, if left alone, after `startTime` and up to `endTime`. */
@@ -29,4 +30,10 @@ export function listCues(round, startTime, endTime = Infinity) {
   return advanceRound(round, endTime)
     .events.filter(({ type, time }) => time > startTime && type in CUE_TYPES)
     .map(createCue);
+}
+
+/** Returns the one cue to signal for a time range, so that a stall never ends in a burst of bells. */
+export function findDueCue(round, startTime, endTime) {
+  const cues = listCues(round, startTime, endTime);
+  return cues.findLast(({ type }) => type !== 'poiEnd') ?? cues.at(-1);
 }

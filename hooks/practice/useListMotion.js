@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { createSeed, shuffleFirst } from '../../domain/catalogue/shuffle.js';
 import useSavedLists from '../saved/useSavedLists';
 
-/** Draws motions from one saved list, each once before any repeats. */
-export default function useListMotion() {
+/** Draws motions from the saved list `listId`, or else the first list, each once before any repeats. */
+export default function useListMotion(listId) {
   const lists = useSavedLists().filter(({ motions }) => motions.length > 0);
-  const [listId, selectList] = useState(null);
   const [seed] = useState(createSeed);
   const [drawCount, setDrawCount] = useState(0);
 
@@ -15,7 +14,6 @@ export default function useListMotion() {
   return {
     lists,
     selectedList,
-    selectList,
     motion: shuffleFirst(motions, index + 1, seed)[index],
     drawAnother: () => setDrawCount(drawCount + 1),
   };

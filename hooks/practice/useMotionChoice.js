@@ -4,17 +4,19 @@ import { TOPICS } from '../../domain/facets.js';
 import useMotionFilters from '../library/useMotionFilters';
 import useChosenMotion from './useChosenMotion';
 import useListMotion from './useListMotion';
+import { CLEARED_SETUP_PARAMS } from './useOpenSetup';
 import usePracticeSettings from './usePracticeSettings';
 import useRandomMotion from './useRandomMotion';
 
-function resolveSource({ topic, chosenMotion, motionSource }) {
+function resolveSource({ topic, listId, chosenMotion, motionSource }) {
   if (topic) return 'random';
+  if (listId) return 'list';
   return chosenMotion ? 'chosen' : motionSource;
 }
 
 /**
  * Setup's `motion` (or null) and its `source`: 'random', 'list', 'typed', 'none' or 'chosen'.
- * The route's `topic` parameter, then a chosen motion, take precedence over the remembered source.
+ * A `topic` or `listId` parameter, then a chosen motion, override the remembered source.
  */
 export default function useMotionChoice() {
   const navigation = useNavigation();
@@ -25,9 +27,15 @@ export default function useMotionChoice() {
   const [typedText, setTypedText] = useState('');
 
   const topic = TOPICS.find((name) => name === params?.topic);
-  const source = resolveSource({ topic, chosenMotion, motionSource: settings.motionSource });
+  const listId = params?.listId;
+  const source = resolveSource({
+    topic,
+    listId,
+    chosenMotion,
+    motionSource: settings.motionSource,
+  });
   const randomDraw = useRandomMotion(topic ? { topic: [topic] } : filters, source === 'random');
-  const listDraw = useListMotion();
+  const listDraw = useListMotion(listId);
   const motionsBySource = {
     chosen: chosenMotion,
     random: randomDraw.motion,
@@ -38,7 +46,7 @@ export default function useMotionChoice() {
   const clearTopic = () => navigation.setParams({ topic: undefined });
   const clearChosenMotion = () => setChosenMotion(null);
   function selectSource(motionSource) {
-    clearTopic();
+    navigation.setParams(CLEARED_SETUP_PARAMS);
     clearChosenMotion();
     updateSettings({ motionSource });
   }
@@ -48,7 +56,7 @@ export default function useMotionChoice() {
     motion: motionsBySource[source] ?? null,
     clearChosenMotion,
     randomDraw: { ...randomDraw, filters, setFilters, topic, clearTopic },
-    listDraw,
+    listDraw: { ...listDraw, selectList: (id) => navigation.setParams({ listId: id }) },
     typedText,
     setTypedText,
   };

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-/** Returns a function that opens the Practice tab, from any screen, without a `topic` parameter. */
+export const CLEARED_SETUP_PARAMS = { topic: undefined, listId: undefined };
+
+/** Returns a function that opens the Practice tab, from any screen, with its parameters cleared. */
 export default function useOpenSetup() {
   const navigation = useNavigation();
-  return () => navigation.popTo('Tabs', { screen: 'Practice', params: { topic: undefined } });
+  return () => navigation.popTo('Tabs', { screen: 'Practice', params: CLEARED_SETUP_PARAMS });
 }

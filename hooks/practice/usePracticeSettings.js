@@ -13,7 +13,9 @@ const PRACTICE_SETTING = {
   key: 'settings:practice',
   defaultValue: {},
   isValid: (stored) =>
-    Object.entries(stored).every(([name, value]) => typeof value === typeof DEFAULT_SETTINGS[name]),
+    Object.entries(DEFAULT_SETTINGS).every(
+      ([name, value]) => !(name in stored) || typeof stored[name] === typeof value,
+    ),
 };
 
 /** The choices that are remembered from one round to the next. */

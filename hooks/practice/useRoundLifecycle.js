@@ -1,10 +1,13 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { subscribeToExternalWrites } from '../../services/practice/externalWrites';
+import { CURRENT_ROUND_KEY } from '../../services/practice/roundStorage';
 import { clearScheduledBells, scheduleBells } from '../../services/practice/scheduledBells';
+import { blockUpdateReload } from '../../services/serviceWorker';
 import usePracticeSettings from './usePracticeSettings';
 
 /** Restores the stored round, and hands its bells to the system while the app is in the background. */
-export default function useRoundLifecycle(store) {
+export default function useRoundLifecycle(store, isActive) {
   const { settings, isLoaded: areSettingsLoaded } = usePracticeSettings();
   const { isMuted } = settings;
   const isRoundLoaded = useSyncExternalStore(store.subscribe, () => store.getSnapshot().isLoaded);
@@ -13,6 +16,8 @@ export default function useRoundLifecycle(store) {
     store.loadRound();
     return store.stopTicking;
   }, [store]);
+  useEffect(() => subscribeToExternalWrites(CURRENT_ROUND_KEY, store.loadRound), [store]);
+  useEffect(() => (isActive ? blockUpdateReload() : undefined), [isActive]);
 
   useEffect(() => {
     if (!isRoundLoaded || !areSettingsLoaded) return undefined;

@@ -1,24 +1,23 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { isRoundActive } from '../../domain/timer/round.js';
+import { useShowSnackbar } from '../../context/SnackbarContext';
 import { createBellPlayer } from '../../services/practice/bellPlayer';
 import { vibrateForCue } from '../../services/practice/cueVibration';
 import usePracticeSettings from './usePracticeSettings';
 
 /** Vibrates for each cue, announces it to screen readers and, unless muted, rings its bells. */
-export default function useRoundSignals(store) {
+export default function useRoundSignals(store, isActive) {
   const { isMuted } = usePracticeSettings().settings;
-  const isActive = useSyncExternalStore(store.subscribe, () =>
-    isRoundActive(store.getSnapshot().round),
-  );
+  const showSnackbar = useShowSnackbar();
 
   useEffect(
     () =>
       store.subscribeToCues((cue) => {
         vibrateForCue(cue);
-        AccessibilityInfo.announceForAccessibility(`${cue.slotName}: ${cue.message}`);
+        if (cue.endsRound) showSnackbar({ message: cue.message });
+        else AccessibilityInfo.announceForAccessibility(`${cue.slotName}: ${cue.message}`);
       }),
-    [store],
+    [store, showSnackbar],
   );
 
   useEffect(() => {

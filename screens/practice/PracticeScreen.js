@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { Columns, Page, ScrollContent } from '../../components/layout';
 import FormatSection from '../../components/practice/setup/FormatSection';
 import MotionSection from '../../components/practice/setup/MotionSection';
@@ -10,10 +11,12 @@ import useMotionChoice from '../../hooks/practice/useMotionChoice';
 import usePracticeSettings from '../../hooks/practice/usePracticeSettings';
 import { useIsRoundLoaded } from '../../hooks/practice/useRound';
 import useRoundOptions from '../../hooks/practice/useRoundOptions';
+import useTimerLayout from '../../hooks/practice/useTimerLayout';
 import useIsTablet from '../../hooks/useIsTablet';
 
 export default function PracticeScreen() {
   const isTablet = useIsTablet();
+  const { isLandscape, isShort } = useTimerLayout();
   const isRoundLoaded = useIsRoundLoaded();
   const { selectedFormat: format, isLoaded: areFormatsLoaded } = useFormats();
   const { mode } = usePracticeSettings().settings;
@@ -23,12 +26,20 @@ export default function PracticeScreen() {
   const isLoaded = isRoundLoaded && areFormatsLoaded;
   const { prepSeconds, side } = options;
   const setup = { format, mode, prepSeconds, side, motion: motionChoice.motion };
+  // On a phone held sideways, a footer would leave too little room for the form.
+  const isStartInTitleBar = isLandscape && isShort;
+  const startButton = isLoaded && (
+    <StartRoundButton
+      isCompact={isStartInTitleBar}
+      setup={setup}
+      onStarted={motionChoice.clearChosenMotion}
+    />
+  );
   return (
     <Page
       title="Practice"
-      footer={
-        isLoaded && <StartRoundButton setup={setup} onStarted={motionChoice.clearChosenMotion} />
-      }
+      actions={isStartInTitleBar && <View style={styles.action}>{startButton}</View>}
+      footer={!isStartInTitleBar && startButton}
     >
       <ScrollContent isWide>
         {isLoaded ? (
@@ -54,3 +65,5 @@ export default function PracticeScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ action: { minWidth: 160, marginRight: 10 } });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Page, ScrollContent } from '../../components/layout';
 import TimerPage from '../../components/practice/timer/TimerPage';
@@ -10,7 +11,8 @@ export default function PracticeTimerScreen({ navigation }) {
   const round = useRound();
   const isLoaded = useIsRoundLoaded();
   const openSetup = useOpenSetup();
-  const finishedRoundId = round?.isFinished ? round.id : null;
+  const isFocused = useIsFocused();
+  const finishedRoundId = isFocused && round?.isFinished ? round.id : null;
 
   useEffect(() => {
     if (finishedRoundId) navigation.replace('PracticeSummary', { roundId: finishedRoundId });

@@ -6,7 +6,7 @@ import {
 } from '../deviceStorage';
 
 export const MAX_PAST_ROUND_COUNT = 500;
-const CURRENT_ROUND_KEY = 'practice:currentRound';
+export const CURRENT_ROUND_KEY = 'practice:currentRound';
 const PAST_ROUND_KEY_PREFIX = 'practice:pastRound:';
 
 /** Returns an id that is unique on this device and sorts by creation time. */

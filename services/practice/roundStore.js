@@ -1,5 +1,5 @@
 import { applyAction } from '../../domain/timer/actions.js';
-import { listCues } from '../../domain/timer/cues.js';
+import { findDueCue, listCues } from '../../domain/timer/cues.js';
 import { createRound, isClockRunning, isRoundActive } from '../../domain/timer/round.js';
 import { createRoundClock } from '../../domain/timer/roundClock.js';
 import { createRoundSummary } from '../../domain/timer/summary.js';
@@ -32,6 +32,8 @@ export function createRoundStore({ onPastRoundsChange, onWriteError }) {
   let snapshot = { round: null, now: 0, isLoaded: false };
   let clock = createRoundClock(TIME_SOURCES);
   let isForeground = false;
+  // False once another browser tab has stored the round, which then rings in place of this one.
+  let isLastWriter = false;
   let tickTimeout;
 
   async function updatePastRounds(previousRound, round) {
@@ -43,6 +45,7 @@ export function createRoundStore({ onPastRoundsChange, onWriteError }) {
   }
 
   function persistCurrentRound() {
+    isLastWriter = true;
     writeCurrentRound(snapshot.round, clock.createCheckpoint()).catch(onWriteError);
   }
 
@@ -69,20 +72,20 @@ export function createRoundStore({ onPastRoundsChange, onWriteError }) {
 
   function shouldEmitCue(cue, now) {
     if (isForeground) return true;
-    return !CAN_SCHEDULE_BELLS && now - cue.time <= MAX_BACKGROUND_CUE_DELAY_MS;
+    return !CAN_SCHEDULE_BELLS && isLastWriter && now - cue.time <= MAX_BACKGROUND_CUE_DELAY_MS;
   }
 
   function advanceToNow() {
     const now = clock.readTime();
     const { round } = snapshot;
-    // After a stall, only the latest cue is emitted, so that bells never come in a burst.
-    const cue = round && listCues(round, snapshot.now, now).at(-1);
+    const cue = round && findDueCue(round, snapshot.now, now);
     if (cue && shouldEmitCue(cue, now)) cueListeners.forEach((listener) => listener(cue));
     publishRound(round && advanceRound(round, now).round, now);
   }
 
   async function loadRound() {
     const stored = await readCurrentRound();
+    isLastWriter = false;
     if (stored) {
       clock = createRoundClock(TIME_SOURCES, stored.checkpoint);
       snapshot = { ...snapshot, round: stored.round, now: clock.readTime() };

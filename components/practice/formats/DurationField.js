@@ -12,17 +12,20 @@ function parseDigits(text) {
 
 /** Minutes and seconds inputs for the form field `name`, whose value is a number of seconds. */
 export default function DurationField({ control, name, label, hint }) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [texts, setTexts] = useState({
-    minutes: String(Math.floor((field.value || 0) / 60)),
-    seconds: String((field.value || 0) % 60).padStart(2, '0'),
+    minutes: String(Math.floor((value || 0) / 60)),
+    seconds: String((value || 0) % 60).padStart(2, '0'),
   });
   const error = fieldState.error?.message;
 
   function changeText(unit, text) {
     const nextTexts = { ...texts, [unit]: text };
     setTexts(nextTexts);
-    field.onChange(parseDigits(nextTexts.minutes) * 60 + parseDigits(nextTexts.seconds));
+    onChange(parseDigits(nextTexts.minutes) * 60 + parseDigits(nextTexts.seconds));
   }
   return (
     <View style={styles.field}>
@@ -33,6 +36,7 @@ export default function DurationField({ control, name, label, hint }) {
         {Object.entries(UNIT_LABELS).map(([unit, unitLabel]) => (
           <View key={unit} style={styles.input}>
             <InputBox
+              ref={unit === 'minutes' ? ref : undefined}
               selectTextOnFocus
               aria-label={`${label}, ${unit}`}
               inputMode="numeric"

@@ -1,11 +1,12 @@
 import { useController } from 'react-hook-form';
-import { WrapRow } from '../../layout';
+import { Section, WrapRow } from '../../layout';
 import { Chip, FormField, RowGroup, SwitchRow } from '../../ui';
 import DurationField from './DurationField';
 
 const BELL_FIELD_NAMES = ['protectedStart', 'protectedEnd', 'warningSeconds'];
 
-export default function SlotFields({ form, sides }) {
+/** The fields of a slot `form`. `children` are placed after its times. */
+export default function SlotFields({ form, sides, children }) {
   const { control } = form;
   const { field: sideField } = useController({ control, name: 'side' });
   const { field: poisField } = useController({ control, name: 'allowsPois' });
@@ -18,17 +19,6 @@ export default function SlotFields({ form, sides }) {
   return (
     <>
       <FormField control={control} name="name" label="Speech name" autoCapitalize="words" />
-      <WrapRow role="radiogroup" aria-label="Side">
-        {sides.map((side) => (
-          <Chip
-            key={side}
-            role="radio"
-            label={side}
-            isSelected={side === sideField.value}
-            onPress={() => sideField.onChange(side)}
-          />
-        ))}
-      </WrapRow>
       <DurationField control={control} name="seconds" label="Length" />
       <RowGroup>
         <SwitchRow
@@ -51,6 +41,21 @@ export default function SlotFields({ form, sides }) {
           hint="Use 0:00 for no warning."
         />
       )}
+      {children}
+      <Section title="Side">
+        {' '}
+        <WrapRow role="radiogroup" aria-label="Side">
+          {sides.map((side) => (
+            <Chip
+              key={side}
+              role="radio"
+              label={side}
+              isSelected={side === sideField.value}
+              onPress={() => sideField.onChange(side)}
+            />
+          ))}
+        </WrapRow>
+      </Section>{' '}
     </>
   );
 }

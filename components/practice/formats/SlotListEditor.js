@@ -39,6 +39,7 @@ export default function SlotListEditor({ control, sides }) {
             key={index}
             row={
               <Row
+                icon="create-outline"
                 label={slot.name}
                 description={describeSlot(slot)}
                 trailing={false}

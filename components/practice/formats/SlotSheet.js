@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { slotSchema } from '../../../domain/schemas/practice.js';
 import { formatDuration } from '../../../domain/timer/durations.js';
-import { Button, ButtonRow, ConfirmDialog, RowGroup, Sheet, SwitchRow } from '../../ui';
+import { Button, ButtonRow, DiscardDialog, RowGroup, Sheet, SwitchRow } from '../../ui';
 import SlotFields from './SlotFields';
 
 /** Edits one `slot`. `matchingCount` slots, this one included, can take its new times at once. */
@@ -34,24 +34,21 @@ export default function SlotSheet({
         </ButtonRow>
       }
     >
-      <SlotFields form={form} sides={sides} />
-      {matchingCount > 1 && (
-        <RowGroup>
-          <SwitchRow
-            icon="copy-outline"
-            label={`Use these times for all ${matchingCount} speeches of ${formatDuration(slot.seconds)}`}
-            isOn={updatesMatching}
-            onChange={setUpdatesMatching}
-          />
-        </RowGroup>
-      )}
+      <SlotFields form={form} sides={sides}>
+        {matchingCount > 1 && (
+          <RowGroup>
+            <SwitchRow
+              icon="copy-outline"
+              label={`Use these times for all ${matchingCount} speeches of ${formatDuration(slot.seconds)}`}
+              isOn={updatesMatching}
+              onChange={setUpdatesMatching}
+            />
+          </RowGroup>
+        )}
+      </SlotFields>
       {isConfirmingClose && (
-        <ConfirmDialog
-          isDestructive
-          title="Discard your changes?"
+        <DiscardDialog
           message="Your changes to this speech will be lost."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
           onConfirm={onClose}
           onCancel={() => setIsConfirmingClose(false)}
         />

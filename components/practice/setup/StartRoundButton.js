@@ -8,7 +8,7 @@ import { BELL_CHANNELS } from '../../../services/practice/bellChannels';
 import { Button, ConfirmDialog } from '../../ui';
 
 /** Starts a round from `setup` and opens the timer. It asks before replacing a round in progress. */
-export default function StartRoundButton({ setup, onStarted }) {
+export default function StartRoundButton({ setup, isCompact, onStarted }) {
   const navigation = useNavigation();
   const store = useRoundStore();
   const hasActiveRound = useRoundValue(isRoundActive);
@@ -24,7 +24,8 @@ export default function StartRoundButton({ setup, onStarted }) {
     onStarted();
   }
 
-  if (!hasActiveRound) return <Button icon="play" label="Start" onPress={startRound} />;
+  if (!hasActiveRound)
+    return <Button isCompact={isCompact} icon="play" label="Start" onPress={startRound} />;
   return (
     <>
       <Button

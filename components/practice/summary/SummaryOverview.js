@@ -16,14 +16,15 @@ export default function SummaryOverview({ summary }) {
     <>
       <Card variant="hero">
         <Typography variant="label" color="teal" align="center">
-          {joinDetails([summary.formatName, summary.side, formatDate(summary.startedAt)])}
+          {joinDetails([summary.formatName, summary.side])}
         </Typography>
         <StatStrip stats={stats} />
-        {summary.prepResult && (
-          <Typography variant="caption" color="faint" align="center">
-            {describeSlotResult(summary.prepResult)}
-          </Typography>
-        )}
+        <Typography variant="caption" color="faint" align="center">
+          {joinDetails([
+            formatDate(summary.startedAt),
+            summary.prepResult && describeSlotResult(summary.prepResult),
+          ])}
+        </Typography>
       </Card>
       {summary.motion && (
         <PracticeMotionCard motion={summary.motion}>

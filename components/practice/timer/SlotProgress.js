@@ -10,7 +10,7 @@ export default function SlotProgress({ slot, color }) {
   const styles = useStyles();
   const elapsedSeconds = useRoundValue(getElapsedSeconds);
   return (
-    <View style={styles.bar}>
+    <View testID="slot-progress" style={styles.bar}>
       <ProgressBar label="Time used" fraction={elapsedSeconds / slot.seconds} color={color} />
       {listSlotBells(slot)
         .slice(0, -1)

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import useTimerLayout from '../../../hooks/practice/useTimerLayout';
+import createThemedStyles from '../../../styles/createThemedStyles';
 import { CARD_GAP, GUTTER } from '../../../styles/metrics';
 import { Page } from '../../layout';
 import ClockCard from './ClockCard';
@@ -9,6 +10,7 @@ import TimerControls from './TimerControls';
 
 /** A round in progress. The clock takes the full width, and the controls never scroll away. */
 export default function TimerPage({ round }) {
+  const styles = useStyles();
   const layout = useTimerLayout();
   const pageProps = { title: round.formatName, actions: <MuteButton /> };
   const clock = <ClockCard round={round} layout={layout} />;
@@ -33,16 +35,17 @@ export default function TimerPage({ round }) {
         </ScrollView>
         <View style={[styles.panel, { width: layout.panelWidth }]}>
           <ScrollView contentContainerStyle={styles.details}>{details}</ScrollView>
-          {controls}
+          <View style={styles.controls}>{controls}</View>
         </View>
       </View>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: GUTTER, paddingBottom: CARD_GAP },
   panes: { flex: 1, flexDirection: 'row' },
-  panel: { gap: 10, paddingRight: GUTTER, paddingBottom: 8 },
-  details: { gap: CARD_GAP },
-});
+  panel: { paddingRight: GUTTER, paddingBottom: 8 },
+  details: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  controls: { paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

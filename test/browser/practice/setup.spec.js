@@ -49,6 +49,27 @@ test('a typed motion, prep and a drawn side reach the timer', async ({ page }) =
   await expect(getMotion(page)).toHaveText('THW give every village a library');
 });
 
+test('a saved list supplies the motion', async ({ page }) => {
+  await page.goto('/motions/1');
+  const motionText = await page.getByTestId('motion-text').textContent();
+  await getButton(page, 'Save to list').first().click();
+  await getField(page, 'List name').fill('Week 1');
+  await getButton(page, 'Create and save').click();
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Practice' }).click();
+  await page.getByRole('radio', { name: 'My lists' }).click();
+  await expect(getMotion(page)).toHaveText(motionText);
+});
+
+test('a pause in one browser tab reaches another', async ({ page, context }) => {
+  await page.goto('/practice');
+  await getButton(page, 'Start').click();
+  const otherPage = await context.newPage();
+  await otherPage.goto('/practice/timer');
+  await getButton(otherPage, 'Pause').click();
+  await expect(getClockCard(page)).toContainText('Paused');
+});
+
 test('a custom format is selected, and survives a reload', async ({ page }) => {
   await page.goto('/practice');
   await page.getByRole('button', { name: /8 speeches/ }).click();

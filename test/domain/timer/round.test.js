@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { listCues } from '../../../domain/timer/cues.js';
+import { findDueCue, listCues } from '../../../domain/timer/cues.js';
 import {
   getCurrentPeriod,
   getCurrentSlot,
@@ -110,6 +110,12 @@ describe('cues', () => {
       [70, 'resume'],
     ]);
     assert.equal(listCues(round, 0)[0].type, 'poisClose');
+  });
+  test('of several overdue bells, only the latest is signalled', () => {
+    assert.equal(findDueCue(createTestRound(), 0, 421_000).type, 'timeUp');
+  });
+  test('a point of information that ends just after a bell does not displace it', () => {
+    assert.equal(findDueCue(runRound([[345.002, 'startPoi']]), 359_002, 360_004).type, 'poisClose');
   });
   test('a paused round has no cues', () => {
     assert.deepEqual(listCues(runRound([[30, 'pause']]), 30_000), []);

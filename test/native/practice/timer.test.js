@@ -175,6 +175,20 @@ test('the point-of-information clock runs beside the speech clock', async () => 
   expect(getClock()).toHaveTextContent('5:45');
 });
 
+test('a tick renders only the clock and its progress bar', async () => {
+  await startRound();
+  await advanceSeconds(5);
+  const listHostProps = (root) =>
+    root.findAll(({ type }) => typeof type === 'string').map(({ props }) => props);
+  const propsBefore = new Set(listHostProps(screen.root));
+  await advanceSeconds(1);
+  const renderedCount = listHostProps(screen.root).filter(
+    (props) => !propsBefore.has(props),
+  ).length;
+  const clockProps = [getClock(), screen.getByTestId('slot-progress')].flatMap(listHostProps);
+  expect(renderedCount).toBe(clockProps.length);
+});
+
 test('the clock can count up', async () => {
   await startRound();
   fireEvent.press(screen.getByText('Count up'));
