@@ -14,16 +14,16 @@ import { buildTournamentIndex } from './tournamentIndex.js';
  * It resolves once motion texts can be searched. The infoslide and similarity indexes are built
  * afterwards, and the methods that need them wait, so no result depends on when it was asked for.
  */
-export async function buildCatalogue(snapshot) {
-  const slicer = createTimeSlicer();
+export async function buildCatalogue(snapshot, { sliceDurationMs } = {}) {
+  const slicer = createTimeSlicer(sliceDurationMs);
   const table = await buildMotionTable(snapshot, slicer);
   const { rows, motions, textIndex, indexesById, indexesByTextKey } = table;
   const facetIndex = await buildFacetIndex(table, slicer);
   const tournamentIndex = await buildTournamentIndex({ snapshot, motions }, slicer);
 
-  const infoslideIndexPromise = buildTermIndex(rows, (row) => row.infoslide, slicer);
-  const similarityIndexPromise = infoslideIndexPromise.then(() =>
-    buildSimilarityIndex(table, slicer),
+  const similarityIndexPromise = buildSimilarityIndex(table, slicer);
+  const infoslideIndexPromise = similarityIndexPromise.then(() =>
+    buildTermIndex(rows, (row) => row.infoslide, slicer),
   );
 
   async function getMotionDetail(id) {
@@ -43,7 +43,7 @@ export async function buildCatalogue(snapshot) {
   async function checkDrafts(texts) {
     const similarityIndex = await similarityIndexPromise;
     const items = [];
-    await createTimeSlicer().forEach(texts, (text) => {
+    await createTimeSlicer(sliceDurationMs).forEach(texts, (text) => {
       items.push(checkDraft(text.trim(), table, similarityIndex));
     });
     return { items, motionCount: motions.length, updatedAt: snapshot.updatedAt };
@@ -60,7 +60,7 @@ export async function buildCatalogue(snapshot) {
   }
 
   async function waitUntilIndexed() {
-    await similarityIndexPromise;
+    await infoslideIndexPromise;
   }
 
   return {

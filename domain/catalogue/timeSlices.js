@@ -1,8 +1,9 @@
-const SLICE_DURATION_MS = 20;
+// Browsers and phones pause for 4 to 16 ms between tasks, so shorter slices waste much of the time.
+const DEFAULT_SLICE_DURATION_MS = 40;
 
-/** Splits long work into tasks of about SLICE_DURATION_MS, so that input and requests get a turn. */
-export function createTimeSlicer() {
-  let deadline = performance.now() + SLICE_DURATION_MS;
+/** Splits long work into tasks of about `sliceDurationMs`, so input and requests get a turn. */
+export function createTimeSlicer(sliceDurationMs = DEFAULT_SLICE_DURATION_MS) {
+  let deadline = performance.now() + sliceDurationMs;
 
   return {
     async forEach(items, callback) {
@@ -12,7 +13,7 @@ export function createTimeSlicer() {
         index += 1;
         if (performance.now() > deadline) {
           await new Promise((resolve) => setTimeout(resolve, 0));
-          deadline = performance.now() + SLICE_DURATION_MS;
+          deadline = performance.now() + sliceDurationMs;
         }
       }
     },

@@ -1,3 +1,6 @@
+// Stemming takes quadratic time, and no English word is longer.
+const MAX_STEMMED_LENGTH = 45;
+
 // The lazy stem of at least four letters makes the longest suffix win.
 const SUFFIX =
   /^(.{4,}?)(?:a|abil|able|acy|al|an|ance|ant|ary|at|ation|e|ed|ence|ency|ent|er|ese|i|ic|ing|ion|ish|ism|ist|ition|ity|ive|iz|ly|ment|ness|or|ous|ship|y)$/;
@@ -25,7 +28,7 @@ const UNSTEMMED_TERMS = new Set([
  * Too loose for search; it only proposes other searches and compares whole motions.
  */
 export function convertToStem(term) {
-  if (UNSTEMMED_TERMS.has(term)) return term;
+  if (term.length > MAX_STEMMED_LENGTH || UNSTEMMED_TERMS.has(term)) return term;
   if (SUFFIX_AFTER_SILENT_E.test(term)) return term.replace(SUFFIX_AFTER_SILENT_E, '$1e');
   const match =
     DOUBLED_CONSONANT_SUFFIX.exec(term) ?? SHORT_STEM_SUFFIX.exec(term) ?? SUFFIX.exec(term);

@@ -4,13 +4,7 @@ import { readLibraryVersion, readSnapshot } from '../../models/library/snapshot.
 
 const POLL_INTERVAL_MS = 250;
 const RETRY_INTERVAL_MS = 2000;
-
-async function loadCatalogue(pool) {
-  const catalogue = await buildCatalogue(await readSnapshot(pool));
-  // The previous catalogue answers until then, so no request waits for an index.
-  await catalogue.waitUntilIndexed();
-  return catalogue;
-}
+const SLICE_DURATION_MS = 5;
 
 /**
  * Keeps this process's catalogue at the library's version. When PostgreSQL is unreachable or a
@@ -18,17 +12,25 @@ async function loadCatalogue(pool) {
  */
 export async function startLibraryWatcher({ pool, logger }) {
   const runExclusively = pLimit(1);
-  let catalogue = await loadCatalogue(pool);
+  let catalogue;
   let isFailing = false;
   let isStopped = false;
-  let pollTimer = setTimeout(pollVersion, POLL_INTERVAL_MS);
+  let pollTimer;
+
+  async function loadCatalogue() {
+    catalogue = await buildCatalogue(await readSnapshot(pool), {
+      sliceDurationMs: SLICE_DURATION_MS,
+    });
+    // The new catalogue already answers. Waiting keeps two builds from overlapping.
+    await catalogue.waitUntilIndexed();
+  }
 
   async function reloadIfChanged() {
     const latest = await readLibraryVersion(pool);
     const current = catalogue.getSummary();
     // A database restored from a backup can reach the same version with other contents.
     if (latest.version === current.version && latest.updatedAt === current.updatedAt) return;
-    catalogue = await loadCatalogue(pool);
+    await loadCatalogue();
     const { version, motionCount } = catalogue.getSummary();
     logger.debug({ version, motionCount }, 'Catalogue rebuilt');
   }
@@ -58,5 +60,7 @@ export async function startLibraryWatcher({ pool, logger }) {
     return runExclusively(() => {});
   }
 
+  await loadCatalogue();
+  pollTimer = setTimeout(pollVersion, POLL_INTERVAL_MS);
   return { getCatalogue: () => catalogue, refresh, stop };
 }

@@ -13,23 +13,37 @@ export function expandPrefix(prefix, termIndexes) {
   return [...new Set(entries.map(({ term }) => term))];
 }
 
+function createHighlight(phrases, prefix, prefixTerms) {
+  // "legalis" matches the term "legalize", which the prefix alone would leave unmarked.
+  const respelledTerms = prefixTerms.filter((term) => !term.startsWith(prefix));
+  return { phrases: [...phrases, ...respelledTerms.map((term) => [term])], prefix };
+}
+
+function filterByWordOrder(indexes, phrases, termIndexes) {
+  const phraseTexts = phrases.filter((terms) => terms.length > 1).map((terms) => terms.join(' '));
+  let remainingIndexes = indexes;
+  for (const phraseText of new Set(phraseTexts)) {
+    remainingIndexes = remainingIndexes.filter((index) =>
+      termIndexes.some((termIndex) => termIndex.hasPhrase(index, phraseText)),
+    );
+  }
+  return remainingIndexes;
+}
+
 /**
  * Returns the `indexes` of the rows that hold each part of a parsed `search` in at least one of
  * `termIndexes`, and the `highlight` that markMatches takes.
  */
 export function matchSearch(search, termIndexes) {
+  const findInAnyIndex = (terms) =>
+    mergeIndexes(termIndexes.map((termIndex) => termIndex.findAnyTerm(terms)));
   const { phrases, prefix } = resolveLastWord(search, termIndexes);
-  const lists = phrases.map((phrase) =>
-    mergeIndexes(termIndexes.map((termIndex) => termIndex.findPhrase(phrase))),
-  );
-  if (prefix === null) return { indexes: intersectIndexes(lists), highlight: { phrases, prefix } };
+  const prefixTerms = prefix === null ? [] : expandPrefix(prefix, termIndexes);
 
-  const prefixTerms = expandPrefix(prefix, termIndexes);
-  lists.push(mergeIndexes(termIndexes.map((termIndex) => termIndex.findAnyTerm(prefixTerms))));
-  // "legalis" matches the term "legalize", which the prefix alone would leave unmarked.
-  const respelledTerms = prefixTerms.filter((term) => !term.startsWith(prefix));
+  const lists = [...new Set(phrases.flat())].map((term) => findInAnyIndex([term]));
+  if (prefix !== null) lists.push(findInAnyIndex(prefixTerms));
   return {
-    indexes: intersectIndexes(lists),
-    highlight: { phrases: [...phrases, ...respelledTerms.map((term) => [term])], prefix },
+    indexes: filterByWordOrder(intersectIndexes(lists), phrases, termIndexes),
+    highlight: createHighlight(phrases, prefix, prefixTerms),
   };
 }

@@ -1,6 +1,7 @@
 // Set operations on ascending arrays of row indexes. None changes its arguments, which may be
 // FlexSearch's own arrays, and a result may be one of the arguments.
 
+/** Exponential search for the first position from `start` whose entry is at least `value`. */
 function findLowerBound(indexes, value, start) {
   let low = start;
   let high = start;
@@ -17,11 +18,15 @@ function findLowerBound(indexes, value, start) {
 }
 
 function filterByMembership(indexes, otherIndexes, isMemberKept) {
+  const keptIndexes = [];
   let position = 0;
-  return indexes.filter((index) => {
+  for (const index of indexes) {
     position = findLowerBound(otherIndexes, index, position);
-    return (position < otherIndexes.length && otherIndexes[position] === index) === isMemberKept;
-  });
+    const isMember = position < otherIndexes.length && otherIndexes[position] === index;
+    if (isMember) position += 1;
+    if (isMember === isMemberKept) keptIndexes.push(index);
+  }
+  return keptIndexes;
 }
 
 /** Starts from the shortest list, so a common word beside a rare one costs almost nothing. */

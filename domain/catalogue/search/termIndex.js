@@ -1,6 +1,6 @@
 import { Index } from 'flexsearch';
 import { extractWords } from '../../text/terms.js';
-import { intersectIndexes, mergeIndexes } from './sortedIndexes.js';
+import { mergeIndexes } from './sortedIndexes.js';
 import { createVocabulary } from './vocabulary.js';
 
 /**
@@ -8,15 +8,25 @@ import { createVocabulary } from './vocabulary.js';
  * `resolution: 1` FlexSearch keeps each term's rows in the order they were added.
  */
 export async function buildTermIndex(rows, getText, slicer) {
-  const index = new Index({ resolution: 1, encode: (termText) => termText.split(' ') });
   const vocabulary = createVocabulary();
   const termTexts = [];
+  let isComplete = false;
+
+  // FlexSearch has one encoder: it gets whole texts while rows are added, and single terms after.
+  function encode(content) {
+    if (isComplete) return [content];
+    const terms = extractWords(content).map(vocabulary.addWord);
+    termTexts.push(terms.join(' '));
+    return terms;
+  }
+
+  const index = new Index({ resolution: 1, encode });
   await slicer.forEach(rows, (row, rowIndex) => {
     const text = getText(row);
-    const termText = text ? extractWords(text).map(vocabulary.addWord).join(' ') : '';
-    termTexts.push(termText);
-    index.add(rowIndex, termText);
+    if (text) index.add(rowIndex, text);
+    else termTexts.push('');
   });
+  isComplete = true;
 
   // One term a call: FlexSearch's own intersection visits every row of every term.
   function findTerm(term) {
@@ -27,13 +37,10 @@ export async function buildTermIndex(rows, getText, slicer) {
     return mergeIndexes(terms.map(findTerm));
   }
 
-  function findPhrase(terms) {
-    if (terms.length === 1) return findTerm(terms[0]);
-    const paddedPhrase = ` ${terms.join(' ')} `;
-    return intersectIndexes([...new Set(terms)].map(findTerm)).filter((rowIndex) =>
-      ` ${termTexts[rowIndex]} `.includes(paddedPhrase),
-    );
+  /** `phraseText` is terms joined by spaces. */
+  function hasPhrase(rowIndex, phraseText) {
+    return ` ${termTexts[rowIndex]} `.includes(` ${phraseText} `);
   }
 
-  return { termTexts, vocabulary, findTerm, findAnyTerm, findPhrase };
+  return { termTexts, vocabulary, findTerm, findAnyTerm, hasPhrase };
 }
