@@ -3,7 +3,7 @@ import { WrapRow } from '../layout';
 import { Badge } from '../ui';
 
 /** The format, level and region of a motion or a tournament, followed by any other badges. */
-export default function FacetBadges({ format, level, region, style, children }) {
+export default function FacetBadges({ format, level, region, source, style, children }) {
   return (
     <WrapRow style={style}>
       {format === 'Other' ? (
@@ -13,6 +13,7 @@ export default function FacetBadges({ format, level, region, style, children }) 
       )}
       {level && <Badge label={level} />}
       {region && <Badge label={region} />}
+      {source === 'Generated' && <Badge tone="accent" icon="sparkles" label="AI-generated" />}
       {children}
     </WrapRow>
   );

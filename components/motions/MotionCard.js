@@ -36,7 +36,12 @@ function MotionCard({
             {origin}
           </Typography>
         )}
-        <FacetBadges format={motion.format} level={motion.level} style={styles.badges}>
+        <FacetBadges
+          format={motion.format}
+          level={motion.level}
+          source={motion.source}
+          style={styles.badges}
+        >
           {Boolean(motion.infoslide) && (
             <Badge tone="teal" icon="information-circle" label="Infoslide" />
           )}

@@ -1,18 +1,19 @@
+import { WrapRow } from '../layout';
 import { Badge, Card, Typography } from '../ui';
 import FacetBadges from './FacetBadges';
 import Infoslide from './Infoslide';
-import { WrapRow } from '../layout';
 
 /** A motion in full, with its infoslide and topics. */
 export default function MotionHero({ motion, highlight }) {
   const topics = motion.topicTypes ?? [];
   return (
     <Card variant="hero">
-      <FacetBadges format={motion.format} level={motion.level} region={motion.region}>
-        {motion.source === 'Generated' && (
-          <Badge tone="accent" icon="sparkles" label="AI-generated" />
-        )}
-      </FacetBadges>
+      <FacetBadges
+        format={motion.format}
+        level={motion.level}
+        region={motion.region}
+        source={motion.source}
+      />
       <Typography selectable testID="motion-text" variant="motion">
         {motion.text}
       </Typography>
