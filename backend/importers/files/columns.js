@@ -3,7 +3,7 @@ export const MAX_HEADER_ROW = 30;
 const MAX_HEADER_LENGTH = 200;
 
 /** Returns `header` without case, accents, spacing or punctuation: the form that aliases take. */
-export function normalizeHeader(header) {
+function normalizeHeader(header) {
   return header
     .slice(0, MAX_HEADER_LENGTH)
     .normalize('NFKD')
