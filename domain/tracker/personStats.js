@@ -43,7 +43,6 @@ function summarizeAppearance(appearance) {
   return {
     ...fields,
     furthestRound: entries.at(-1)?.roundLabel ?? null,
-    hasBroken: hasOutround(appearance),
     ...(appearance.role === 'Judge' ? { judging: tallyJudging(entries) } : tallyDebates(entries)),
   };
 }

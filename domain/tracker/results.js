@@ -25,3 +25,8 @@ export function isWin({ result, isByeWin }) {
 export function isLoss({ result }) {
   return [RESULTS.third, RESULTS.fourth, RESULTS.loss].includes(result);
 }
+
+/** Tabs record the winner of a final as advancing from it. */
+export function isFinalWin({ result, roundLabel }) {
+  return result === RESULTS.advanced && roundLabel.endsWith(' Final');
+}

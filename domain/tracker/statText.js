@@ -1,6 +1,6 @@
 import { formatCount, formatNumber, joinDetails } from '../display.js';
 import { formatTournamentTitle } from '../motionText.js';
-import { RESULTS } from './results.js';
+import { isFinalWin } from './results.js';
 
 export const MISSING_VALUE = '–';
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
@@ -28,9 +28,8 @@ export function formatSpeakerRank({ speakerRank, speakerCount }) {
   return speakerCount ? `${rank} of ${formatNumber(speakerCount)}` : rank;
 }
 
-/** Tabs record the winner of a final as advancing from it. */
-export function formatResult({ result, roundLabel }) {
-  return result === RESULTS.advanced && roundLabel.endsWith(' Final') ? 'Won' : result;
+export function formatResult(entry) {
+  return isFinalWin(entry) ? 'Won' : entry.result;
 }
 
 export function formatLatestAppearance({ latestAppearance: { tournamentName, year, team } }) {

@@ -10,6 +10,7 @@ import { refreshPeople } from './refreshPeople.js';
 import { buildParticipants } from './tabParticipants.js';
 
 function updateAppearance(storedAppearance, participant, parts) {
+  // Institutions come from several pages, so after a failure the tab may have only a code, or none.
   const statuses = [parts.participants, parts.institutions, ...Object.values(parts.results)];
   const keepsInstitution = storedAppearance.institution && statuses.includes('failed');
   const { institution, institutionCode } = keepsInstitution ? storedAppearance : participant;
@@ -19,11 +20,9 @@ function updateAppearance(storedAppearance, participant, parts) {
 
 /** Deletes what the tab no longer shows. Only a page that was read is evidence of that. */
 async function deleteWithdrawnData(client, { parts, appearances, absentAppearances, entries }) {
+  const absentJudges = absentAppearances.filter(({ role }) => role === 'Judge');
   const withdrawnIds = await deleteStaleEntries(client, {
-    appearanceIds: [
-      ...appearances,
-      ...absentAppearances.filter(({ role }) => role === 'Judge'),
-    ].map(({ id }) => id),
+    appearanceIds: [...appearances, ...absentJudges].map(({ id }) => id),
     sequences: Object.keys(parts.results).filter((sequence) => parts.results[sequence] === 'read'),
     currentEntries: entries,
   });

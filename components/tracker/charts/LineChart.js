@@ -31,11 +31,11 @@ function Plot({ values, formatValue, width }) {
         strokeWidth={2.5}
         strokeLinejoin="round"
       />
-      {points.map(({ value, x, y }) => (
+      {points.map(({ value, x, y, labelY }) => (
         <G key={x}>
           <Circle cx={x} cy={y} r={hasRoomForLabels ? 4.5 : 2.5} fill={colors.accentText} />
           {hasRoomForLabels && (
-            <Text {...LABEL_FONT} x={x} y={y - 11} textAnchor="middle" fill={colors.text}>
+            <Text {...LABEL_FONT} x={x} y={labelY} textAnchor="middle" fill={colors.text}>
               {formatValue(value)}
             </Text>
           )}

@@ -6,7 +6,7 @@ import { Icon, Typography } from '../../ui';
 function ValueCell({ text, isHigher, variant }) {
   const styles = useStyles();
   return (
-    <View testID="comparison-value" style={[styles.cell, isHigher && styles.higherCell]}>
+    <View style={[styles.cell, isHigher && styles.higherCell]}>
       {isHigher && <Icon name="caret-up" size={14} color="gold" />}
       <Typography
         variant={variant}

@@ -22,7 +22,7 @@ function MeetingCard({ meeting, names }) {
         )}
       </View>
       <ComparisonRow
-        variant="chip"
+        variant="badge"
         names={names}
         label={sides[0].position ? `${sides[0].position} v ${sides[1].position}` : 'Result'}
         texts={sides.map(({ result }) => formatResult({ result, roundLabel }) || MISSING_VALUE)}
@@ -47,6 +47,14 @@ function MeetingList({ meetings, names }) {
       </Typography>
       {opposedMeetings.length > 0 && (
         <RowGroup>
+          <View aria-hidden style={styles.names}>
+            <Typography variant="chip" style={styles.name}>
+              {names[0]}
+            </Typography>
+            <Typography variant="chip" align="right" style={styles.name}>
+              {names[1]}
+            </Typography>
+          </View>
           <ComparisonRow names={names} {...compareMeetings(opposedMeetings)} />
         </RowGroup>
       )}
@@ -68,6 +76,8 @@ export default function Meetings({ query, names }) {
 }
 
 const styles = StyleSheet.create({
+  names: { flexDirection: 'row', gap: 16, paddingVertical: 12, paddingHorizontal: 16 },
+  name: { flex: 1 },
   card: { gap: 0, padding: 0 },
   text: { paddingTop: 14, paddingHorizontal: 16 },
 });

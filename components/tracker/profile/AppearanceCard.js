@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount, joinDetails } from '../../../domain/display.js';
 import { formatTournamentTitle } from '../../../domain/motionText.js';
+import { isFinalWin } from '../../../domain/tracker/results.js';
 import {
   formatOrdinal,
   formatRecord,
@@ -23,9 +24,17 @@ function listDebatingStats(appearance) {
   ];
 }
 
+function FurthestRoundBadge({ lastEntry }) {
+  if (isFinalWin(lastEntry)) {
+    return <Badge tone="teal" icon="trophy" label={`Won the ${lastEntry.roundLabel}`} />;
+  }
+  if (!lastEntry.isOutround) return <Badge label="Preliminary rounds" />;
+  return <Badge tone="accent" icon="ribbon-outline" label={lastEntry.roundLabel} />;
+}
+
 /** One tournament of a career. Expanding it lists its round `entries`. */
 export default function AppearanceCard({ appearance, entries, isExpanded, onToggle }) {
-  const { tournamentName, year, format, team, institution, furthestRound, hasBroken } = appearance;
+  const { tournamentName, year, format, team, institution } = appearance;
   const isJudge = appearance.role === 'Judge';
   return (
     <Card testID="appearance-card">
@@ -38,11 +47,7 @@ export default function AppearanceCard({ appearance, entries, isExpanded, onTogg
         </Typography>
       </View>
       <FacetBadges format={format}>
-        {hasBroken ? (
-          <Badge tone="accent" icon="ribbon-outline" label={furthestRound} />
-        ) : (
-          <Badge label="Preliminary rounds" />
-        )}
+        {entries.length > 0 && <FurthestRoundBadge lastEntry={entries.at(-1)} />}
       </FacetBadges>
       <StatStrip
         stats={isJudge ? listJudgingStats(appearance.judging) : listDebatingStats(appearance)}

@@ -24,9 +24,9 @@ function AverageSpeaks({ summary }) {
         speeches > 0 ? `${formatSpeechCount(speeches)} in preliminary rounds` : 'No scored speeches'
       }
       stats={[
-        { label: 'Tournaments', value: summary.tournaments },
         { label: 'Rounds', value: summary.roundsDebated },
         resultStat,
+        { label: 'Breaks', value: `${summary.breaks} of ${summary.tournaments}` },
       ]}
     />
   );
@@ -40,6 +40,7 @@ export default function DebatingRecord({ stats }) {
   const appearances = stats.appearances.filter(
     ({ role, format }) => role === 'Debater' && format === summary.format,
   );
+  const topicsBySampleSize = [...summary.topics].sort((left, right) => right.rounds - left.rounds);
   const weakestTopic = summary.topics.find(({ name }) => name === summary.weakestTopic);
 
   function openCompare() {
@@ -62,7 +63,7 @@ export default function DebatingRecord({ stats }) {
       />
       <SpeakerRanks appearances={appearances} />
       <ResultBreakdown title="By position" groups={summary.positions} />
-      <ResultBreakdown title="By topic" groups={summary.topics}>
+      <ResultBreakdown title="By topic" groups={topicsBySampleSize}>
         {weakestTopic && <WeakestTopic topic={weakestTopic} />}
       </ResultBreakdown>
     </>

@@ -1,16 +1,18 @@
-import { formatOrdinal, formatRecord, MISSING_VALUE } from '../../../domain/tracker/statText.js';
+import { formatRecord, MISSING_VALUE } from '../../../domain/tracker/statText.js';
 import { Section } from '../../layout';
 import { Card, Row, RowGroup, StatStrip } from '../../ui';
 
+const PLACING_LABELS = ['Firsts', 'Seconds', 'Thirds', 'Fourths'];
+
 export default function TeamResults({ summary }) {
-  const { placings, breaks, tournaments, outroundsAdvanced, outroundsEliminated } = summary;
+  const { placings, outroundsAdvanced, outroundsEliminated } = summary;
   const outroundCount = outroundsAdvanced + outroundsEliminated;
   return (
     <Section title="Results">
       {placings && (
         <Card>
           <StatStrip
-            stats={placings.map((value, index) => ({ label: formatOrdinal(index + 1), value }))}
+            stats={placings.map((value, index) => ({ label: PLACING_LABELS[index], value }))}
           />
         </Card>
       )}
@@ -26,12 +28,6 @@ export default function TeamResults({ summary }) {
           iconColor="teal"
           label="Best speech"
           value={summary.bestSpeaks ?? MISSING_VALUE}
-        />
-        <Row
-          icon="ribbon-outline"
-          iconColor="orange"
-          label="Breaks"
-          value={`${breaks} of ${tournaments}`}
         />
         {outroundCount > 0 && (
           <Row

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { correctionSchema } from '../../../domain/schemas/people.js';
+import DiscardGuard from '../../navigation/DiscardGuard';
 import { Button, FormField, Typography } from '../../ui';
 
 export default function CorrectionForm({ disabled, onSubmit }) {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: { name: '', institution: '' },
   });
@@ -22,6 +23,7 @@ export default function CorrectionForm({ disabled, onSubmit }) {
         runs this server.
       </Typography>
       <Button label="Save correction" disabled={disabled} onPress={handleSubmit(onSubmit)} />
+      <DiscardGuard isActive={formState.isDirty} message="The correction hasn't been saved." />
     </>
   );
 }

@@ -1,18 +1,35 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useRecordRequests } from '../../../hooks/tracker/useRecordRequests';
+import useGoBack from '../../../hooks/useGoBack';
 import useIsTablet from '../../../hooks/useIsTablet';
 import { PagedList, ScrollContent, SplitView } from '../../layout';
-import { EmptyState, Sheet } from '../../ui';
+import { EmptyState, QueryContent } from '../../ui';
 import RequestDecision from './RequestDecision';
 import RequestSummary from './RequestSummary';
 
-export default function RecordRequestQueue() {
+function SettledRequest() {
+  const goBack = useGoBack();
+  return (
+    <EmptyState
+      icon="checkmark-circle-outline"
+      title="This request is settled"
+      action={{ label: 'Done', variant: 'main', onPress: goBack }}
+    />
+  );
+}
+
+/** The open requests. The request `selectedId` is beside them on a tablet, and alone on a phone. */
+export default function RecordRequestQueue({ selectedId }) {
+  const navigation = useNavigation();
   const isTablet = useIsTablet();
   const query = useRecordRequests();
-  const [selectedId, setSelectedId] = useState(null);
   const defaultRequest = isTablet ? query.items[0] : undefined;
   const selectedRequest = query.items.find(({ id }) => id === selectedId) ?? defaultRequest;
 
+  function selectRequest(requestId) {
+    if (isTablet) navigation.setParams({ selectedId: requestId });
+    else navigation.push('RecordRequestReview', { selectedId: requestId });
+  }
   const list = (
     <PagedList
       query={query}
@@ -28,7 +45,7 @@ export default function RecordRequestQueue() {
         <RequestSummary
           request={item}
           isSelected={item === selectedRequest}
-          onPress={() => setSelectedId(item.id)}
+          onPress={() => selectRequest(item.id)}
         />
       )}
     />
@@ -36,14 +53,12 @@ export default function RecordRequestQueue() {
   const decision = selectedRequest && (
     <RequestDecision key={selectedRequest.id} request={selectedRequest} />
   );
+  if (isTablet || !selectedId) {
+    return <SplitView list={list} detail={<ScrollContent>{decision}</ScrollContent>} />;
+  }
   return (
-    <>
-      <SplitView list={list} detail={<ScrollContent>{decision}</ScrollContent>} />
-      {decision && !isTablet && (
-        <Sheet title="Settle this request" onClose={() => setSelectedId(null)}>
-          {decision}
-        </Sheet>
-      )}
-    </>
+    <ScrollContent>
+      <QueryContent query={query}>{() => decision ?? <SettledRequest />}</QueryContent>
+    </ScrollContent>
   );
 }

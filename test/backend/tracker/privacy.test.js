@@ -22,7 +22,7 @@ async function assertNameIsNotStored() {
   const { rows } = await server.pool.query(
     "SELECT schema_to_xml('public', false, false, '') AS dump",
   );
-  assert.doesNotMatch(rows[0].dump, /quarrington/i);
+  assert.deepEqual(rows[0].dump.match(/^.*quarrington.*/gim), null);
 }
 
 function sendRequest(fields) {
