@@ -4,7 +4,7 @@ const REQUEST_FIELDS =
 export async function insertRecordRequest(database, { kind, name, details, email, personId }) {
   const { rows } = await database.query(
     `INSERT INTO record_requests (kind, name, details, email, person_id)
-     VALUES ($1, $2, $3, nullif($4, ''), (SELECT id FROM people WHERE id = $5))
+     VALUES ($1, $2, $3, nullif($4, ''), (SELECT id FROM people WHERE id = $5 FOR KEY SHARE))
      RETURNING ${REQUEST_FIELDS}`,
     [kind, name, details, email, personId],
   );
