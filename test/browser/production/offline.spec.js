@@ -20,6 +20,20 @@ test('the app relaunches offline, with its fonts, at an address never visited', 
   expect(new Set(fontStatuses)).toEqual(new Set(['loaded']));
 });
 
+test('cached motions show after an offline relaunch', async ({ page, context }) => {
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('This House'));
+  await context.setOffline(true);
+  await page.reload();
+  await expect(page.getByText(/^This House/).first()).toBeVisible();
+});
+
+test('a round starts after an offline relaunch', async ({ page, context }) => {
+  await context.setOffline(true);
+  await page.goto('/practice');
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await expect(page.getByRole('timer')).toBeVisible();
+});
+
 test('an API reply is never served from the cache', async ({ page, context }) => {
   const fetchMotions = () => page.evaluate(async () => (await fetch('/api/motions')).status);
   expect(await fetchMotions()).toBe(200);

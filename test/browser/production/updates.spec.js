@@ -44,7 +44,7 @@ test('a launch picks up a new release', async ({ page, deployment }) => {
 
 test('a page in use picks up a new release once it is hidden', async ({ page, deployment }) => {
   await page.goto('/');
-  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('tab', { name: 'Practice' }).click();
   await installNextRelease(page, deployment);
   expect(await hidePage(page)).toBe(true);
   await expectNextRelease(page);
@@ -56,4 +56,16 @@ test('a new release does not reload a half-typed form', async ({ page, deploymen
   await installNextRelease(page, deployment);
   expect(await hidePage(page)).toBe(false);
   await expect(page.getByRole('textbox', { name: 'Email address' })).toHaveValue('coach@');
+});
+
+test('a new release does not reload a tab while a round is running', async ({
+  page,
+  deployment,
+}) => {
+  await page.goto('/practice');
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page).toHaveURL('/practice');
+  await installNextRelease(page, deployment);
+  expect(await hidePage(page)).toBe(false);
 });

@@ -1,6 +1,7 @@
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import express from 'express';
 import { createApp } from '../../../backend/app.js';
 import { startHttpServer } from '../../../backend/httpServer.js';
 import { addMotions } from '../../support/library.js';
@@ -43,7 +44,8 @@ export const test = errorCheckedTest.extend({
   ],
   deployment: async ({ releases }, provide) => {
     let app = releases.current;
-    const server = await startHttpServer((request, response) => app(request, response), {
+    const frontApp = express().use((request, response) => app(request, response));
+    const server = await startHttpServer(frontApp, {
       port: 0,
       host: '127.0.0.1',
     });
