@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-nati
 
 const CHOICES = [
   { label: 'Paid', result: 'success' },
+  { label: 'Paid, with renewal cancelled', result: 'cancel' },
   { label: 'Expired', result: 'expiry' },
   { label: 'Refunded', result: 'refund' },
   { label: 'Paid, then the store goes down', result: 'outage' },

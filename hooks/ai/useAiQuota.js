@@ -3,5 +3,9 @@ import useAiApi from './useAiApi';
 
 export default function useAiQuota() {
   const { api, buildKey } = useAiApi();
-  return useQuery({ queryKey: buildKey('quota'), queryFn: () => api.request('GET', '/ai/quota') });
+  return useQuery({
+    queryKey: buildKey('quota'),
+    queryFn: () => api.request('GET', '/ai/quota'),
+    staleTime: 0,
+  });
 }

@@ -3,9 +3,10 @@ import { useTheme } from '../../../context/ThemeContext';
 import { SIDE_LABELS } from '../../../domain/ai/options.js';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { WrapRow } from '../../layout';
-import { Badge, Button, Skeleton, Typography } from '../../ui';
+import { Badge, Button, Typography } from '../../ui';
 import AiFailureBanner from '../AiFailureBanner';
 import ReportButton from '../ReportButton';
+import WritingSkeleton from '../WritingSkeleton';
 import ArgumentCard from './ArgumentCard';
 
 const SIDE_COLORS = { Prop: 'teal', Opp: 'orange' };
@@ -47,7 +48,7 @@ export default function SideSection({ side, set, isLoading, error, regenerateSet
           <ReportButton key={set.id} outputId={set.id} label={`Report ${sideLabel} arguments`} />
         )}
       </View>
-      {!set && isLoading && <Skeleton cardCount={3} label={`Writing ${sideLabel} arguments`} />}
+      {!set && isLoading && <WritingSkeleton subject={`${sideLabel} arguments`} cardCount={3} />}
       {set && <ArgumentList set={set} />}
       {error && (
         <AiFailureBanner error={error} timeoutMessage={TIMEOUT_MESSAGE} onRetry={retryRequest} />

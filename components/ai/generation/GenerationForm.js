@@ -1,8 +1,8 @@
-import { GENERATION_FORMATS, MAX_GENERATED_MOTIONS } from '../../../domain/ai/options.js';
+import { GENERATION_FORMATS } from '../../../domain/ai/options.js';
 import { FORMAT_LABELS, LEVELS, TOPICS } from '../../../domain/facets.js';
 import { toggleValue } from '../../../domain/motionFilters.js';
 import { Section, WrapRow } from '../../layout';
-import { Chip, SegmentedControl, Stepper } from '../../ui';
+import { Chip, SegmentedControl } from '../../ui';
 
 const FORMAT_OPTIONS = GENERATION_FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
 const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: value }));
@@ -38,15 +38,6 @@ export default function GenerationForm({ request, onChange }) {
           options={LEVEL_OPTIONS}
           value={request.level}
           onChange={(level) => onChange({ level })}
-        />
-      </Section>
-      <Section title="Number of motions">
-        <Stepper
-          label="number of motions"
-          value={request.count}
-          min={1}
-          max={MAX_GENERATED_MOTIONS}
-          onChange={(count) => onChange({ count })}
         />
       </Section>
     </>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Section } from '../../layout';
-import { Banner, Button, EmptyState, Skeleton } from '../../ui';
+import { Banner, Button, EmptyState } from '../../ui';
 import AiFailureBanner from '../AiFailureBanner';
+import WritingSkeleton from '../WritingSkeleton';
 import GeneratedMotionCard from './GeneratedMotionCard';
 
 /** `generation` is the mutation of useMotionGeneration. */
@@ -18,7 +19,7 @@ export default function GenerationResults({ generation }) {
       />
     );
   }
-  if (generation.isPending) return <Skeleton cardCount={request.count} label="Writing motions" />;
+  if (generation.isPending) return <WritingSkeleton subject="motions" cardCount={request.count} />;
   if (error) {
     return (
       <>

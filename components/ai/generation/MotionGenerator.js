@@ -16,6 +16,7 @@ export default function MotionGenerator() {
   const [request, setRequest] = useState(INITIAL_REQUEST);
   const [isEditing, setIsEditing] = useState(true);
 
+  const updateRequest = (changes) => setRequest({ ...request, ...changes });
   function generateMotions() {
     setIsEditing(false);
     generation.mutate(request);
@@ -24,10 +25,7 @@ export default function MotionGenerator() {
   // The keys stop the form's scroll position from carrying over to the results.
   const form = (
     <ScrollContent key="form">
-      <GenerationForm
-        request={request}
-        onChange={(changes) => setRequest({ ...request, ...changes })}
-      />
+      <GenerationForm request={request} onChange={updateRequest} />
     </ScrollContent>
   );
   const results = (
@@ -50,7 +48,8 @@ export default function MotionGenerator() {
           <GenerateBar
             request={request}
             isLoading={generation.isPending}
-            onPress={generateMotions}
+            onChange={updateRequest}
+            onGenerate={generateMotions}
           />
         </>
       }

@@ -121,9 +121,28 @@ test('no database connection is held while the model works', async () => {
   assert.ok((await responses).every(({ status }) => status === 200));
 });
 
+test('a slow request renews its lease', async (context) => {
+  async function readLeaseExpiry() {
+    const { rows } = await server.pool.query('SELECT max(lease_expires_at) FROM ai_requests');
+    return rows[0].max;
+  }
+  context.mock.timers.enable({ apis: ['setInterval'] });
+  model.setMode('stall');
+  const response = requestMotions(server, user);
+  await waitUntil(() => model.requests.length === 1);
+  const initialExpiry = await readLeaseExpiry();
+
+  context.mock.timers.tick(10_000);
+  await waitUntil(async () => (await readLeaseExpiry()) > initialExpiry);
+  model.setMode('answer');
+  assert.equal((await response).status, 200);
+});
+
 test('a second server process on the same database', async (context) => {
   const productionServer = await startProductionServer({
     ...sharedEnvironment,
+    // Keeps a developer's own store settings away from the stand-in purchases in this database.
+    STORE_PRODUCT_IDS: '',
     WEB_CONCURRENCY: '1',
   });
   context.after(() => productionServer.stop());

@@ -66,6 +66,13 @@ for (const [storeName, store] of Object.entries({ appStore, googlePlay })) {
       assert.equal(await server.getEntitlement(user), 'Expired');
     });
 
+    test('a cancelled subscription lasts to the end of its period', async () => {
+      const { user, purchaseId } = await buySubscription(store);
+      await store.saveSubscription({ purchaseId, result: 'cancel' });
+      await advanceTime(user, '24 hours');
+      assert.equal(await server.getEntitlement(user), 'Active');
+    });
+
     test('an outage expires nobody for 14 days after expiry', async () => {
       const { user } = await buySubscription(store);
       setFault(createFault(503));
@@ -171,6 +178,20 @@ test('a Google token serves until its replacement is paid for', async () => {
   const subscriptionState = 'SUBSCRIPTION_STATE_PENDING';
   await buySubscription(googlePlay, { linkedPurchaseToken: purchaseId, subscriptionState });
   assert.equal(await server.getEntitlement(user), 'Active');
+});
+
+test('a slow answer does not undo a refund that was read after it', async () => {
+  const { user, purchaseId, receipt } = await buySubscription(googlePlay);
+  const activeSubscription = googlePlay.subscriptions.get(purchaseId);
+  const heldResponse = new Promise((resolve) => setFault((request, response) => resolve(response)));
+  const slowVerification = server.verifyReceipt(user, receipt);
+  const storeResponse = await heldResponse;
+
+  setFault(null);
+  googlePlay.saveSubscription({ purchaseId, result: 'refund' });
+  await server.verifyReceipt(user, receipt);
+  storeResponse.json(activeSubscription);
+  assert.equal((await slowVerification).body.entitlement, 'Expired');
 });
 
 test('an expired receipt leaves granted access alone', async () => {

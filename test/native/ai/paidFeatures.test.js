@@ -64,6 +64,15 @@ test('Subscribe buys the plan for the account and opens the arguments', async ()
   expect(purchase).toHaveBeenCalledWith(PLAN.id, { accountId: TEST_USER.id });
 });
 
+test('a cancelled purchase sends nothing to the server', async () => {
+  const purchase = jest.fn(async () => null);
+  await renderPaywall({ purchase });
+  await pressButton('Subscribe');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(purchase).toHaveBeenCalled();
+  expect(fetch).not.toHaveBeenCalledWith(expect.stringContaining('/verify'), expect.anything());
+});
+
 test('Restore says so when the store account has no subscription', async () => {
   await renderPaywall({ restore: async () => null });
   await pressButton('Restore purchases');
@@ -72,6 +81,13 @@ test('Restore says so when the store account has no subscription', async () => {
 
 test('an unknown entitlement shows the offline state, not the Paywall', async () => {
   await renderArguments({ 'GET /entitlement': undefined });
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+test('AutoMotion says that it is offline before Generate is pressed', async () => {
+  await storeSession();
+  await renderApp({ path: 'automotion', routes: { 'GET /entitlement': () => ACTIVE } });
+  await screen.findByRole('button', { name: 'Generate' });
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
 

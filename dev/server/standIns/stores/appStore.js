@@ -15,6 +15,7 @@ const MAX_TOKEN_LIFETIME_SECONDS = 3600;
 function buildSubscription({ productId = MONTHLY_PRODUCT_ID, result = 'success' }) {
   const fieldsByResult = {
     success: { status: 1 },
+    cancel: { status: 1, autoRenewStatus: 0 },
     expiry: { status: 2, expiresDate: Date.now() },
     refund: { status: 5, revocationDate: Date.now() },
   };
@@ -42,9 +43,16 @@ async function isAuthorized(request, publicKey) {
   );
 }
 
-async function signSubscription(chain, { status, gracePeriodExpiresDate, ...transaction }) {
+async function signSubscription(chain, subscription) {
+  const { status, autoRenewStatus = 1, gracePeriodExpiresDate, ...transaction } = subscription;
   const { originalTransactionId, environment, productId } = transaction;
-  const renewalInfo = { originalTransactionId, environment, productId, gracePeriodExpiresDate };
+  const renewalInfo = {
+    originalTransactionId,
+    environment,
+    productId,
+    autoRenewStatus,
+    gracePeriodExpiresDate,
+  };
   return {
     status,
     signedTransactionInfo: await signPayload(chain, transaction),

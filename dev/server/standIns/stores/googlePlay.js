@@ -10,12 +10,19 @@ const CLIENT_EMAIL = 'billing@crossbench.test';
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${APP_IDENTIFIER}/purchases`;
 
 // A refunded subscription reads EXPIRED, like one that ran out.
+const STATES_BY_RESULT = {
+  success: 'ACTIVE',
+  cancel: 'CANCELED',
+  expiry: 'EXPIRED',
+  refund: 'EXPIRED',
+};
+
 function buildSubscription({ productId = MONTHLY_PRODUCT_ID, result = 'success' }) {
-  const isActive = result === 'success';
-  const expiryDate = new Date(isActive ? getPeriodEndTime(productId) : Date.now());
+  const state = STATES_BY_RESULT[result];
+  const expiryDate = new Date(state === 'EXPIRED' ? Date.now() : getPeriodEndTime(productId));
   return {
     kind: 'androidpublisher#subscriptionPurchaseV2',
-    subscriptionState: isActive ? 'SUBSCRIPTION_STATE_ACTIVE' : 'SUBSCRIPTION_STATE_EXPIRED',
+    subscriptionState: `SUBSCRIPTION_STATE_${state}`,
     acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
     lineItems: [{ productId, expiryTime: expiryDate.toISOString() }],
     testPurchase: {},

@@ -10,7 +10,7 @@ const orderSchema = z.object({
   store: z.enum(['AppStore', 'GooglePlay']),
   productId: z.enum(PRODUCT_IDS),
   purchaseId: z.string().optional(),
-  result: z.enum(['success', 'expiry', 'refund', 'outage']),
+  result: z.enum(['success', 'cancel', 'expiry', 'refund', 'outage']),
 });
 
 function sendOutage(request, response) {
