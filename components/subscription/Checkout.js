@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useSession } from '../../context/SessionContext';
-import useCheckout from '../../hooks/subscription/useCheckout';
 import usePlans from '../../hooks/subscription/usePlans';
 import { BillingUnavailableError } from '../../services/billing';
 import { Banner, Button, QueryContent, Typography } from '../ui';
@@ -8,14 +6,12 @@ import CannotSellNotice from './CannotSellNotice';
 import PlanPicker from './PlanPicker';
 import RestoreButton from './RestoreButton';
 
-function PurchaseForm({ plans }) {
+function PurchaseForm({ plans, checkout }) {
   const { user } = useSession();
-  const checkout = useCheckout();
-  const [selectedPlanId, setSelectedPlanId] = useState();
-  const plan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const plan = plans.find(({ id }) => id === checkout.selectedPlanId) ?? plans[0];
   return (
     <>
-      <PlanPicker plans={plans} selectedPlanId={plan.id} onSelect={setSelectedPlanId} />
+      <PlanPicker plans={plans} selectedPlanId={plan.id} onSelect={checkout.selectPlan} />
       {checkout.outcome && <Banner icon="alert-circle-outline" {...checkout.outcome} />}
       <Button
         label="Subscribe"
@@ -34,7 +30,7 @@ function PurchaseForm({ plans }) {
 }
 
 /** The store's plans with Subscribe and Restore, or why this build has none. */
-export default function Checkout() {
+export default function Checkout({ checkout }) {
   const plansQuery = usePlans();
   if (plansQuery.error instanceof BillingUnavailableError) return <CannotSellNotice />;
   if (plansQuery.data?.length === 0) {
@@ -45,7 +41,7 @@ export default function Checkout() {
   }
   return (
     <QueryContent query={plansQuery} skeletonCardCount={2}>
-      {(plans) => <PurchaseForm plans={plans} />}
+      {(plans) => <PurchaseForm plans={plans} checkout={checkout} />}
     </QueryContent>
   );
 }

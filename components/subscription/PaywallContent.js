@@ -5,7 +5,7 @@ import Checkout from './Checkout';
 import IncludedFeatures from './IncludedFeatures';
 import LegalLinks from './LegalLinks';
 
-export default function PaywallContent({ isExpired }) {
+export default function PaywallContent({ checkout, isExpired }) {
   return (
     <ScrollContent isWide>
       {isExpired && (
@@ -27,7 +27,7 @@ export default function PaywallContent({ isExpired }) {
         start={<IncludedFeatures />}
         end={
           <>
-            <Checkout />
+            <Checkout checkout={checkout} />
             <LegalLinks />
           </>
         }

@@ -1,3 +1,4 @@
+import useCheckout from '../../hooks/subscription/useCheckout';
 import useEntitlement from '../../hooks/subscription/useEntitlement';
 import useRefreshEntitlementOnRefusal from '../../hooks/subscription/useRefreshEntitlementOnRefusal';
 import { ScrollContent } from '../layout';
@@ -7,6 +8,8 @@ import PaywallContent from './PaywallContent';
 /** Draws `children` for a subscriber, and the Paywall in their place for anyone else. */
 export default function SubscriberGate({ children }) {
   const query = useEntitlement();
+  // Held here because the Paywall unmounts while a newly signed-in user's entitlement loads.
+  const checkout = useCheckout();
   useRefreshEntitlementOnRefusal();
 
   if (!query.data) {
@@ -20,6 +23,6 @@ export default function SubscriberGate({ children }) {
   return entitlement === 'Active' ? (
     children
   ) : (
-    <PaywallContent isExpired={entitlement === 'Expired'} />
+    <PaywallContent checkout={checkout} isExpired={entitlement === 'Expired'} />
   );
 }

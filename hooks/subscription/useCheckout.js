@@ -1,10 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { buildEntitlementKey } from './useEntitlement';
+import useEntitlement, { buildEntitlementKey } from './useEntitlement';
 
 // The server may ask two store hosts in turn.
 const VERIFY_TIMEOUT_MS = 30_000;
@@ -52,6 +52,8 @@ export default function useCheckout() {
   const { billing } = useServices();
   const navigation = useNavigation();
   const userId = useSession().user?.id;
+  const entitlement = useEntitlement().data?.entitlement;
+  const [selectedPlanId, selectPlan] = useState();
   const deferredOrderRef = useRef(null);
   const verification = useReceiptVerification();
   const storeOrder = useMutation({
@@ -64,12 +66,14 @@ export default function useCheckout() {
   });
 
   const { mutate: sendOrder } = storeOrder;
+  // Resumes the order on return from sign-in, unless that account turns out to be subscribed.
   useFocusEffect(
     useCallback(() => {
+      if (!entitlement) return;
       const order = deferredOrderRef.current;
       deferredOrderRef.current = null;
-      if (order && userId) sendOrder({ ...order, accountId: userId });
-    }, [sendOrder, userId]),
+      if (order && userId && entitlement !== 'Active') sendOrder({ ...order, accountId: userId });
+    }, [sendOrder, userId, entitlement]),
   );
 
   function startOrder(order) {
@@ -82,9 +86,12 @@ export default function useCheckout() {
   }
 
   const isPending = storeOrder.isPending || verification.isPending;
+  const isOwnOrder = storeOrder.variables?.accountId === userId;
   return {
+    selectedPlanId,
+    selectPlan,
     startOrder,
     pendingOrderType: isPending ? storeOrder.variables.type : null,
-    outcome: describeOutcome(storeOrder, verification),
+    outcome: isOwnOrder ? describeOutcome(storeOrder, verification) : null,
   };
 }

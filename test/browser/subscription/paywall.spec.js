@@ -22,6 +22,13 @@ async function subscribeWithResult(page, resultLabel) {
   await getButton(page, resultLabel).click();
 }
 
+async function subscribeAndSignIn(page, { email, password }) {
+  await getButton(page, 'Subscribe').click();
+  await page.getByLabel('Email address').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
+}
+
 test.afterEach(({ backend }) => backend.standIns.stores.setFault(null));
 
 test(
@@ -41,18 +48,24 @@ test('a signed-out buyer signs in on Subscribe and lands where they asked', asyn
   page,
   backend,
 }) => {
-  const { email, password } = await createSignedInUser(backend);
   await page.goto('/');
   await page.getByRole('link', { name: 'AutoMotion' }).click();
   await page.getByRole('radio', { name: /Yearly/ }).click();
-  await getButton(page, 'Subscribe').click();
-  await page.getByLabel('Email address').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await getButton(page, 'Sign in').click();
+  await subscribeAndSignIn(page, await createSignedInUser(backend));
 
   await expect(page.getByRole('dialog')).toContainText('Yearly');
   await getButton(page, 'Paid').click();
   await expect(getButton(page, 'Generate')).toBeVisible();
+});
+
+test('a subscriber who signs in on Subscribe is not asked to pay again', async ({
+  page,
+  backend,
+}) => {
+  await page.goto('/automotion');
+  await subscribeAndSignIn(page, await createSubscriber(backend));
+  await page.getByRole('checkbox', { name: 'Economics' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a purchase made during a store outage is confirmed by Retry', async ({ page, backend }) => {
