@@ -3,7 +3,7 @@ import { IncomingMessage, ServerResponse } from 'node:http';
 /**
  * Returns http.createServer options that create requests and responses with the prototypes of the
  * Express `app`. Otherwise Express sets the prototype of each one, V8 gives each a hidden class of
- * its own, and a search takes twice the CPU time and leaves 10 kB in the old generation.
+ * its own, and a search takes nearly twice the CPU time while the heap keeps growing.
  */
 export function createMessageClasses(app) {
   class Request extends IncomingMessage {}

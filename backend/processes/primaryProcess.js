@@ -6,6 +6,9 @@ import { startJobRunner } from '../jobs/jobRunner.js';
 import { migrateDatabase } from '../models/schema.js';
 
 const RESTART_DELAY_MS = 1000;
+// By default V8 lets the heap reach four times its live size, so replaced catalogues pile up.
+// `node --v8-options` describes both flags.
+const WORKER_HEAP_FLAGS = ['--max-semi-space-size=4', '--heap-growing-percent=15'];
 
 function startWorker() {
   return new Promise((resolve, reject) => {
@@ -28,6 +31,7 @@ export async function startPrimaryProcess(dependencies) {
   await migrateDatabase(settings.DATABASE_URL, logger);
   logUnconfiguredClients(dependencies);
 
+  cluster.setupPrimary({ execArgv: [...WORKER_HEAP_FLAGS, ...process.execArgv] });
   const [{ port }] = await Promise.all(
     Array.from({ length: settings.WEB_CONCURRENCY }, startWorker),
   );
