@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
 
-const PEAK_OPACITY = 0.7;
+const PEAK_OPACITY = 0.5;
 // One flash takes 600 ms, well under WCAG's limit of three a second.
 const FADE_IN_MS = 60;
 const FADE_OUT_MS = 540;

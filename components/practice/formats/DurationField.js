@@ -11,11 +11,11 @@ function parseDigits(text) {
 }
 
 /** Minutes and seconds inputs for the form field `name`, whose value is a number of seconds. */
-export default function DurationField({ control, name, label, hint }) {
+export default function DurationField({ control, name, rules, label, hint }) {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
   const [texts, setTexts] = useState({
     minutes: String(Math.floor((value || 0) / 60)),
     seconds: String((value || 0) % 60).padStart(2, '0'),

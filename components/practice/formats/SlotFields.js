@@ -4,6 +4,8 @@ import { Chip, FormField, RowGroup, SwitchRow } from '../../ui';
 import DurationField from './DurationField';
 
 const BELL_FIELD_NAMES = ['protectedStart', 'protectedEnd', 'warningSeconds'];
+// An error on a bell field can be fixed in another field, which must then revalidate it.
+const BELL_DEPENDENCY_RULES = { deps: BELL_FIELD_NAMES };
 
 /** The fields of a slot `form`. `children` are placed after its times. */
 export default function SlotFields({ form, sides, children }) {
@@ -19,7 +21,12 @@ export default function SlotFields({ form, sides, children }) {
   return (
     <>
       <FormField control={control} name="name" label="Speech name" autoCapitalize="words" />
-      <DurationField control={control} name="seconds" label="Length" />
+      <DurationField
+        control={control}
+        name="seconds"
+        rules={BELL_DEPENDENCY_RULES}
+        label="Length"
+      />
       <RowGroup>
         <SwitchRow
           icon="hand-right-outline"
@@ -30,7 +37,12 @@ export default function SlotFields({ form, sides, children }) {
       </RowGroup>
       {poisField.value ? (
         <>
-          <DurationField control={control} name="protectedStart" label="Protected at the start" />
+          <DurationField
+            control={control}
+            name="protectedStart"
+            rules={BELL_DEPENDENCY_RULES}
+            label="Protected at the start"
+          />
           <DurationField control={control} name="protectedEnd" label="Protected at the end" />
         </>
       ) : (

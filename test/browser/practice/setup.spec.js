@@ -107,6 +107,14 @@ test('a speech over 20 minutes is refused beside its field', async ({ page }) =>
   await expect(page.getByRole('alert')).toHaveText('A speech lasts from 0:30 to 20:00.');
 });
 
+test('lengthening a speech clears the error on its protected time', async ({ page }) => {
+  await page.goto('/practice/formats/BP');
+  await editFirstSpeech(page, '2');
+  await expect(page.getByRole('alert')).toContainText('Protected time must leave');
+  await getField(page, 'Length, minutes').fill('3');
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
 test('the Practice screens have no serious accessibility violation', async ({ page }) => {
   await page.goto('/practice');
   const steps = [
