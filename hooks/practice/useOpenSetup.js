@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import useOpenTab from '../saved/useOpenTab';
 
 export const CLEARED_SETUP_PARAMS = { topic: undefined, listId: undefined };
 
 /** Returns a function that opens the Practice tab, from any screen, with its parameters cleared. */
 export default function useOpenSetup() {
-  const navigation = useNavigation();
-  return () => navigation.popTo('Tabs', { screen: 'Practice', params: CLEARED_SETUP_PARAMS });
+  const openTab = useOpenTab();
+  return () => openTab('Practice', CLEARED_SETUP_PARAMS);
 }

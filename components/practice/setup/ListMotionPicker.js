@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatNumber } from '../../../domain/display.js';
+import { formatCount } from '../../../domain/display.js';
 import { WrapRow } from '../../layout';
 import { Banner, Chip } from '../../ui';
 import DrawnMotion from './DrawnMotion';
@@ -23,7 +23,7 @@ export default function ListMotionPicker({ draw }) {
             key={id}
             role="radio"
             label={name}
-            detail={formatNumber(motions.length)}
+            detail={formatCount(motions.length, 'motion')}
             isSelected={id === draw.selectedList.id}
             onPress={() => draw.selectList(id)}
           />
