@@ -21,10 +21,10 @@ test('the app relaunches offline, with its fonts, at an address never visited', 
 });
 
 test('cached motions show after an offline relaunch', async ({ page, context }) => {
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('This House'));
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('roundLabel'));
   await context.setOffline(true);
   await page.reload();
-  await expect(page.getByText(/^This House/).first()).toBeVisible();
+  await expect(page.getByTestId('motion-card').first()).toBeVisible();
 });
 
 test('a round starts after an offline relaunch', async ({ page, context }) => {
