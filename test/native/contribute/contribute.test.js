@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../support/renderApp';
+import { storeSession } from '../support/session';
+
+const TAB_URL = 'https://tab.example/gannet/';
+const CREATED_AT = '2026-03-07T12:00:00Z';
+const REVIEW = {
+  id: '1',
+  url: TAB_URL,
+  isFinished: true,
+  details: { name: 'Gannet Open', year: null, format: 'BP', level: null, region: null },
+  speakerCount: 16,
+  judgeCount: 8,
+  institutionCount: 0,
+  institutions: [],
+  failedPages: [],
+  changedPages: [],
+  rounds: [{ sequence: 1, name: 'Round 1', motions: [{ text: 'That ferries should be free' }] }],
+  submissions: [{ id: '1', tournamentName: null, note: 'Held last March.' }],
+};
+
+const createPage = (items) => ({ items, total: items.length, page: 1, size: 30 });
+
+function createSubmissionRoutes() {
+  const submissions = [];
+  const routes = {
+    'GET /submissions': () => createPage(submissions),
+    'POST /submissions': ({ body }) => {
+      if (body.url !== TAB_URL) {
+        const choices = [{ name: 'Gannet Open', url: TAB_URL }];
+        return {
+          status: 400,
+          error: { code: 'ambiguous_site', message: 'Choose one.', field: 'url', choices },
+        };
+      }
+      submissions.push({
+        ...body,
+        id: '1',
+        status: 'Pending',
+        stage: 'review',
+        createdAt: CREATED_AT,
+      });
+      return submissions[0];
+    },
+  };
+  return { routes, submissions };
+}
+
+async function submitUrl(url, routes) {
+  await storeSession();
+  await renderApp({ path: 'contribute', routes });
+  fireEvent.changeText(await screen.findByLabelText('Tab URL'), url);
+  fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+}
+
+test('a private key never leaves the device', async () => {
+  const { routes, submissions } = createSubmissionRoutes();
+
+  await submitUrl(`${TAB_URL}privateurls/k3y9/`, routes);
+
+  await screen.findByText('Pending');
+  expect(submissions[0].url).toBe(TAB_URL);
+});
+
+test("choosing one of a site's tournaments submits it", async () => {
+  await submitUrl('tab.example', createSubmissionRoutes().routes);
+
+  fireEvent.press(await screen.findByText('Gannet Open'));
+
+  expect(await screen.findByText('tab.example/gannet')).toBeOnTheScreen();
+});
+
+test('offline, Contribute says so and keeps the link', async () => {
+  await submitUrl(TAB_URL);
+
+  await screen.findByText(/You're offline\. Check/);
+  expect(screen.getByLabelText('Tab URL')).toHaveDisplayValue(TAB_URL);
+});
+
+test('Approve sends the details that the moderator entered', async () => {
+  const approveReview = jest.fn(() => ({ tournamentId: '7' }));
+  await storeSession({ isModerator: true });
+  await renderApp({
+    path: 'moderation/tabs/1',
+    routes: {
+      'GET /tab-reviews': () => createPage([]),
+      'GET /tab-reviews/1': () => REVIEW,
+      'POST /tab-reviews/1/approve': approveReview,
+    },
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Year'), '2026');
+  fireEvent.press(screen.getByRole('radio', { name: 'Novice' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Approve' }));
+
+  await screen.findByText('Nothing to review');
+  expect(approveReview.mock.calls[0][0].body).toEqual({
+    ...REVIEW.details,
+    year: 2026,
+    level: 'Novice',
+  });
+});
