@@ -9,7 +9,7 @@ export const DEFAULT_LIMITS = {
   requestTimeoutMs: 45_000,
   sessionTimeoutMs: 240_000,
   maxResponseBytes: 16_000_000,
-  maxSessionBytes: 100_000_000,
+  maxSessionBytes: 40_000_000,
   maxRequestCount: 100,
   maxRedirectCount: 5,
 };

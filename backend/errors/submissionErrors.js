@@ -15,7 +15,8 @@ export function createAlreadySubmittedError() {
   return new ApiError(409, 'already_submitted', message, { field: 'url' });
 }
 
-export function createAmbiguousSiteError({ message, choices }) {
+export function createAmbiguousSiteError(choices) {
+  const message = 'That site holds several tournaments. Which one do you mean?';
   return new ApiError(400, 'ambiguous_site', message, { field: 'url', choices });
 }
 

@@ -1,22 +1,24 @@
 const SELECT_SUBMISSIONS = `
-  SELECT submissions.id, url, coalesce(tournament_name, tournaments.name) AS "tournamentName", note,
+  SELECT submissions.id, url, note,
+    coalesce(tournament_name, tournaments.name, tab_previews.content->>'name') AS "tournamentName",
     status, reason, can_resubmit AS "canResubmit", tournaments.id AS "tournamentId",
-    created_at AS "createdAt",
+    submissions.created_at AS "createdAt",
     CASE
       WHEN status <> 'Pending' THEN NULL
-      WHEN next_read_at IS NULL THEN 'review'
+      WHEN tab_previews.id IS NOT NULL THEN 'review'
       WHEN failing_since IS NULL THEN 'reading'
       ELSE 'retrying'
     END AS stage
   FROM submissions
   JOIN tabs ON tabs.id = tab_id
+  LEFT JOIN tab_previews USING (tab_id)
   LEFT JOIN tournaments ON tournaments.id = tournament_id AND status = 'Imported'`;
 
 /** Returns { items, total }, newest first. */
 export async function findUserSubmissions(database, userId, { limit, offset }) {
   const { rows: items } = await database.query(
     `${SELECT_SUBMISSIONS} WHERE user_id = $1
-     ORDER BY created_at DESC, submissions.id DESC LIMIT $2 OFFSET $3`,
+     ORDER BY submissions.created_at DESC, submissions.id DESC LIMIT $2 OFFSET $3`,
     [userId, limit, offset],
   );
   const { rows } = await database.query(

@@ -14,7 +14,7 @@ import { requestTabRead } from './readQueue.js';
 
 const DAY_SECONDS = 86_400;
 const SITE_LOOKUP_TIMEOUT_MS = 5000;
-const SITE_LOOKUP_MAX_BYTES = 1_000_000;
+const SITE_LOOKUP_MAX_BYTES = 200_000;
 
 const SUBMISSION_LIMIT = {
   name: 'tab-submission',
@@ -37,7 +37,7 @@ async function resolveSubmittedAddress({ pool, clients }, userId, address) {
     return await resolveTabAddress(session, address);
   } catch (error) {
     if (!(error instanceof TabReadError)) throw error;
-    if (error.reason === 'ambiguous') throw createAmbiguousSiteError(error);
+    if (error.reason === 'ambiguous') throw createAmbiguousSiteError(error.choices);
     return address;
   }
 }

@@ -46,7 +46,14 @@ export default function TournamentFields({ control, review }) {
     <Section title="Tournament">
       <View style={styles.fields}>
         <FormField control={control} name="name" label="Name" autoCapitalize="words" />
-        <FormField control={control} name="year" label="Year" inputMode="numeric" maxLength={4} />
+        <FormField
+          control={control}
+          name="year"
+          label="Year"
+          inputMode="numeric"
+          maxLength={4}
+          hint={!review.details.year && 'The tab does not say when it was held.'}
+        />
         <ChoiceField control={control} name="format" label="Format" options={FORMAT_OPTIONS} />
         <ChoiceField
           control={control}

@@ -73,6 +73,14 @@ describe('reading a tab', () => {
     );
   });
 
+  test('keeps the motions of two rounds with one name apart', async () => {
+    const tournament = addTournament(site);
+    tournament.rounds[3].name = 'Grand Final';
+    const listTexts = ({ rounds }) => rounds.map(({ motions }) => motions[0].text);
+
+    assert.deepEqual(listTexts(await readLoopbackTab(tournament.url)), listTexts(tournament));
+  });
+
   test('reports a bye that the team tab counts as a win', async () => {
     const tournament = addTournament(site, { format: 'AsiansAustrals', teamCount: 7 });
 

@@ -7,20 +7,21 @@ function getLabel(roundName) {
 }
 
 // The motions page runs from the last round to the first unless a setting reverses it.
-function listRoundNames({ motions, motionStatistics }) {
-  const pageNames = (motions.content ?? []).map(({ name }) => name);
-  const isAscending = parseRoundLabel(pageNames[0]).order < parseRoundLabel(pageNames.at(-1)).order;
-  return new Set([
-    ...(isAscending ? pageNames : pageNames.toReversed()),
-    ...(motionStatistics.content ?? []).map(({ name }) => name),
-  ]);
+function sortPageRounds(rounds) {
+  const getOrder = (round) => parseRoundLabel(round?.name).order;
+  return getOrder(rounds[0]) < getOrder(rounds.at(-1)) ? rounds : rounds.toReversed();
+}
+
+/** Returns the rounds of the motions page and those of the statistics page, each earliest first. */
+function listMotionPageRounds({ motions, motionStatistics }) {
+  return [sortPageRounds(motions.content ?? []), motionStatistics.content ?? []];
 }
 
 /** Takes sequences from the results index, and gives any other round the next unused one. */
 function numberRounds(pages) {
   const rounds = structuredClone(pages.resultsIndex.content ?? []);
   let sequence = 0;
-  for (const name of listRoundNames(pages)) {
+  for (const { name } of listMotionPageRounds(pages).flat()) {
     const listedRound = rounds.find((round) => round.name === name);
     sequence = listedRound?.sequence ?? sequence + 1;
     if (listedRound) continue;
@@ -43,10 +44,13 @@ function deriveRounds(pages) {
 }
 
 // Neither page is complete: one lacks unreleased motions, the other those that no room chose.
-function collectMotions(roundName, { motions, motionStatistics }) {
+function collectMotions(round, rounds, pages) {
+  // Pages identify a round only by name, which two break categories can share.
+  const hasSameName = ({ name }) => name === round.name;
+  const occurrenceIndex = rounds.filter(hasSameName).indexOf(round);
   const motionsByText = new Map();
-  for (const page of [motions, motionStatistics]) {
-    const pageRound = page.content?.find(({ name }) => name === roundName);
+  for (const pageRounds of listMotionPageRounds(pages)) {
+    const pageRound = pageRounds.filter(hasSameName)[occurrenceIndex];
     for (const motion of pageRound?.motions ?? []) {
       const infoslide = motion.infoslide ?? motionsByText.get(motion.text)?.infoslide ?? null;
       motionsByText.set(motion.text, { ...motion, infoslide });
@@ -68,8 +72,8 @@ export function assembleRounds(pages) {
   const rounds = pages.rounds.content ?? deriveRounds(pages);
   return rounds
     .toSorted((left, right) => left.sequence - right.sequence)
-    .map((round) => {
-      const motions = collectMotions(round.name, pages);
+    .map((round, _, sortedRounds) => {
+      const motions = collectMotions(round, sortedRounds, pages);
       const { sideLabels = [], debates = [] } = pages.results[round.sequence]?.content ?? {};
       return {
         ...round,

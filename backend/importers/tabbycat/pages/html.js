@@ -3,10 +3,13 @@ import { compile } from 'html-to-text';
 import { cleanInfoslide, cleanLine } from '../../records/text.js';
 import { PageFormatError } from './pageFormat.js';
 
-// Parsing and selecting take quadratic time in the nesting depth. Real pages are far below both.
+// Parsing and selecting take quadratic time in the nesting depth. Real pages are far below these.
+const MAX_MARKUP_LENGTH = 1_000_000;
 const MAX_ELEMENT_COUNT = 20_000;
 const MAX_DEPTH = 100;
 
+// An image pasted into an infoslide is embedded in the page, and can take megabytes.
+const DATA_URL = /"data:[^"]*"/g;
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 
 const convertHtmlToText = compile({
@@ -31,10 +34,14 @@ function assertDepth(rootNode) {
 }
 
 export function loadDocument(html) {
-  if ((html.match(/<[a-z]/gi)?.length ?? 0) > MAX_ELEMENT_COUNT) {
+  const markup = html.replace(DATA_URL, '""');
+  if (markup.length > MAX_MARKUP_LENGTH) {
+    throw new PageFormatError(`The page exceeds MAX_MARKUP_LENGTH=${MAX_MARKUP_LENGTH}`);
+  }
+  if ((markup.match(/<[a-z]/gi)?.length ?? 0) > MAX_ELEMENT_COUNT) {
     throw new PageFormatError(`The page exceeds MAX_ELEMENT_COUNT=${MAX_ELEMENT_COUNT}`);
   }
-  const $ = load(html);
+  const $ = load(markup);
   assertDepth($.root()[0]);
   return $;
 }

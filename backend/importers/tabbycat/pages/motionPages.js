@@ -41,6 +41,7 @@ function readRounds(html, { roundSelector, nameSelector, readItem }) {
     throw new PageFormatError('The title is not that of a motions page');
   }
   const rounds = $(roundSelector)
+    .not('.list-group-item *')
     .toArray()
     .map((round) => ({
       name: readOwnText($(round).find(nameSelector).first()),
