@@ -34,7 +34,7 @@ export function useTabReview(reviewId) {
 }
 
 /** The mutation takes { action: 'approve' | 'reject', body }. */
-export function useReviewDecision(reviewId, onDecided) {
+export function useReviewDecision(reviewId) {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const showSnackbar = useShowSnackbar();
@@ -45,7 +45,6 @@ export function useReviewDecision(reviewId, onDecided) {
     onSuccess: async (_, { action }) => {
       await queryClient.invalidateQueries({ queryKey });
       showSnackbar({ message: CONFIRMATIONS[action] });
-      onDecided?.();
     },
     // Another moderator may have decided first.
     onError: (error) => error.status === 404 && queryClient.invalidateQueries({ queryKey }),

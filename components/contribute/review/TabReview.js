@@ -12,7 +12,7 @@ import PreviewSummary from './PreviewSummary';
 import TournamentFields from './TournamentFields';
 
 function ReviewForm({ review, onDecided, onDirtyChange }) {
-  const decision = useReviewDecision(review.id, onDecided);
+  const decision = useReviewDecision(review.id);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(approvalSchema),
     defaultValues: { ...review.details, year: String(review.details.year ?? '') },
@@ -22,6 +22,10 @@ function ReviewForm({ review, onDecided, onDirtyChange }) {
     onDirtyChange?.(isDirty);
     return () => onDirtyChange?.(false);
   }, [isDirty, onDirtyChange]);
+  // An effect, so that DiscardGuard is already inactive when onDecided leaves the screen.
+  useEffect(() => {
+    if (decision.isSuccess) onDecided?.();
+  }, [decision.isSuccess, onDecided]);
 
   return (
     <>
@@ -36,7 +40,7 @@ function ReviewForm({ review, onDecided, onDirtyChange }) {
         onApprove={handleSubmit((body) => decision.mutate({ action: 'approve', body }))}
       />
       <DiscardGuard
-        isActive={isDirty && (decision.isIdle || decision.isError)}
+        isActive={isDirty && !decision.isSuccess}
         message="Your changes are saved only when you approve this tab."
       />
     </>

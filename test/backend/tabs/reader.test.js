@@ -7,7 +7,7 @@ import {
   isSwingTeam,
 } from '../../../backend/importers/tabbycat/assemble/swings.js';
 import { listFailedPages } from '../../../backend/importers/tabbycat/pageReports.js';
-import { convertInfoslide } from '../../../backend/importers/tabbycat/pages/html.js';
+import { convertInfoslide, loadDocument } from '../../../backend/importers/tabbycat/pages/html.js';
 import { parseMotionStatisticsPage } from '../../../backend/importers/tabbycat/pages/motionPages.js';
 import { parseTables } from '../../../backend/importers/tabbycat/pages/tables.js';
 import { readTab } from '../../../backend/importers/tabbycat/readTab.js';
@@ -185,6 +185,10 @@ describe('page formats', () => {
 
   test('an infoslide of empty markup is no infoslide', () => {
     assert.equal(convertInfoslide('<p><br></p>'), null);
+  });
+
+  test('stray closing tags, which also create elements, count towards the tag limit', () => {
+    assert.throws(() => loadDocument('</p>'.repeat(30_000)), /MAX_TAG_COUNT/);
   });
 
   test('the statistics page gives two-team wins and vetoes', () => {

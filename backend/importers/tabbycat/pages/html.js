@@ -3,9 +3,9 @@ import { compile } from 'html-to-text';
 import { cleanInfoslide, cleanLine } from '../../records/text.js';
 import { PageFormatError } from './pageFormat.js';
 
-// Parsing and selecting take quadratic time in the nesting depth. Real pages are far below these.
+// Parsing and selecting take quadratic time in tags and depth. Real pages are far below these.
 const MAX_MARKUP_LENGTH = 1_000_000;
-const MAX_ELEMENT_COUNT = 20_000;
+const MAX_TAG_COUNT = 20_000;
 const MAX_DEPTH = 100;
 
 // An image pasted into an infoslide is embedded in the page, and can take megabytes.
@@ -38,8 +38,8 @@ export function loadDocument(html) {
   if (markup.length > MAX_MARKUP_LENGTH) {
     throw new PageFormatError(`The page exceeds MAX_MARKUP_LENGTH=${MAX_MARKUP_LENGTH}`);
   }
-  if ((markup.match(/<[a-z]/gi)?.length ?? 0) > MAX_ELEMENT_COUNT) {
-    throw new PageFormatError(`The page exceeds MAX_ELEMENT_COUNT=${MAX_ELEMENT_COUNT}`);
+  if (markup.split('<').length > MAX_TAG_COUNT) {
+    throw new PageFormatError(`The page exceeds MAX_TAG_COUNT=${MAX_TAG_COUNT}`);
   }
   const $ = load(markup);
   assertDepth($.root()[0]);

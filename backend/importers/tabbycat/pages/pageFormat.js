@@ -1,5 +1,5 @@
 // Bounds the time and memory of validation, which records an issue for every invalid value.
-const MAX_JSON_VALUE_COUNT = 300_000;
+const MAX_JSON_VALUE_COUNT = 400_000;
 
 /** A response whose body is not the page that was requested. */
 export class PageFormatError extends Error {
@@ -8,7 +8,7 @@ export class PageFormatError extends Error {
 
 /** Returns the JSON `text` parsed by the zod `schema`. The error never quotes the page's content. */
 export function parseJson(text, schema) {
-  if (text.split(',', MAX_JSON_VALUE_COUNT + 1).length > MAX_JSON_VALUE_COUNT) {
+  if (text.split(/[,[{]/, MAX_JSON_VALUE_COUNT + 1).length > MAX_JSON_VALUE_COUNT) {
     throw new PageFormatError(`The JSON exceeds MAX_JSON_VALUE_COUNT=${MAX_JSON_VALUE_COUNT}`);
   }
   try {
