@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { listDetailsSchema } from '../../domain/schemas/lists.js';
 import { Button, ButtonRow, Dialog, FormField } from '../ui';
-import DiscardDialog from '../ui/surfaces/DiscardDialog';
+import InlineConfirmation from './InlineConfirmation';
 
 /** Asks for the name and description of `list`, or of a new list when there is none. */
 export default function ListFormDialog({ list, onSubmit, onClose }) {
@@ -28,16 +28,13 @@ export default function ListFormDialog({ list, onSubmit, onClose }) {
         onSubmitEditing={submitForm}
       />
       <FormField multiline control={control} name="description" label="Description (optional)" />
-      <ButtonRow>
-        <Button variant="outline" label="Cancel" onPress={onClose} />
-        <Button label={list ? 'Save' : 'Create'} onPress={submitForm} />
-      </ButtonRow>
-      {isConfirmingDiscard && (
-        <DiscardDialog
-          message="It hasn't been saved."
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
+      {isConfirmingDiscard ? (
+        <InlineConfirmation onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      ) : (
+        <ButtonRow>
+          <Button variant="outline" label="Cancel" onPress={onClose} />
+          <Button label={list ? 'Save' : 'Create'} onPress={submitForm} />
+        </ButtonRow>
       )}
     </Dialog>
   );

@@ -4,7 +4,7 @@ import { findNameError, normalizeListText } from '../../domain/lists/listDetails
 import useListActions from '../../hooks/saved/useListActions';
 import useSavedLists from '../../hooks/saved/useSavedLists';
 import { Button, Icon, Row, RowGroup, Sheet, TextField } from '../ui';
-import DiscardDialog from '../ui/surfaces/DiscardDialog';
+import InlineConfirmation from './InlineConfirmation';
 import LoadedLists from './LoadedLists';
 
 function ListOption({ list, motion, onToggle }) {
@@ -53,6 +53,15 @@ export default function SaveMotionSheet({ motion, onClose }) {
   function closeUnlessNaming() {
     if (!hasName) onClose();
   }
+
+  if (isConfirmingDiscard) {
+    const resumeEditing = () => setIsConfirmingDiscard(false);
+    return (
+      <Sheet title="Save to list" onClose={resumeEditing}>
+        <InlineConfirmation onConfirm={onClose} onCancel={resumeEditing} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title="Save to list" onClose={hasName ? () => setIsConfirmingDiscard(true) : onClose}>
       <LoadedLists>
@@ -86,13 +95,6 @@ export default function SaveMotionSheet({ motion, onClose }) {
           </RowGroup>
         )}
       </LoadedLists>
-      {isConfirmingDiscard && (
-        <DiscardDialog
-          message="The new list hasn't been created."
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import useShareLink from '../../../hooks/saved/useShareLink';
 import useCopyText from '../../../hooks/useCopyText';
-import { Banner, Button, ButtonRow, Card, ConfirmDialog, Typography } from '../../ui';
+import { Banner, Button, ButtonRow, Card, Typography } from '../../ui';
+import InlineConfirmation from '../InlineConfirmation';
 
 function ErrorBanner({ error, action }) {
   const message =
@@ -18,6 +19,17 @@ export default function ShareLink({ listId }) {
   function confirmRevoke() {
     setIsConfirmingRevoke(false);
     revokeLink();
+  }
+  if (isConfirmingRevoke) {
+    return (
+      <InlineConfirmation
+        question="Revoke this link? It will stop working for everyone."
+        confirmLabel="Revoke"
+        cancelLabel="Keep link"
+        onConfirm={confirmRevoke}
+        onCancel={() => setIsConfirmingRevoke(false)}
+      />
+    );
   }
   if (query.isLoadingError) {
     return (
@@ -53,16 +65,6 @@ export default function ShareLink({ listId }) {
           label="Create link"
           isLoading={query.isPending || mutation.isPending}
           onPress={createLink}
-        />
-      )}
-      {isConfirmingRevoke && (
-        <ConfirmDialog
-          isDestructive
-          title="Revoke this link?"
-          message="It will stop working for everyone. Copies that people have saved stay theirs."
-          confirmLabel="Revoke"
-          onConfirm={confirmRevoke}
-          onCancel={() => setIsConfirmingRevoke(false)}
         />
       )}
     </>

@@ -50,6 +50,15 @@ describe('editing', () => {
     expect(await screen.findByText('Saved to Week 1')).toBeOnTheScreen();
   });
 
+  test('closing the sheet asks before it discards a typed name', async () => {
+    await renderApp({ path: 'motions/1' });
+    await pressButton('Save to list');
+    fireEvent.changeText(await screen.findByLabelText('List name'), 'Week 1');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('List name')).toHaveDisplayValue('Week 1');
+  });
+
   test('a full list refuses another motion', async () => {
     const motionIds = Array.from({ length: 1000 }, (_, index) => String(index + 100));
     await renderGuestList('motions/1', buildList({ motionIds }));
