@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
 import { createListFiles } from '../../../services/lists/listFiles';
@@ -30,7 +30,8 @@ async function renderSignedIn({ path, listOwnerId, handleSync }) {
 }
 
 async function pressButton(name, index = 0) {
-  fireEvent.press((await screen.findAllByRole('button', { name }))[index]);
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => fireEvent.press(buttons[index]));
 }
 
 function getListedMotionIds() {
