@@ -1,8 +1,7 @@
 import { createPhraseIndex, findPhraseValues } from './phraseIndex.js';
 
-const WORLD_UNIVERSITIES = 'WUDC, World Universities, CMUDE';
-const BP_CHAMPIONSHIPS = `${WORLD_UNIVERSITIES}, EUDC, Euros, European Universities, NAUDC, USUDC,
-  PAUDC, ABP`;
+const BP_CHAMPIONSHIPS = `WUDC, World Universities, CMUDE, EUDC, Euros, European Universities,
+  NAUDC, USUDC, PAUDC, ABP`;
 const THREE_ON_THREE_CHAMPIONSHIPS =
   'Australs, Australasian Intervarsity, UADC, United Asians, All Asians';
 const WORLD_SCHOOLS = 'WSDC, WSD, World Schools, ESDC';
@@ -24,7 +23,6 @@ const PHRASES_BY_MARKER = {
   university: `university, ${INTERVARSITY}, intercollegiate, collegiate, law school,
     business school, medical school, school of, ${BP_CHAMPIONSHIPS},
     ${THREE_ON_THREE_CHAMPIONSHIPS}`,
-  worldUniversities: WORLD_UNIVERSITIES,
   warmUp: 'pre, mini, mock, prep, warm up, practice, trials, selection, qualifier',
 };
 

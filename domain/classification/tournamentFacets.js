@@ -11,6 +11,9 @@ const LEVELS_BY_MARKER = [
 ];
 
 const INTERNATIONAL_CIRCUIT = /^\s*(?:international|world|global)/i;
+const WORLD_UNIVERSITIES_CHAMPIONSHIP = /\b(?:WUDC|CMUDE|World Universit(?:y|ies))\b/i;
+// The championship is called "<host> Worlds". Other events borrow the word without a host's name.
+const WORLDS_NICKNAME = /^(?:\d+\w*\s+)?(?<host>.*?)\bworlds\b(?! school)/i;
 // Many local events are called "<place> WSDC" after their format, so only the bare name counts.
 const WORLD_SCHOOLS_CHAMPIONSHIP = /^(?:\d+\w*\s+)?(?:WSDC|World Schools? Debat\w+ Championship)/i;
 const ATTACHED_YEAR = /([a-z])((?:19|20)\d\d)\b/gi;
@@ -21,12 +24,18 @@ function inferLevel(markers) {
 
 function isWorldChampionship(title, markers) {
   if (markers.has('warmUp')) return false;
-  return markers.has('worldUniversities') || WORLD_SCHOOLS_CHAMPIONSHIP.test(title);
+  if (WORLD_UNIVERSITIES_CHAMPIONSHIP.test(title) || WORLD_SCHOOLS_CHAMPIONSHIP.test(title)) {
+    return true;
+  }
+  const host = title.match(WORLDS_NICKNAME)?.groups.host;
+  return host !== undefined && (host === '' || findRegion(host) !== null);
 }
 
 function inferRegion({ title, markers, circuit, country, city }) {
-  if (isWorldChampionship(title, markers) || INTERNATIONAL_CIRCUIT.test(circuit ?? '')) {
-    return 'International';
+  if (isWorldChampionship(title, markers)) return 'International';
+  // Sources also file continental championships and large IVs under an international circuit.
+  if (INTERNATIONAL_CIRCUIT.test(circuit ?? '')) {
+    return markers.has('worldSchools') ? 'International' : (findRegion(title) ?? 'International');
   }
   // The country precedes the circuit because sources file the UK under Europe and Qatar under Asia.
   return [country, circuit, city, title].filter(Boolean).map(findRegion).find(Boolean) ?? null;

@@ -76,13 +76,28 @@ const CASES_BY_FACET = {
   region: [
     [
       'a world championship, wherever it is held',
-      { name: '60th Alder Worlds', country: 'Peru' },
+      { name: '60th Lima Worlds', country: 'Peru' },
       'International',
     ],
     [
       'a warm-up for a world championship',
       { name: 'Alder Pre-Worlds', country: 'Peru' },
       'Latin America',
+    ],
+    [
+      'an event that borrows the name "Worlds"',
+      { name: 'Alder Worlds', country: 'Kenya' },
+      'Africa',
+    ],
+    [
+      'a continental event on an international circuit',
+      { name: 'Alder EUDC', circuit: 'International' },
+      'Europe',
+    ],
+    [
+      'an event with no host on an international circuit',
+      { name: 'Alder League', circuit: 'International' },
+      'International',
     ],
     ['the schools world championship', { name: 'WSDC 2031', country: 'Kenya' }, 'International'],
     ['a local event named after its format', { name: 'Nairobi WSDC' }, 'Africa'],
