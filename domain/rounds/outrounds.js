@@ -11,7 +11,9 @@ const ABBREVIATIONS = [
   [/\bdqf?\b/i, 'double qf'],
   [/\bdof\b|\bdo(?= ?[\d(]|$)|\bdoubles?$|\bround of 32\b/i, 'double octo'],
   [/\btof\b|\btriples$|\bround of 64\b/i, 'triple octo'],
-  [/\bround of 16\b/i, 'octo'],
+  [/\b(?:round of|last|top) 16\b|\b1\/8(?!\d)|\bachtel/i, 'octo'],
+  [/\b(?:round of|last|top) 8\b|\b1\/4(?!\d)|\bq[/.]f\b|\bviertel|\bquarts? de\b/i, 'quarter'],
+  [/\b1\/2(?= ?final)|\bs[/.]f\b|\bhalb(?=final)|\bdemi\b/i, 'semi'],
   [/\bOF\b|\b[Oo]f$/, 'octo'],
 ];
 

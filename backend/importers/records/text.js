@@ -23,6 +23,9 @@ const PLACEHOLDER = new RegExp(
   `^(?:(?:open|no|secret|closed|impromptu|prepared|${MISSING_VALUE}) )?` +
     `(?:motions?|info ?(?:slide)?)(?: (?:${MISSING_VALUE}))?$`,
 );
+const CROSS_REFERENCE = /^(?:same as .+|(?:as|see) above)$/;
+// Some sheets record only whether a motion had an infoslide.
+const YES_OR_NO = /^(?:yes|no|y|n|true|false|0|1)$/;
 const MAX_PLACEHOLDER_LENGTH = 40;
 
 /** Returns `value` as trimmed text without what PostgreSQL rejects or a terminal would execute. */
@@ -43,7 +46,7 @@ export function cleanMotionText(value) {
 /** Returns the infoslide with its line breaks, or null when it says nothing. */
 export function cleanInfoslide(value) {
   const text = toSafeText(value).replace(/\r\n?/g, '\n');
-  return isPlaceholder(text) ? null : text;
+  return isPlaceholder(text) || matchesWords(text, YES_OR_NO) ? null : text;
 }
 
 function matchesWords(text, pattern) {
@@ -62,7 +65,9 @@ export function isMissingValue(text) {
 }
 
 export function isPlaceholder(text) {
-  return isMissingValue(text) || matchesWords(text, PLACEHOLDER);
+  return [ONLY_MISSING_VALUE, PLACEHOLDER, CROSS_REFERENCE].some((pattern) =>
+    matchesWords(text, pattern),
+  );
 }
 
 /** Whether `text` is a number, a link or one word, like a stray "Total". Unspaced scripts pass. */

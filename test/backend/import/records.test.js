@@ -50,6 +50,15 @@ test('treats marks for an empty cell as empty', () => {
   );
 });
 
+test('does not take a yes or no for an infoslide', () => {
+  for (const infoslide of ['Yes', 'no', 'FALSE'])
+    assert.equal(getEntry({ infoslide }).infoslide, null);
+});
+
+test("skips a reference to another round's motion", () => {
+  assert.deepEqual(normalizeFields({ text: 'Same as ESL final.' }).entries, []);
+});
+
 test('skips unusable rows with their row and reason', () => {
   const { skipped } = normalizeFields(
     { row: 2, text: ' ' },
