@@ -1,11 +1,12 @@
+import { readdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { Logger, runMigrations as runJobQueueMigrations } from 'graphile-worker';
-import { runner as runSqlMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 import { CONNECTION_TIMEOUT_MS } from './database.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
+const MIGRATIONS_TABLE = 'schema_migrations';
 const UNDEFINED_DATABASE = '3D000';
+const UNDEFINED_TABLE = '42P01';
 // A concurrent CREATE DATABASE fails with duplicate_database or unique_violation.
 const DUPLICATE_DATABASE_CODES = ['42P04', '23505'];
 
@@ -56,22 +57,42 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-/** Applies pending migrations. The advisory lock serialises processes that start together. */
-export async function migrateDatabase(databaseUrl, logger) {
+async function hasPendingMigrations(client) {
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  try {
+    const { rows } = await client.query(`SELECT name FROM public.${MIGRATIONS_TABLE}`);
+    return fileNames.some((fileName) => !rows.some(({ name }) => fileName === `${name}.sql`));
+  } catch (error) {
+    if (error.code !== UNDEFINED_TABLE) throw error;
+    return true;
+  }
+}
+
+async function applyMigrations(client, databaseUrl, logger) {
+  // Loaded on demand, because they take as long to load as the rest of a command.
+  const { Logger, runMigrations: runJobQueueMigrations } = await import('graphile-worker');
+  const { runner: runSqlMigrations } = await import('node-pg-migrate');
   const logMessage = (message) => logger.debug(message);
+
+  // Serialises processes that start together.
+  await client.query("SELECT pg_advisory_lock(hashtext('crossbench migrations'))");
+  await runJobQueueMigrations({
+    connectionString: databaseUrl,
+    logger: new Logger(() => (level, message) => logMessage(message)),
+  });
+  await runSqlMigrations({
+    dbClient: client,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: MIGRATIONS_TABLE,
+    noLock: true,
+    log: logMessage,
+  });
+}
+
+/** Applies pending migrations. After an upgrade of graphile-worker alone, its runner applies its own. */
+export async function migrateDatabase(databaseUrl, logger) {
   await runWithConnection(databaseUrl, async (client) => {
-    await client.query("SELECT pg_advisory_lock(hashtext('crossbench migrations'))");
-    await runJobQueueMigrations({
-      connectionString: databaseUrl,
-      logger: new Logger(() => (level, message) => logMessage(message)),
-    });
-    await runSqlMigrations({
-      dbClient: client,
-      dir: MIGRATIONS_DIRECTORY,
-      direction: 'up',
-      migrationsTable: 'schema_migrations',
-      noLock: true,
-      log: logMessage,
-    });
+    if (await hasPendingMigrations(client)) await applyMigrations(client, databaseUrl, logger);
   });
 }
