@@ -55,6 +55,14 @@ test('within one file, a smaller event on the same motions stays apart', async (
   assert.equal(tournaments.length, 2);
 });
 
+test('an event whose rows are dated on both sides of New Year is one tournament', async () => {
+  const { tournaments } = await importSources([
+    ...createSlate('Alder Open', SLATE, { date: '2020-12-29' }),
+    { tournament: 'Alder Open', round: 'GF', text: MOTIONS[7], date: '2021-01-03' },
+  ]);
+  assert.equal(tournaments.length, 1);
+});
+
 test('a listing that matches two tournaments joins one and fuses none', async () => {
   const birchCup = createSlate('Birch Cup 2020', MOTIONS.slice(4));
   const { tournaments } = await importSources(

@@ -10,9 +10,22 @@ function getNames(tournament) {
   return [tournament.name, ...tournament.otherNames];
 }
 
-// A corrected tournament still answers to the year under which its sources list it.
+/** Returns 2017 for a date from 2016-12-26 to 2017-01-06, and null for one far from a New Year. */
+function findNearbyNewYear(heldOn) {
+  if (!heldOn) return null;
+  const monthAndDay = heldOn.slice(5);
+  if (monthAndDay >= '12-26') return parseInt(heldOn) + 1;
+  return monthAndDay <= '01-06' ? parseInt(heldOn) : null;
+}
+
+// A corrected tournament still matches the year under which its sources list it, and one held over
+// New Year matches both years.
 function hasSameYear(listing, tournament) {
-  return [tournament, ...tournament.listings].some(({ year }) => year === listing.year);
+  const newYear = findNearbyNewYear(listing.heldOn);
+  return [tournament, ...tournament.listings].some(
+    ({ year, heldOn }) =>
+      year === listing.year || (newYear !== null && newYear === findNearbyNewYear(heldOn)),
+  );
 }
 
 function hasCompatibleYear(listing, tournament) {
