@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { UnreadableFileError } from './unreadableFileError.js';
 
-const MAX_FILE_BYTES = 250_000_000;
+export const MAX_FILE_BYTES = 250_000_000;
 
 const KINDS_BY_EXTENSION = new Map([
   ['csv', 'delimited'],

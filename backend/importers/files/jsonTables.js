@@ -8,6 +8,10 @@ const NESTED_LIST_KEY = /^(tournament|event|round|motion)s$/i;
 // What a parent says about its rows. Its description, for example, is not their infoslide.
 const INHERITED_KEY =
   /^(name|title|tournament|event|round|year|date|format|style|level|region|circuit|country|city|info_?slide)/i;
+// Database exports put a row's columns under one of these keys.
+const WRAPPER_KEYS = ['fields', 'attributes'];
+// The first of these that a nested object has is its value, as in { event: { title } }.
+const LABEL_KEYS = ['text', 'name', 'title'];
 
 function isObject(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -39,10 +43,13 @@ function formatCell(value) {
 /** Returns [[header, cell]]. { tournament: { name, year } } gives "tournament" and "tournament year". */
 function listFields(item, itemName) {
   if (!isObject(item)) return [[itemName, formatCell(item)]];
-  return Object.entries(item).flatMap(([key, value]) => {
+  const wrapperKey = WRAPPER_KEYS.find((key) => isObject(item[key]));
+  return Object.entries({ ...item, ...item[wrapperKey] }).flatMap(([key, value]) => {
+    if (key === wrapperKey) return [];
     if (!isObject(value)) return [[key === 'name' ? itemName : key, formatCell(value)]];
+    const labelKey = LABEL_KEYS.find((childKey) => childKey in value);
     return Object.entries(value).map(([childKey, childValue]) => [
-      /^(name|text)$/.test(childKey) ? key : `${key} ${childKey}`,
+      childKey === labelKey ? key : `${key} ${childKey}`,
       formatCell(childValue),
     ]);
   });
@@ -55,9 +62,9 @@ function findNestedListKey(item) {
 
 function flattenList(parent, listKey, parentName, depth) {
   assertDepth(depth);
-  const inheritedFields = listFields({ ...parent, [listKey]: null }, parentName).filter(
-    ([key]) => key !== listKey && INHERITED_KEY.test(key),
-  );
+  const inheritedFields = listFields({ ...parent, [listKey]: null }, parentName)
+    .filter(([key]) => key !== listKey && INHERITED_KEY.test(key))
+    .map(([key, cell]) => [key === 'title' ? parentName : key, cell]);
   const itemName = listKey.match(NESTED_LIST_KEY)?.[1] ?? 'name';
   return parent[listKey]
     .flatMap((item) => {
@@ -109,6 +116,7 @@ function convertToTables(document) {
   const motionLists = lists.filter(({ key }) => /^motions$/i.test(key));
   return (motionLists.length > 0 ? motionLists : lists).map(({ parent, key, parentKey }) => ({
     name: motionLists.length > 0 ? parentKey : key,
+    parentName: motionLists.length > 0 || parent === document ? undefined : parentKey,
     rows: readListRows(parent, key),
   }));
 }

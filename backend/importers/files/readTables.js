@@ -1,10 +1,13 @@
 import { decodeText } from './decodeText.js';
 import { readDelimitedTable } from './delimitedTable.js';
 import { readJsonLinesTables, readJsonTables } from './jsonTables.js';
-import { readWorkbookTables } from './workbookTables.js';
 
-function readRawTables({ kind, bytes }, aliases) {
-  if (kind === 'workbook') return readWorkbookTables(bytes);
+async function readRawTables({ kind, bytes }, aliases) {
+  if (kind === 'workbook') {
+    // Loaded on demand to keep the command's start-up short.
+    const { readWorkbookTables } = await import('./workbookTables.js');
+    return readWorkbookTables(bytes);
+  }
   const text = decodeText(bytes);
   if (kind === 'json') return readJsonTables(text);
   if (kind === 'jsonLines') return readJsonLinesTables(text);
@@ -18,16 +21,17 @@ function trimRows(rows) {
 }
 
 /**
- * Returns [{ name, rows: [{ row, cells }] }] with trimmed text cells and no empty row or table.
- * Tables have a name only when the file holds several. `aliases` help to find a CSV's delimiter.
+ * Returns [{ name, parentName, rows: [{ row, cells }] }] with trimmed text cells and no empty row or
+ * table. Tables have names only when the file holds several. `aliases` help to find a CSV's delimiter.
  */
 export async function readTables(file, aliases) {
   const tables = (await readRawTables(file, aliases))
-    .map(({ name, rows }) => ({ name, rows: trimRows(rows) }))
+    .map((table) => ({ ...table, rows: trimRows(table.rows) }))
     .filter(({ rows }) => rows.length > 0);
   if (tables.length === 1) return [{ rows: tables[0].rows }];
-  return tables.map(({ name, rows }) => ({
+  return tables.map(({ name, parentName, rows }) => ({
     name,
+    parentName,
     rows: rows.map(({ row, cells }) => ({ row: `${row} of "${name}"`, cells })),
   }));
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
 import { findKindByName } from '../../../backend/importers/files/fileKinds.js';
 import { readMotionFile } from '../../../backend/importers/motions/readMotionFile.js';
@@ -96,6 +97,13 @@ describe('JSON', () => {
     'nested tournaments and rounds': {
       tournaments: [{ name: 'Alder Open', rounds: [{ name: 'R1', motions: ['THW fly'] }] }],
     },
+    'a title at every level': [
+      { title: 'Alder Open', rounds: [{ title: 'R1', motions: [{ title: 'THW fly' }] }] },
+    ],
+    'a tournament object with a title': [{ content: 'THW fly', event: { title: 'Alder Open' } }],
+    'rows wrapped in "fields"': {
+      records: [{ id: 1, fields: { Motion: 'THW fly', Event: 'Alder Open' } }],
+    },
   };
   for (const [description, document] of Object.entries(SHAPES)) {
     test(`reads ${description}`, () =>
@@ -129,6 +137,31 @@ test('reads each sheet of a workbook, and reports one without motions', async ()
     { row: '2 of "Alder Open"', tournament: 'Alder Open', round: '1', date: '2021-03-04' },
     { text: 'THW sail', tournament: 'Birch Cup 2019' },
   ]);
+});
+
+test('a merged cell counts for every row that it spans', async () => {
+  const bytes = await writeWorkbook([
+    ['Tournament', 'Motion', 'Info'],
+    [{ value: 'Alder Open', rowSpan: 2 }, 'THW fly', { value: 'It is windy.', rowSpan: 2 }],
+    [null, 'THW sail', null],
+    ['Birch Cup', 'THW row', null],
+  ]).toBuffer();
+  await assertRecords(readContent('a.xlsx', bytes), [
+    { tournament: 'Alder Open', infoslide: 'It is windy.' },
+    { tournament: 'Alder Open', infoslide: 'It is windy.' },
+    { tournament: 'Birch Cup', infoslide: '' },
+  ]);
+});
+
+test('refuses a workbook whose uncompressed size is over the limit', async () => {
+  const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
+  const UNCOMPRESSED_SIZE_OFFSET = 24;
+  const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(1) }, { level: 0 }));
+  bytes.writeUInt32LE(
+    250_000_001,
+    bytes.indexOf(CENTRAL_HEADER_SIGNATURE) + UNCOMPRESSED_SIZE_OFFSET,
+  );
+  await assert.rejects(readContent('a.xlsx', bytes), /larger than 250 MB uncompressed/);
 });
 
 describe('text', () => {
@@ -201,6 +234,17 @@ describe('text', () => {
   test('reads a shallower outline indented with spaces', () =>
     assertRecords(readContent('a.txt', 'Alder Open\n  Final\n    THW fly'), [
       { text: 'THW fly', tournament: 'Alder Open', round: 'Final' },
+    ]));
+
+  test('reads an outline of editions with no rounds', () =>
+    assertRecords(readContent('a.txt', 'Birch Cup\n\t2019\n\t\tTHW fly'), [
+      { tournament: 'Birch Cup 2019', round: undefined },
+    ]));
+
+  test("takes the line before Round 1 in a flat list for the tournament's name", () =>
+    assertRecords(readContent('a.txt', 'Alder Open\nR1 - THW fly\nBirch Cup\nRound 1\nTHW sail'), [
+      { text: 'THW fly', tournament: 'Alder Open', round: 'R1' },
+      { text: 'THW sail', tournament: 'Birch Cup', round: 'Round 1' },
     ]));
 
   test('reads one motion a line, under any round headings', () =>
