@@ -1,5 +1,6 @@
 import express from 'express';
 import { createInvalidInputError, createNotFoundError } from '../errors/apiError.js';
+import { assertWithinJsonLimits } from './jsonLimits.js';
 
 const UNSTORABLE_TEXT_MESSAGE = 'The text contains a character that cannot be stored.';
 const NUMERIC_ID = /^[1-9]\d{0,17}$/;
@@ -12,9 +13,14 @@ function rejectUnstorableText(key, value) {
   return value;
 }
 
+function verifyBody(request, response, bytes, charset) {
+  if (charset !== 'utf-8') throw createInvalidInputError('The request must be in UTF-8.');
+  assertWithinJsonLimits(bytes);
+}
+
 /** Parses a JSON body of at most `limit`. Mount it on each route, after authentication. */
 export function parseJsonBody(limit = '32kb') {
-  const parseBody = express.json({ limit, reviver: rejectUnstorableText });
+  const parseBody = express.json({ limit, verify: verifyBody, reviver: rejectUnstorableText });
   return (request, response, next) => {
     parseBody(request, response, (error) => {
       const isUnstorable = error?.message === UNSTORABLE_TEXT_MESSAGE;
