@@ -23,8 +23,11 @@ export async function startHttpServer(app, { port, host }) {
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new OperatorError(`Port ${port} is in use. Stop the other program, or set PORT.`);
+    throw new OperatorError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the other program, or set PORT.`
+        : `The server cannot listen (${error.message}). Check PORT and LISTEN_HOST.`,
+    );
   }
   return { port: server.address().port, close: () => closeServer(server) };
 }

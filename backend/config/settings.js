@@ -13,6 +13,7 @@ const settingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://')
     .refine(URL.canParse, 'is not a valid URL; percent-encode special characters in the password'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  LISTEN_HOST: z.union([z.ipv4(), z.ipv6()], 'must be an IP address, such as 127.0.0.1').optional(),
   WEB_CONCURRENCY: z.coerce
     .number()
     .int()
@@ -31,6 +32,8 @@ const settingsSchema = z.object({
   ...STORE_SETTINGS,
   ...TRACKER_SETTINGS,
 });
+
+export const SETTING_NAMES = Object.keys(settingsSchema.shape);
 
 /** Returns process.env after adding the variables of the project's .env file that it lacks. */
 export function loadEnvironment() {

@@ -5,3 +5,16 @@ export async function enqueueJob(database, taskName, payload, { jobKey, runAt, m
     [taskName, JSON.stringify(payload), jobKey, runAt, maxAttempts],
   );
 }
+
+/** Marks the worker pool `workerPoolId` as alive until the connection of `client` ends. */
+export async function lockWorkerPool(client, workerPoolId) {
+  await client.query('SELECT pg_advisory_lock_shared(hashtextextended($1, 0))', [workerPoolId]);
+}
+
+/** Releases the jobs of every worker pool that does not hold the lock of lockWorkerPool. */
+export async function unlockAbandonedJobs(database) {
+  await database.query(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
+     FROM graphile_worker.jobs WHERE pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))`,
+  );
+}

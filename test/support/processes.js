@@ -2,18 +2,30 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { SETTING_NAMES } from '../../backend/config/settings.js';
 import { createApiRequester } from './httpClient.js';
 
 export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
+// Empty variables override a developer's .env, which can name real mail, model and store servers.
+const EMPTY_SETTINGS = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
+
 function buildProcessOptions(environment) {
-  return { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...environment } };
+  return { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...EMPTY_SETTINGS, ...environment } };
 }
 
-/** Runs a Node script of the project to its end. Resolves to { exitCode, stdout, stderr }. */
-export function runScript(scriptPath, scriptArguments, environment) {
+/**
+ * Runs a Node script of the project to its end, or until `signal` aborts and kills it.
+ * Resolves to { exitCode, stdout, stderr }.
+ */
+export function runScript(scriptPath, scriptArguments, environment, { signal } = {}) {
   return new Promise((resolve) => {
-    const options = { ...buildProcessOptions(environment), maxBuffer: Infinity };
+    const options = {
+      ...buildProcessOptions(environment),
+      maxBuffer: Infinity,
+      signal,
+      killSignal: 'SIGKILL',
+    };
     execFile(process.execPath, [scriptPath, ...scriptArguments], options, (error, stdout, stderr) =>
       resolve({ exitCode: error ? error.code : 0, stdout, stderr }),
     );
@@ -21,14 +33,14 @@ export function runScript(scriptPath, scriptArguments, environment) {
 }
 
 /** Runs what `npm run import` or `npm run admin` runs, such as runCli(url, ['import', file]). */
-export function runCli(databaseUrl, cliArguments) {
-  return runScript('backend/cli.js', cliArguments, { DATABASE_URL: databaseUrl });
+export function runCli(databaseUrl, cliArguments, options) {
+  return runScript('backend/cli.js', cliArguments, { DATABASE_URL: databaseUrl }, options);
 }
 
 /** Starts what `npm start` runs, on a free port, and resolves once it listens. */
 export async function startProductionServer(environment) {
   const child = spawn(process.execPath, ['backend/server.js'], {
-    ...buildProcessOptions({ PORT: '0', LOG_LEVEL: 'info', ...environment }),
+    ...buildProcessOptions({ PORT: '0', LISTEN_HOST: '127.0.0.1', ...environment }),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { runOnce } from 'graphile-worker';
 import { createApp } from '../../backend/app.js';
 import { createLogger } from '../../backend/config/logger.js';
@@ -8,6 +9,23 @@ import { buildWorkerOptions } from '../../backend/jobs/jobRunner.js';
 import { startLibraryWatcher } from '../../backend/services/library/libraryWatcher.js';
 import { createTestDatabase } from './database.js';
 import { createApiRequester } from './httpClient.js';
+import { waitUntil } from './waitUntil.js';
+
+async function runJobs(dependencies) {
+  const events = new EventEmitter();
+  const [[{ workerPool }]] = await Promise.all([
+    once(events, 'pool:create'),
+    runOnce({ ...buildWorkerOptions(dependencies), events }),
+  ]);
+  // graphile-worker records a job's outcome after runOnce has resolved.
+  await waitUntil(async () => {
+    const { rowCount } = await dependencies.pool.query(
+      'SELECT FROM graphile_worker.jobs WHERE locked_by = $1',
+      [workerPool.id],
+    );
+    return rowCount === 0;
+  });
+}
 
 /**
  * Starts the real app in this process, on a new database unless `environment` has DATABASE_URL.
@@ -34,7 +52,7 @@ export async function startTestServer({ environment = {}, createClients } = {}) 
     url,
     logLines,
     request: createApiRequester(url),
-    runJobs: () => runOnce(buildWorkerOptions(dependencies)),
+    runJobs: () => runJobs(dependencies),
     async close() {
       await server.close();
       await library.stop();

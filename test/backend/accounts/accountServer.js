@@ -1,6 +1,5 @@
 import { receiveCode, startSilentMailStandIn } from '../../support/mail.js';
 import { startTestServer } from '../../support/server.js';
-import { waitUntil } from '../../support/waitUntil.js';
 
 /** A test server with the mail stand-in. `ip` is sent as a proxy would, in X-Forwarded-For. */
 export async function startAccountServer(environment) {
@@ -10,25 +9,14 @@ export async function startAccountServer(environment) {
   function postJson(path, body, ip) {
     return server.request('POST', path, { body, headers: ip && { 'X-Forwarded-For': ip } });
   }
-  async function runJobs() {
-    await server.runJobs();
-    // graphile-worker records a job's outcome after runOnce has resolved.
-    await waitUntil(async () => {
-      const { rowCount } = await server.pool.query(
-        'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
-      );
-      return rowCount === 0;
-    });
-  }
   async function obtainCode(email) {
     await postJson('/auth/code', { email });
-    await runJobs();
+    await server.runJobs();
     return receiveCode(mail, email);
   }
   return {
     ...server,
     mail,
-    runJobs,
     obtainCode,
     requestCode: (email, ip) => postJson('/auth/code', { email }, ip),
     setPassword: (body, ip) => postJson('/auth/password', body, ip),
