@@ -1,7 +1,7 @@
 import { selectPracticeFields } from '../../domain/timer/round.js';
-import useChosenMotion from '../../hooks/practice/useChosenMotion';
+import useChosenMotion from '../../hooks/practice/setup/useChosenMotion';
 import useFormats from '../../hooks/practice/useFormats';
-import useOpenSetup from '../../hooks/practice/useOpenSetup';
+import useOpenSetup from '../../hooks/practice/setup/useOpenSetup';
 import { Button } from '../ui';
 
 /** Opens Practice setup with `motion`, in a format that suits it. */

@@ -2,7 +2,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { subscribeToExternalWrites } from '../../services/practice/externalWrites';
 import { CURRENT_ROUND_KEY } from '../../services/practice/roundStorage';
-import { clearScheduledBells, scheduleBells } from '../../services/practice/scheduledBells';
+import { clearScheduledBells, scheduleBells } from '../../services/practice/bells/scheduledBells';
 import { blockUpdateReload } from '../../services/serviceWorker';
 import usePracticeSettings from './usePracticeSettings';
 

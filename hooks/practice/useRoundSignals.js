@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { createBellPlayer } from '../../services/practice/bellPlayer';
-import { vibrateForCue } from '../../services/practice/cueVibration';
+import { createBellPlayer } from '../../services/practice/bells/bellPlayer';
+import { vibrateForCue } from '../../services/practice/bells/cueVibration';
 import usePracticeSettings from './usePracticeSettings';
 
 /** Vibrates for each cue, announces it to screen readers and, unless muted, rings its bells. */

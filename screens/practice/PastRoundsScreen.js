@@ -5,7 +5,7 @@ import SlotResults from '../../components/practice/summary/SlotResults';
 import SummaryActions from '../../components/practice/summary/SummaryActions';
 import SummaryOverview from '../../components/practice/summary/SummaryOverview';
 import { EmptyState, QueryContent } from '../../components/ui';
-import useOpenSetup from '../../hooks/practice/useOpenSetup';
+import useOpenSetup from '../../hooks/practice/setup/useOpenSetup';
 import { usePastRounds } from '../../hooks/practice/usePastRounds';
 import useIsTablet from '../../hooks/useIsTablet';
 

@@ -7,10 +7,10 @@ import StartRoundButton from '../../components/practice/setup/StartRoundButton';
 import TimingSection from '../../components/practice/setup/TimingSection';
 import { Skeleton } from '../../components/ui';
 import useFormats from '../../hooks/practice/useFormats';
-import useMotionChoice from '../../hooks/practice/useMotionChoice';
+import useMotionChoice from '../../hooks/practice/setup/useMotionChoice';
 import usePracticeSettings from '../../hooks/practice/usePracticeSettings';
 import { useIsRoundLoaded } from '../../hooks/practice/useRound';
-import useRoundOptions from '../../hooks/practice/useRoundOptions';
+import useRoundOptions from '../../hooks/practice/setup/useRoundOptions';
 import useTimerLayout from '../../hooks/practice/useTimerLayout';
 import useIsTablet from '../../hooks/useIsTablet';
 

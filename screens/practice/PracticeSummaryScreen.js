@@ -5,7 +5,7 @@ import SummaryOverview from '../../components/practice/summary/SummaryOverview';
 import { Banner, Button, EmptyState, QueryContent } from '../../components/ui';
 import { useRoundStore } from '../../context/PracticeContext';
 import { getUndoableAction } from '../../domain/timer/undo.js';
-import useOpenSetup from '../../hooks/practice/useOpenSetup';
+import useOpenSetup from '../../hooks/practice/setup/useOpenSetup';
 import { useRoundSummary } from '../../hooks/practice/usePastRounds';
 import { useRoundValue } from '../../hooks/practice/useRound';
 import useGoBack from '../../hooks/useGoBack';

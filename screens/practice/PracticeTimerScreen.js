@@ -4,7 +4,7 @@ import { Page, ScrollContent } from '../../components/layout';
 import TimerPage from '../../components/practice/timer/TimerPage';
 import { EmptyState, Skeleton } from '../../components/ui';
 import { isRoundActive } from '../../domain/timer/round.js';
-import useOpenSetup from '../../hooks/practice/useOpenSetup';
+import useOpenSetup from '../../hooks/practice/setup/useOpenSetup';
 import { useIsRoundLoaded, useRound } from '../../hooks/practice/useRound';
 
 export default function PracticeTimerScreen({ navigation }) {

@@ -11,7 +11,7 @@ import {
   writeCurrentRound,
   writePastRound,
 } from './roundStorage';
-import { CAN_SCHEDULE_BELLS } from './scheduledBells';
+import { CAN_SCHEDULE_BELLS } from './bells/scheduledBells';
 
 const TIME_SOURCES = { readMonotonicTime: () => performance.now(), readWallTime: () => Date.now() };
 // Browsers run the timers of a hidden page about once a second.

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import useNotificationPermission from '../../../hooks/useNotificationPermission';
-import { BELL_CHANNELS } from '../../../services/practice/bellChannels';
+import { BELL_CHANNELS } from '../../../services/practice/bells/bellChannels';
 import { Banner } from '../../ui';
 
 /** Says when bells cannot ring in the background, and offers the remedy if there is one. */

@@ -4,7 +4,7 @@ import { useRoundStore } from '../../../context/PracticeContext';
 import { isRoundActive } from '../../../domain/timer/round.js';
 import { useRoundValue } from '../../../hooks/practice/useRound';
 import useNotificationPermission from '../../../hooks/useNotificationPermission';
-import { BELL_CHANNELS } from '../../../services/practice/bellChannels';
+import { BELL_CHANNELS } from '../../../services/practice/bells/bellChannels';
 import { Button, ConfirmDialog } from '../../ui';
 
 /** Starts a round from `setup` and opens the timer. It asks before replacing a round in progress. */

@@ -1,4 +1,4 @@
-import useStoredSetting from '../useStoredSetting';
+import useStoredSetting from '../../useStoredSetting';
 
 const CHOSEN_MOTION_SETTING = {
   key: 'practice:chosenMotion',

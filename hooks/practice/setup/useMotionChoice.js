@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { TOPICS } from '../../domain/facets.js';
-import useMotionFilters from '../library/useMotionFilters';
+import { TOPICS } from '../../../domain/facets.js';
+import useMotionFilters from '../../library/useMotionFilters';
 import useChosenMotion from './useChosenMotion';
 import useListMotion from './useListMotion';
 import { CLEARED_SETUP_PARAMS } from './useOpenSetup';
-import usePracticeSettings from './usePracticeSettings';
+import usePracticeSettings from '../usePracticeSettings';
 import useRandomMotion from './useRandomMotion';
 
 function resolveSource({ topic, listId, chosenMotion, motionSource }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { listSides } from '../../domain/timer/formats/formatList.js';
-import usePracticeSettings from './usePracticeSettings';
+import { listSides } from '../../../domain/timer/formats/formatList.js';
+import usePracticeSettings from '../usePracticeSettings';
 
 // Offered when prep is turned on for a format that has none.
 const FALLBACK_PREP_SECONDS = 15 * 60;

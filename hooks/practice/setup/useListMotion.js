@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { createSeed, shuffleFirst } from '../../domain/catalogue/shuffle.js';
-import useSavedLists from '../saved/useSavedLists';
+import { createSeed, shuffleFirst } from '../../../domain/catalogue/shuffle.js';
+import useSavedLists from '../../saved/useSavedLists';
 
 /** Draws motions from the saved list `listId`, or else the first list, each once before any repeats. */
 export default function useListMotion(listId) {

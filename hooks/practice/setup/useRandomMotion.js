@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useLibrary } from '../../context/LibraryContext';
-import { createSeed, shuffleFirst } from '../../domain/catalogue/shuffle.js';
+import { useLibrary } from '../../../context/LibraryContext';
+import { createSeed, shuffleFirst } from '../../../domain/catalogue/shuffle.js';
 
 async function fetchSample(library, filters, seed) {
   try {

@@ -6,7 +6,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
-import { createNotificationChannels } from '../notifications/channels';
+import { createNotificationChannels } from '../../notifications/channels';
 import { BELL_CHANNELS } from './bellChannels';
 
 export const CAN_SCHEDULE_BELLS = true;
