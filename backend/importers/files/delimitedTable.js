@@ -1,6 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { hasMotionOpening } from '../records/text.js';
 import { mapColumns, MAX_HEADER_ROW } from './columns.js';
+import { assertRowCount, MAX_ROW_COUNT } from './fileKinds.js';
 import { UnreadableFileError } from './unreadableFileError.js';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
@@ -59,6 +60,7 @@ function parseRows(text, delimiter) {
       relax_column_count: true,
       relax_quotes: true,
       ltrim: true,
+      to: MAX_ROW_COUNT + 1,
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -86,7 +88,9 @@ function detectDelimiter(text, aliases) {
 
 /** Reads CSV or TSV. Rows are numbered as a spreadsheet shows them, whatever lines they span. */
 export function readDelimitedTable(text, aliases) {
-  const rows = parseRows(text, detectDelimiter(text, aliases)).map((cells, index) => {
+  const cellRows = parseRows(text, detectDelimiter(text, aliases));
+  assertRowCount(cellRows.length);
+  const rows = cellRows.map((cells, index) => {
     const row = index + 1;
     if (cells.some((cell) => hasStrayOpeningQuote(cell, text))) throw createUnclosedQuoteError(row);
     return { row, cells: cells.map((cell) => cell.replace(FORMULA_GUARD, '')) };

@@ -2,6 +2,8 @@ import path from 'node:path';
 import { UnreadableFileError } from './unreadableFileError.js';
 
 export const MAX_FILE_BYTES = 250_000_000;
+// A row takes about 1.5 kB of the import command's 4 GB heap.
+export const MAX_ROW_COUNT = 2_000_000;
 
 const KINDS_BY_EXTENSION = new Map([
   ['csv', 'delimited'],
@@ -42,5 +44,13 @@ export function findKindByMediaType(mediaType) {
 export function assertFileSize(byteCount) {
   if (byteCount > MAX_FILE_BYTES) {
     throw new UnreadableFileError(`it is larger than ${MAX_FILE_BYTES / 1e6} MB. Split it.`);
+  }
+}
+
+export function assertRowCount(rowCount) {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new UnreadableFileError(
+      `it has more than ${MAX_ROW_COUNT / 1e6} million rows. Split it.`,
+    );
   }
 }

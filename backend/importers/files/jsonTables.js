@@ -1,3 +1,4 @@
+import { assertRowCount } from './fileKinds.js';
 import { UnreadableFileError } from './unreadableFileError.js';
 
 const MAX_NESTING_DEPTH = 8;
@@ -102,6 +103,7 @@ function buildRows(fieldRows) {
 }
 
 function readListRows(parent, key) {
+  assertRowCount(parent[key].length);
   if (parent[key].some(isObject)) return buildRows(flattenList(parent, key, 'name', 0));
   return parent[key].map((item, index) => ({
     row: index + 1,

@@ -1,4 +1,5 @@
 import { isRecognizedRound, parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
+import { assertRowCount } from '../files/fileKinds.js';
 import { hasMotionOpening } from '../records/text.js';
 
 // Series, edition and round stand above a motion.
@@ -15,8 +16,9 @@ function measureIndent(line, indentPattern) {
 /** Returns [{ row, depth, text }]. Spaces count as indentation only in a file that uses no tabs. */
 export function parseOutlineLines(text) {
   const indentPattern = /^\t+\S/m.test(text) ? /^\t*/ : /^ */;
-  const lines = text
-    .split('\n')
+  const rawLines = text.split('\n');
+  assertRowCount(rawLines.length);
+  const lines = rawLines
     .map((line, index) => ({
       row: index + 1,
       indent: measureIndent(line, indentPattern),

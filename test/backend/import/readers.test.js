@@ -266,6 +266,7 @@ describe('an unreadable file names the cause', () => {
     ['a.json', '[{"motion": ', /not valid JSON/],
     ['a.json', '{"count": 0}', /no array/],
     ['a.json', `${'{"motions":['.repeat(20)}${']}'.repeat(20)}`, /nested more than/],
+    ['a.txt', 'a\n'.repeat(2_000_001), /more than 2 million rows/],
     ['a.xlsx', 'Motion\nTHW fly', /not a readable xlsx/],
   ];
   for (const [name, content, message, options] of CASES) {

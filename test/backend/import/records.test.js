@@ -112,9 +112,10 @@ test("maps a source's words to facets", () => {
     ['AP', 'Easters', 'British Parliamentary', 'WSDC', 'APDA', 'Online'].map(mapFormat),
     ['AsiansAustrals', 'AsiansAustrals', 'BP', 'WorldSchools', 'Other', null],
   );
-  assert.deepEqual(['High School', 'varsity', 'Rookie'].map(mapLevel), [
+  assert.deepEqual(['High School', 'varsity', 'Rookie', 'Open Pro-Am'].map(mapLevel), [
     'School',
     'University',
+    'Novice',
     'Novice',
   ]);
   assert.deepEqual(['IoNA', 'Europe and IONA'].map(mapRegion), ['UK & Ireland', null]);
