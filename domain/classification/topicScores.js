@@ -2,6 +2,30 @@ import { createPhraseIndex, findPhraseValues } from './phraseIndex.js';
 
 export const KEYWORD_WEIGHTS = { strong: 5, medium: 3, weak: 1 };
 
+// Keywords of the earlier topics usually name a motion's subject, and those of the later its setting.
+const TIE_BREAK_ORDER = [
+  'Religion',
+  'Sport',
+  'Gender & Sexuality',
+  'Environment',
+  'Media',
+  'International Relations',
+  'Economics',
+  'War & Security',
+  'Rights & Minorities',
+  'Politics',
+  'Law & Justice',
+  'Education',
+  'Development',
+  'Arts & Culture',
+  'Philosophy',
+  'Health',
+  'Social Policy',
+  'Business & Work',
+  'Family & Relationships',
+  'Science & Technology',
+];
+
 /** Indexes `keywordSets`, each of the form { [topic]: { strong, medium, weak } }. */
 export function createKeywordIndex(keywordSets) {
   const entries = [];
@@ -22,7 +46,11 @@ export function scoreTopics(keywordIndex, text) {
   return scores;
 }
 
-/** Returns the topics of `scores`, highest first. A tie goes to the topic mentioned first. */
+/** Returns the topics of `scores`, highest first. */
 export function rankTopics(scores) {
-  return [...scores.keys()].sort((first, second) => scores.get(second) - scores.get(first));
+  return [...scores.keys()].sort(
+    (first, second) =>
+      scores.get(second) - scores.get(first) ||
+      TIE_BREAK_ORDER.indexOf(first) - TIE_BREAK_ORDER.indexOf(second),
+  );
 }

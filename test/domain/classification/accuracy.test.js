@@ -33,16 +33,15 @@ describe('topics of the Hello Motions collection', NEEDS_REFERENCE_DATA, () => {
     assert.ok(reportShare(context, 'coverage', englishMotions, hasTopic) >= 0.9);
   });
 
-  // The held-out half misses the goal of 80%, so its minimum only guards against regressions.
-  for (const [halfName, isTuningHalf, minPercentage] of [
-    ['tuning', true, 80],
-    ['held-out', false, 78],
+  for (const [halfName, isTuningHalf] of [
+    ['tuning', true],
+    ['held-out', false],
   ]) {
-    test(`the first topic agrees with a label on ${minPercentage}% of the ${halfName} half`, (context) => {
+    test(`the first topic agrees with a label on 80% of the ${halfName} half`, (context) => {
       const half = motions.filter(
         ({ text, labels }) => labels.length > 0 && isInTuningHalf(text) === isTuningHalf,
       );
-      assert.ok(reportShare(context, 'agreement', half, agreesWithLabels) >= minPercentage / 100);
+      assert.ok(reportShare(context, 'agreement', half, agreesWithLabels) >= 0.8);
     });
   }
 });

@@ -45,8 +45,8 @@ describe('classifyTopics', () => {
     ]);
   });
 
-  test('breaks a tie in favour of the topic mentioned first', () => {
-    assert.deepEqual(classifyTopics('THW remove sport from schools'), ['Sport', 'Education']);
+  test('breaks a tie in favour of the subject over the setting', () => {
+    assert.deepEqual(classifyTopics('THBT schools should drop sport'), ['Sport', 'Education']);
   });
 
   test('prefers a phrase to its words', () => {
@@ -59,6 +59,10 @@ describe('classifyTopics', () => {
 
   test('matches whole words only', () => {
     assert.deepEqual(classifyTopics('THW repaint taxis and warehouses'), []);
+  });
+
+  test('finds no topic in "more harm than good"', () => {
+    assert.deepEqual(classifyTopics('THBT kites do more harm than good'), []);
   });
 
   test('matches plurals and American spellings', () => {
