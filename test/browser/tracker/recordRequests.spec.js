@@ -17,13 +17,18 @@ async function importSpeaker(backend) {
   );
 }
 
+test('More leads a signed-out visitor to the request form', async ({ page }) => {
+  await page.goto('/more');
+  await page.getByText('Correct or remove a record').click();
+  await expect(page.getByLabel('Name on the record')).toBeVisible();
+});
+
 test('a signed-out visitor asks for removal, and a moderator removes the record', async ({
   page,
   backend,
 }) => {
   await importSpeaker(backend);
-  await page.goto('/more');
-  await page.getByText('Correct or remove a record').click();
+  await page.goto('/record-request');
   await page.getByRole('radio', { name: 'Remove it' }).click();
   await page.getByLabel('Name on the record').fill(NAME);
   await page.getByRole('button', { name: 'Send request' }).click();
