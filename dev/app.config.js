@@ -1,3 +1,4 @@
 const buildAppConfig = require('../app.config.js');
 
-module.exports = () => buildAppConfig({ assetsDirectory: '../assets' });
+// The dev entry point finds its backend on the host that served the bundle.
+module.exports = () => buildAppConfig({ assetsDirectory: '../assets', serverUrl: null });

@@ -1,5 +1,6 @@
 import { InvalidArgumentError } from 'commander';
 import { MOTION_FIELDS } from '../importers/motions/motionColumns.js';
+import { VIDEO_FIELDS } from '../importers/videos/videoColumns.js';
 import { runInTransaction } from '../models/database.js';
 import { runWithRollback } from '../models/library/dryRun.js';
 import { createCommandAction } from './commandAction.js';
@@ -7,12 +8,14 @@ import { importInputs } from './importInputs.js';
 import { printImportTotal } from './importReport.js';
 import { addTournamentOptions, parseNameOption } from './tournamentOptions.js';
 
+const COLUMN_FIELDS = [...MOTION_FIELDS, ...VIDEO_FIELDS];
+
 function parseColumnOption(text, columns) {
   const [, name, header] = text.match(/^(\w+)=(.+)$/) ?? [];
   const field = name?.toLowerCase();
-  if (!MOTION_FIELDS.includes(field)) {
+  if (!COLUMN_FIELDS.includes(field)) {
     throw new InvalidArgumentError(
-      `Expected <field>=<header>, with one of ${MOTION_FIELDS.join(', ')}.`,
+      `Expected <field>=<header>, with one of ${COLUMN_FIELDS.join(', ')}.`,
     );
   }
   return { ...columns, [field]: header };
@@ -41,7 +44,7 @@ async function runImport(context, inputs, options) {
 export function registerImportCommand(program) {
   const command = program
     .command('import')
-    .description('add motions to the library; the options fill what an input lacks')
+    .description('add motions or videos to the library; the options fill what an input lacks')
     .argument('<input...>', 'files, folders, or URLs of files or tabs')
     .option('--tournament <name>', 'the tournament of rows that name none', parseNameOption);
   addTournamentOptions(command)

@@ -6,8 +6,14 @@ import { findKindByUrl } from '../importers/files/fileKinds.js';
 import { listFiles } from '../importers/files/listFiles.js';
 import { loadFile } from '../importers/files/loadFile.js';
 import { cleanLine } from '../importers/records/text.js';
-import { importMotionFile } from '../services/import/importFile.js';
-import { createProgressPrinter, printImportFailure, printImportResult } from './importReport.js';
+import { importLibraryFile } from '../services/import/importFile.js';
+import {
+  createProgressPrinter,
+  printImportFailure,
+  printImportResult,
+  printVideoImportResult,
+  sumImportResults,
+} from './importReport.js';
 
 const LARGE_FILE_BYTES = 20_000_000;
 
@@ -26,8 +32,8 @@ async function catchInputFailure(inputName, runImport) {
 async function importFile({ runTransaction }, file, options) {
   if (file.bytes.length > LARGE_FILE_BYTES) console.error(cleanLine(`Reading ${file.name}...`));
   const { tournament, year, format, level, region } = options;
-  const { sourceName, addedCount, existingCount, skipped } = await runTransaction((client) =>
-    importMotionFile(client, file, {
+  const { motions, videos } = await runTransaction((client) =>
+    importLibraryFile(client, file, {
       sourceName: options.source,
       credit: options.credit,
       columns: options.column,
@@ -35,12 +41,18 @@ async function importFile({ runTransaction }, file, options) {
       onProgress: createProgressPrinter(file.name),
     }),
   );
-  const result = { addedCount, existingCount, skipped };
-  printImportResult(
-    sourceName === file.name ? file.name : `${file.name}, as source "${sourceName}"`,
-    result,
-  );
-  return [result];
+  const results = [];
+  if (motions) {
+    const { sourceName, addedCount, existingCount, skipped } = motions;
+    const name = sourceName === file.name ? file.name : `${file.name}, as source "${sourceName}"`;
+    printImportResult(name, motions);
+    results.push({ addedCount, existingCount, skipped });
+  }
+  if (videos) {
+    printVideoImportResult(file.name, videos);
+    results.push(videos);
+  }
+  return [sumImportResults(results)];
 }
 
 // The shape of the URL decides, because a link into a tab may hold a key that must not be requested.

@@ -32,13 +32,22 @@ export function printImportResult(inputName, result) {
   }
 }
 
-export function printImportTotal(results) {
+export function printVideoImportResult(inputName, result) {
+  printImportResult(`${inputName} (videos)`, result);
+  console.log(`  ${formatCount(result.linkedCount)} linked to a motion in the library`);
+}
+
+export function sumImportResults(results) {
   const sumCounts = (key) => results.reduce((sum, result) => sum + result[key], 0);
-  const total = {
+  return {
     addedCount: sumCounts('addedCount'),
     existingCount: sumCounts('existingCount'),
     skipped: results.flatMap(({ skipped }) => skipped),
   };
+}
+
+export function printImportTotal(results) {
+  const total = sumImportResults(results);
   console.log(`Total for ${formatCount(results.length)} files: ${formatCounts(total)}`);
 }
 

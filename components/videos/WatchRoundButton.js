@@ -1,3 +1,16 @@
-export default function WatchRoundButton() {
-  return null;
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Button } from '../ui';
+
+export default function WatchRoundButton({ videoId, ...buttonProps }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      role="link"
+      variant="outline"
+      icon="play-circle-outline"
+      label="Watch this round"
+      onPress={() => navigation.dispatch(StackActions.push('VideoPlayer', { videoId }))}
+      {...buttonProps}
+    />
+  );
 }

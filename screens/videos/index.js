@@ -1,1 +1,2 @@
-export {};
+export { default as VideoPlayerScreen } from './VideoPlayerScreen';
+export { default as VideosScreen } from './VideosScreen';

@@ -1,1 +1,4 @@
-export const VIDEO_ROUTES = [];
+export const VIDEO_ROUTES = [
+  { name: 'Videos', path: 'videos', title: 'Videos' },
+  { name: 'VideoPlayer', path: 'videos/:videoId', title: 'Recorded round' },
+];

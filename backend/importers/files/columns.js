@@ -19,6 +19,15 @@ function findAliasIndexes(headers, alias) {
   );
 }
 
+/** Returns aliases from comma-separated `headersByField`. `columns` ({ field: header }) choose first. */
+export function buildAliases(headersByField, columns) {
+  const chosenAliases = Object.entries(columns).map(([field, header]) => [field, [header]]);
+  const usualAliases = Object.entries(headersByField)
+    .filter(([field]) => !(field in columns))
+    .map(([field, headers]) => [field, headers.split(/,\s+/)]);
+  return Object.fromEntries([...chosenAliases, ...usualAliases]);
+}
+
 /**
  * Returns { field: [columnIndex] } for the fields of `aliases` ({ field: [header] }) that `cells`
  * name. Earlier fields choose first, and each takes its earliest alias that is still free.
@@ -38,16 +47,16 @@ export function mapColumns(cells, aliases) {
 }
 
 /**
- * Finds the row of `table` that names `requiredField` and the most other fields.
- * Returns { cells, columns, dataRows }, or null when no row names `requiredField`.
+ * Finds the row of `table` that names one of `keyFields` and the most other fields.
+ * Returns { cells, columns, dataRows }, or null when no row names any of `keyFields`.
  */
-export function findHeader(table, aliases, requiredField) {
+export function findHeader(table, aliases, keyFields) {
   const countFields = ({ columns }) => Object.keys(columns).length;
   const countCells = ({ cells }) => cells.filter(Boolean).length;
   const [header] = table.rows
     .slice(0, MAX_HEADER_ROW)
     .map(({ cells }, index) => ({ cells, index, columns: mapColumns(cells, aliases) }))
-    .filter(({ columns }) => requiredField in columns)
+    .filter(({ columns }) => keyFields.some((field) => field in columns))
     .sort(
       (left, right) =>
         countFields(right) - countFields(left) || countCells(right) - countCells(left),
@@ -55,6 +64,12 @@ export function findHeader(table, aliases, requiredField) {
   if (!header) return null;
   const { cells, columns, index } = header;
   return { cells, columns, dataRows: table.rows.slice(index + 1) };
+}
+
+/** Returns the reason to skip a row with more than `columnCount` cells, or null. */
+export function findExtraCellsReason(cells, columnCount) {
+  if (cells.findLastIndex(Boolean) < columnCount) return null;
+  return 'it has more cells than the header; put text with a separator in quotes';
 }
 
 /** Returns the first non-empty cell among a field's column `indexes`, or undefined. */

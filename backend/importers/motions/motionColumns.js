@@ -1,3 +1,5 @@
+import { buildAliases } from '../files/columns.js';
+
 // Best header first. Where a header could name several fields, tableRecords.js looks at its cells.
 const HEADERS_BY_FIELD = {
   motion: `motion, motion text, motions, debate motion, motion wording, motion title, motion name,
@@ -23,11 +25,6 @@ const HEADERS_BY_FIELD = {
 
 export const MOTION_FIELDS = Object.keys(HEADERS_BY_FIELD);
 
-/** Returns the alias table for findHeader. `columns` ({ field: header }) choose first. */
 export function buildMotionAliases(columns = {}) {
-  const chosenAliases = Object.entries(columns).map(([field, header]) => [field, [header]]);
-  const usualAliases = Object.entries(HEADERS_BY_FIELD)
-    .filter(([field]) => !(field in columns))
-    .map(([field, headers]) => [field, headers.split(/,\s+/)]);
-  return Object.fromEntries([...chosenAliases, ...usualAliases]);
+  return buildAliases(HEADERS_BY_FIELD, columns);
 }

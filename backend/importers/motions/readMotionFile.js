@@ -37,20 +37,23 @@ function getTableTitle(table, file) {
   return isNamed ? completeEditionName(table.name, getFileTitle(file)) : getFileTitle(file);
 }
 
-/**
- * Returns the motion records of `file`. `columns` maps fields to unusual headers. A record that
- * names no tournament gets `tournament`, else the name of its sheet, else that of the file.
- */
-export async function readMotionFile(file, { columns = {}, tournament } = {}) {
-  const aliases = buildMotionAliases(columns);
-  if (file.kind === 'text') {
-    const text = decodeText(file.bytes);
-    const isTable = 'motion' in columns || findHeaderDelimiter(text, aliases) !== null;
-    if (!isTable) return fillTournament(readOutlineRecords(text), tournament ?? getFileTitle(file));
-  }
+/** Returns the tables of `file`, or null for a text file that is an outline. */
+export async function readFileTables(file, { aliases, columns }) {
+  const isOutline =
+    file.kind === 'text' &&
+    !('motion' in columns || 'video' in columns) &&
+    findHeaderDelimiter(decodeText(file.bytes), aliases) === null;
+  return isOutline ? null : readTables(file, aliases);
+}
 
-  const tables = await readTables(file, aliases);
+/** As readMotionFile, for the `tables` that readFileTables returned. */
+export function readMotionRecords(file, tables, { columns, tournament }) {
+  if (!tables) {
+    const records = readOutlineRecords(decodeText(file.bytes));
+    return fillTournament(records, tournament ?? getFileTitle(file));
+  }
   if (tables.length === 0) return [];
+  const aliases = buildMotionAliases(columns);
   const contents = tables.map((table) => readTableRecords(table, aliases));
   for (const [field, header] of Object.entries(columns)) {
     const isFound = contents.some((content) => content?.fields.includes(field));
@@ -63,4 +66,13 @@ export async function readMotionFile(file, { columns = {}, tournament } = {}) {
       ? fillTournament(contents[index].records, tournament ?? getTableTitle(table, file))
       : [{ row: table.rows[0].row, skipReason: `"${table.name}" has no motion column` }],
   );
+}
+
+/**
+ * Returns the motion records of `file`. `columns` maps fields to unusual headers. A record that
+ * names no tournament gets `tournament`, else the name of its sheet, else that of the file.
+ */
+export async function readMotionFile(file, { columns = {}, tournament } = {}) {
+  const tables = await readFileTables(file, { aliases: buildMotionAliases(columns), columns });
+  return readMotionRecords(file, tables, { columns, tournament });
 }

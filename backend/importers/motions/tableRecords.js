@@ -1,4 +1,4 @@
-import { findHeader, getCell, mapColumns } from '../files/columns.js';
+import { findExtraCellsReason, findHeader, getCell, mapColumns } from '../files/columns.js';
 import { hasMotionOpening } from '../records/text.js';
 
 const SAMPLE_ROW_COUNT = 200;
@@ -50,10 +50,8 @@ function createRecord({ row, cells }, columns, motionIndex) {
 
 // A row holds several motions where the header has "Motion 1", "Motion 2" and so on.
 function readRow(tableRow, columns, columnCount) {
-  if (tableRow.cells.findLastIndex(Boolean) >= columnCount) {
-    const skipReason = 'it has more cells than the header; put text with a separator in quotes';
-    return [{ row: tableRow.row, skipReason }];
-  }
+  const skipReason = findExtraCellsReason(tableRow.cells, columnCount);
+  if (skipReason) return [{ row: tableRow.row, skipReason }];
   const records = columns.motion.map((_, index) => createRecord(tableRow, columns, index));
   return records.length === 1 ? records : records.filter((record) => record.text);
 }
@@ -66,7 +64,7 @@ function isBareList({ name, rows }) {
 
 /** Returns { records, fields } for `table`, or null when it has no motion column. */
 export function readTableRecords(table, aliases) {
-  const header = findHeader(table, aliases, 'motion');
+  const header = findHeader(table, aliases, ['motion']);
   if (header) {
     const columns = chooseColumns(header, aliases);
     const records = header.dataRows.flatMap((row) => readRow(row, columns, header.cells.length));

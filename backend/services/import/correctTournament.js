@@ -7,6 +7,7 @@ import {
   saveTournaments,
 } from '../../models/library/tournaments.js';
 import { deleteTournamentSpeakers } from '../people/deleteTabPeople.js';
+import { linkStoredVideos } from '../videos/linkVideos.js';
 
 function applyCorrections(tournament, { name = tournament.name, ...values }) {
   const corrections = Object.entries(values).filter(([, value]) => value !== undefined);
@@ -39,6 +40,7 @@ export async function correctTournament(client, tournamentId, corrections) {
   await saveTournaments(client, [tournament]);
   const { name, year, level } = tournament;
   await insertListings(client, [{ ...parseTournamentName(name), tournamentId, year }]);
+  await linkStoredVideos(client, [tournamentId]);
   // Speakers are kept only where they are known not to be school pupils.
   if (level === 'School' || level === null) await deleteTournamentSpeakers(client, tournamentId);
   return tournament;

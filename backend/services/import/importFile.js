@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { readMotionFile } from '../../importers/motions/readMotionFile.js';
+import { readLibraryFile } from '../../importers/readLibraryFile.js';
 import { cleanLine } from '../../importers/records/text.js';
 import { lockLibrary } from '../../models/library/libraryVersion.js';
 import {
@@ -7,6 +8,7 @@ import {
   findSourceByName,
   updateSourceFile,
 } from '../../models/library/sources.js';
+import { importVideos } from '../videos/importVideos.js';
 import { importMotions } from './importMotions.js';
 
 /** Returns the source of a file that was edited or moved, else a free name such as "motions.csv (2)". */
@@ -26,14 +28,36 @@ async function identifySource(client, file) {
   }
 }
 
+async function importFileMotions(client, file, { sourceName, ...options }) {
+  const source = sourceName ? { name: sourceName } : await identifySource(client, file);
+  const result = await importMotions(client, { ...options, sourceName: source.name });
+  if (source.locationHash) await updateSourceFile(client, source);
+  return { ...result, sourceName: source.name };
+}
+
 /**
  * Imports a file from loadFile or downloadFile inside the caller's transaction. Returns the result of
  * importMotions and the `sourceName`, which is derived from the file unless the caller gives one.
  */
-export async function importMotionFile(client, file, { sourceName, columns, ...options } = {}) {
+export async function importMotionFile(client, file, { columns, ...options } = {}) {
   const records = await readMotionFile(file, { columns, tournament: options.defaults?.tournament });
-  const source = sourceName ? { name: sourceName } : await identifySource(client, file);
-  const result = await importMotions(client, { ...options, sourceName: source.name, records });
-  if (source.locationHash) await updateSourceFile(client, source);
-  return { ...result, sourceName: source.name };
+  return importFileMotions(client, file, { ...options, records });
+}
+
+/**
+ * As importMotionFile, for a file of motions, videos or both. Returns { motions, videos }: the
+ * results of importMotionFile and importVideos, or null for a kind that the file does not hold.
+ */
+export async function importLibraryFile(client, file, { columns, ...options }) {
+  const { sourceName = file.name, defaults } = options;
+  const { motionRecords, videoRecords } = await readLibraryFile(file, {
+    columns,
+    tournament: defaults?.tournament,
+  });
+  const motions =
+    motionRecords &&
+    (await importFileMotions(client, file, { ...options, records: motionRecords }));
+  const videos =
+    videoRecords && (await importVideos(client, { sourceName, records: videoRecords, defaults }));
+  return { motions, videos };
 }

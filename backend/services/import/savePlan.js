@@ -4,15 +4,8 @@ import { incrementLibraryVersion } from '../../models/library/libraryVersion.js'
 import { insertMotions, updateMotions } from '../../models/library/motions.js';
 import { saveSource } from '../../models/library/sources.js';
 import { insertListings, saveTournaments } from '../../models/library/tournaments.js';
-
-// Small enough for a socket's send buffer, so that sending a batch does not wait for the server.
-const BATCH_SIZE = 400;
-
-function* splitIntoBatches(items) {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    yield items.slice(start, start + BATCH_SIZE);
-  }
-}
+import { linkStoredVideos } from '../videos/linkVideos.js';
+import { splitIntoBatches } from './batches.js';
 
 async function assignIds(client, tableName, rows) {
   if (rows.length === 0) return;
@@ -77,4 +70,9 @@ export async function savePlan(client, plan, { source, onProgress }) {
   };
   await classifyAndWrite(plan.addedMotions, createBatchWriter(insertMotions));
   await classifyAndWrite([...plan.changedMotions], createBatchWriter(updateMotions));
+
+  const placedMotions = [...plan.motionsByRecordIndex.values()];
+  await linkStoredVideos(client, [
+    ...new Set(placedMotions.map(({ tournament }) => tournament.id)),
+  ]);
 }

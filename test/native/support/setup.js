@@ -22,6 +22,17 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-file-system', () => require('./memoryFileSystem'));
 jest.mock('expo-audio', () => require('./mocks/expoAudio'));
 jest.mock('expo-notifications', () => require('./mocks/expoNotifications'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+  unregisterTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const expoConfig = require('../../../app.config')({ serverUrl: null });
+  return { __esModule: true, ...constants, default: { ...constants.default, expoConfig } };
+});
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 configure({ asyncUtilTimeout: 5000 });

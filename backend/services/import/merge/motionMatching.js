@@ -75,6 +75,10 @@ export function sharesLabelledRound({ stored, sharesRound }) {
   return sharesRound && stored.roundLabel !== '';
 }
 
+function isSimilarOrSameRound(pair) {
+  return isSimilar(pair) || sharesLabelledRound(pair);
+}
+
 // A motion stored under "Quarterfinals / ESL Semifinals" stands for a row of each round.
 function coversSeveralRows({ listed, stored, sharesRound }) {
   return sharesRound && stored.roundLabel.length > listed.roundLabel.length;
@@ -111,5 +115,11 @@ export function matchMotions(listedMotions, libraryMotions, isAllowed) {
   const pairs = findOverlappingPairs(listedMotions, libraryMotions).filter(isAllowed);
   const matches = assignPairs(pairs.filter(isSimilar));
   if (matches.size < MIN_MATCH_COUNT) return matches;
-  return assignPairs(pairs.filter((pair) => isSimilar(pair) || sharesLabelledRound(pair)));
+  return assignPairs(pairs.filter(isSimilarOrSameRound));
+}
+
+/** Returns the motion of one tournament that `listedMotion` repeats, or shortens in its own round. */
+export function findRepeatedMotion(listedMotion, libraryMotions) {
+  const pairs = findOverlappingPairs([listedMotion], libraryMotions);
+  return assignPairs(pairs.filter(isSimilarOrSameRound)).get(listedMotion);
 }

@@ -5,9 +5,14 @@ export function appendValue(map, key, value) {
   else map.set(key, [value]);
 }
 
-/** Returns the arrays of `items` that have an equal `getKey(item)`, in order of first appearance. */
-export function groupItems(items, getKey) {
+/** Returns a Map from each `getKey(item)` to the array of the `items` that have it. */
+export function indexItems(items, getKey) {
   const groups = new Map();
   for (const item of items) appendValue(groups, getKey(item), item);
-  return [...groups.values()];
+  return groups;
+}
+
+/** Returns the arrays of `items` that have an equal `getKey(item)`, in order of first appearance. */
+export function groupItems(items, getKey) {
+  return [...indexItems(items, getKey).values()];
 }

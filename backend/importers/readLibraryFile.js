@@ -1,0 +1,50 @@
+import { UnreadableFileError } from './files/unreadableFileError.js';
+import { buildMotionAliases } from './motions/motionColumns.js';
+import { readFileTables, readMotionRecords } from './motions/readMotionFile.js';
+import { readTableRecords } from './motions/tableRecords.js';
+import { buildVideoAliases, VIDEO_FIELDS } from './videos/videoColumns.js';
+import { readVideoTable } from './videos/videoTable.js';
+
+function assertVideoColumnsFound(videoContents, columns) {
+  for (const field of VIDEO_FIELDS.filter((videoField) => videoField in columns)) {
+    if (!videoContents.some((content) => content?.fields.includes(field))) {
+      throw new UnreadableFileError(`it has no table of videos with a column "${columns[field]}".`);
+    }
+  }
+}
+
+function createSkippedTableRecord({ name, rows }) {
+  return { row: rows[0].row, skipReason: `"${name}" has no video column` };
+}
+
+/**
+ * Returns the { motionRecords, videoRecords } of `file`, parsing it once. Either is null when the
+ * file holds none. The options are those of readMotionFile, and `columns` may name VIDEO_FIELDS.
+ */
+export async function readLibraryFile(file, { columns = {}, tournament } = {}) {
+  const motionColumns = Object.fromEntries(
+    Object.entries(columns).filter(([field]) => !VIDEO_FIELDS.includes(field)),
+  );
+  const motionAliases = buildMotionAliases(motionColumns);
+  const readMotions = (tables) =>
+    readMotionRecords(file, tables, { columns: motionColumns, tournament });
+
+  const aliases = { ...buildVideoAliases(columns), ...motionAliases };
+  const tables = await readFileTables(file, { aliases, columns });
+  const videoContents = tables?.map((table) => readVideoTable(table, columns)) ?? [];
+  assertVideoColumnsFound(videoContents, columns);
+  if (!videoContents.some(Boolean))
+    return { motionRecords: readMotions(tables), videoRecords: null };
+
+  const motionTables = tables.filter(
+    (table, index) =>
+      videoContents[index]?.isMotionTable !== false && readTableRecords(table, motionAliases),
+  );
+  return {
+    motionRecords: motionTables.length > 0 ? readMotions(motionTables) : null,
+    videoRecords: tables.flatMap((table, index) => {
+      if (videoContents[index]) return videoContents[index].records;
+      return motionTables.includes(table) ? [] : [createSkippedTableRecord(table)];
+    }),
+  };
+}

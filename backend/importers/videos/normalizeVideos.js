@@ -1,0 +1,84 @@
+import { hash } from 'node:crypto';
+import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
+import { parseVideoAddress } from '../../../domain/videos/videoAddress.js';
+import { parseDuration } from '../../../domain/videos/videoDuration.js';
+import { findYear } from '../records/dates.js';
+import { cleanLine, cleanMotionText, isMissingValue, isPlaceholder } from '../records/text.js';
+import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from '../records/tournamentNames.js';
+
+const MAX_LENGTHS = Object.entries({
+  address: 2000,
+  title: 300,
+  tournament: MAX_TOURNAMENT_NAME_LENGTH,
+  motion: 2000,
+  duration: 30,
+});
+
+export function createStreamKey(playerUrl) {
+  return hash('sha256', playerUrl, 'base64url');
+}
+
+function cleanCell(value) {
+  const text = cleanLine(value);
+  return isMissingValue(text) ? '' : text;
+}
+
+function cleanRecord(record, defaults) {
+  const motion = cleanMotionText(record.motion);
+  return {
+    address: cleanCell(record.address),
+    title: cleanCell(record.title),
+    tournament: cleanCell(record.tournament) || cleanCell(defaults.tournament),
+    year: cleanCell(record.year) || cleanCell(defaults.year),
+    round: cleanCell(record.round),
+    motion: isPlaceholder(motion) ? '' : motion,
+    duration: cleanCell(record.duration),
+  };
+}
+
+function findAddressProblem(address) {
+  if (!address) return 'the address is empty';
+  const parsedAddress = parseVideoAddress(address);
+  if (!parsedAddress) return 'the address is not http(s)';
+  if (!parsedAddress.playerUrl) return `the ${parsedAddress.provider} link is not to one video`;
+  const { username, password } = new URL(address);
+  return username || password ? 'the address holds a login, which every user would see' : null;
+}
+
+function findSkipReason(record) {
+  for (const [field, maxLength] of MAX_LENGTHS) {
+    if (record[field].length > maxLength) return `the ${field} has over ${maxLength} characters`;
+  }
+  if (record.duration && parseDuration(record.duration) === null) {
+    return `the duration "${record.duration}" is not seconds or h:mm:ss, up to 24 hours`;
+  }
+  return findAddressProblem(record.address);
+}
+
+function createEntry({ address, title, tournament, year, round, motion, duration }) {
+  const tournamentName = tournament ? parseTournamentName(tournament) : null;
+  return {
+    streamKey: createStreamKey(parseVideoAddress(address).playerUrl),
+    streamUrl: new URL(address).href,
+    title: title || null,
+    durationSeconds: parseDuration(duration) || null,
+    tournamentName: tournament || null,
+    tournamentKey: tournamentName?.nameKey ?? null,
+    year: tournamentName?.year ?? findYear(year),
+    roundLabel: parseRoundLabel(round).label || null,
+    motionText: motion || null,
+  };
+}
+
+/** Returns { entries, skipped: [{ row, reason }] }. What an entry lacks is null. */
+export function normalizeVideoRecords(records, defaults) {
+  const entries = [];
+  const skipped = [];
+  for (const record of records) {
+    const cleanedRecord = cleanRecord(record, defaults);
+    const reason = record.skipReason ?? findSkipReason(cleanedRecord);
+    if (reason) skipped.push({ row: record.row, reason });
+    else entries.push(createEntry(cleanedRecord));
+  }
+  return { entries, skipped };
+}

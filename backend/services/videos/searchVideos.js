@@ -1,0 +1,30 @@
+import { PAGE_SIZE } from '../../../domain/catalogue/limits.js';
+import { convertToTerm, extractWords } from '../../../domain/text/terms.js';
+import { countMatchingVideos, findMatchingVideos } from '../../models/videos/videoSearch.js';
+
+// PostgreSQL rejects a lexeme of 2 kB or more.
+const MAX_WORD_LENGTH = 100;
+
+// A word's own spelling matches while it is half typed; its term matches plurals and spellings.
+function listWordForms(text) {
+  return extractWords(text).map((word) =>
+    word.length > MAX_WORD_LENGTH
+      ? [word.slice(0, MAX_WORD_LENGTH).toWellFormed()]
+      : [word, convertToTerm(word)],
+  );
+}
+
+/** Returns the terms under which a video described by `texts` is found. */
+export function buildSearchTerms(texts) {
+  return [...new Set(listWordForms([...new Set(texts)].join('\n')).flat())];
+}
+
+export async function searchVideos(pool, { q = '', page = 1 }) {
+  const prefixGroups = listWordForms(q).map((forms) => [...new Set(forms)]);
+  if (q && prefixGroups.length === 0) return { items: [], total: 0, page, size: PAGE_SIZE };
+  const [items, total] = await Promise.all([
+    findMatchingVideos(pool, prefixGroups, { limit: PAGE_SIZE, offset: (page - 1) * PAGE_SIZE }),
+    countMatchingVideos(pool, prefixGroups),
+  ]);
+  return { items, total, page, size: PAGE_SIZE };
+}

@@ -1,0 +1,3 @@
+import { motionQuerySchema } from './library.js';
+
+export const videoQuerySchema = motionQuerySchema.pick({ q: true, page: true });

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { useServices } from '../../context/ServicesContext';
+import { useShowSnackbar } from '../../context/SnackbarContext';
+import { FORMATS } from '../../domain/facets.js';
+import { RequestError } from '../../services/apiClient';
+import { DIGEST_CHANNEL } from '../../services/push/digestChannel';
+import useNotificationPermission from '../useNotificationPermission';
+import useStoredSetting from '../useStoredSetting';
+
+const DIGEST_SETTING = {
+  key: 'push:setting',
+  defaultValue: { isEnabled: false, formats: FORMATS },
+  isValid: ({ formats }) => formats.length > 0 && formats.every((name) => FORMATS.includes(name)),
+};
+
+// The web's permission is 'unsupported', and its banner needs none.
+const canPresent = (permission) => permission === 'granted' || permission === 'unsupported';
+
+export default function useDigestSetting() {
+  const { push } = useServices();
+  const showSnackbar = useShowSnackbar();
+  const { permission, requestPermission } = useNotificationPermission();
+  const { value, setValue, isLoaded } = useStoredSetting(DIGEST_SETTING);
+
+  const update = useMutation({
+    // Changes run in order, so the last tap wins.
+    scope: { id: DIGEST_SETTING.key },
+    mutationFn: async (setting) => {
+      await (setting.isEnabled ? push.register(setting.formats) : push.unregister());
+      await setValue(setting);
+    },
+    onError: (error) =>
+      showSnackbar({
+        tone: 'error',
+        message: error instanceof RequestError ? error.message : "That change couldn't be saved.",
+      }),
+  });
+  const setting = update.isPending ? update.variables : value;
+
+  async function setIsOn(isEnabled) {
+    const needsPrompt = isEnabled && !canPresent(permission);
+    if (needsPrompt && !canPresent(await requestPermission([DIGEST_CHANNEL]))) return;
+    update.mutate({ ...setting, isEnabled });
+  }
+
+  function toggleFormat(format) {
+    const formats = setting.formats.includes(format)
+      ? setting.formats.filter((other) => other !== format)
+      : [...setting.formats, format];
+    if (formats.length > 0) update.mutate({ ...setting, formats });
+    else showSnackbar({ tone: 'error', message: 'Keep one format, or switch the digest off.' });
+  }
+
+  return {
+    isLoaded: isLoaded && permission !== undefined,
+    isOn: setting.isEnabled && canPresent(permission),
+    isBlocked: permission === 'blocked',
+    formats: setting.formats,
+    setIsOn,
+    toggleFormat,
+  };
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { Page, PagedList, SplitView } from '../../components/layout';
+import MotionCard from '../../components/motions/MotionCard';
+import MotionDetail from '../../components/motions/MotionDetail';
+import { EmptyState, Typography } from '../../components/ui';
+import { formatCount } from '../../domain/display.js';
+import { useOpenMotion } from '../../hooks/library/useOpenMotion';
+import useNewMotions from '../../hooks/notifications/useNewMotions';
+import useIsTablet from '../../hooks/useIsTablet';
+
+export default function NewMotionsScreen({ navigation, route }) {
+  const isTablet = useIsTablet();
+  const query = useNewMotions(route.params);
+  const openMotion = useOpenMotion();
+  const [pressedMotion, setPressedMotion] = useState(null);
+  const selected = pressedMotion ?? query.items[0];
+
+  const header = query.total > 0 && (
+    <Typography variant="chip" color="secondary">
+      {formatCount(query.total, 'motion')}
+    </Typography>
+  );
+  const empty = (
+    <EmptyState
+      icon="notifications-outline"
+      title="These motions are no longer here"
+      action={{
+        label: 'Browse the library',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Motions' }),
+      }}
+    />
+  );
+  const renderMotion = ({ item }) => (
+    <MotionCard
+      motion={item}
+      isSelected={isTablet && item.id === selected.id}
+      onPress={isTablet ? setPressedMotion : openMotion}
+    />
+  );
+  return (
+    <Page title="New motions">
+      <SplitView
+        list={
+          <PagedList
+            testID="new-motions"
+            query={query}
+            header={header}
+            empty={empty}
+            renderItem={renderMotion}
+          />
+        }
+        detail={
+          selected && <MotionDetail key={selected.id} motionId={selected.id} preview={selected} />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,1 @@
+export const DIGEST_CHANNEL = { id: 'new-motions', name: 'New motions' };

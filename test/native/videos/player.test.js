@@ -1,0 +1,66 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import WebVideoSurface from '../../../components/videos/VideoSurface.web';
+import { PLAYBACK_ERROR_MESSAGE } from '../../../domain/videos/playerPage.js';
+import { parseVideoAddress } from '../../../domain/videos/videoAddress.js';
+import { FIXED_MOTIONS } from '../support/fixedMotionPages';
+import { renderApp } from '../support/renderApp';
+
+const [MOTION] = FIXED_MOTIONS;
+const FILE_URL = 'https://media.example/round.mp4';
+const YOUTUBE_URL = 'https://youtu.be/aB3_dE6-gH9';
+const EMBED_URL = 'https://www.youtube-nocookie.com/embed/aB3_dE6-gH9';
+
+/** Opens the player from its motion, and returns the WebView. */
+async function openPlayer(streamUrl) {
+  const video = { ...MOTION, id: '7', title: 'Top room', streamUrl, motionId: MOTION.id };
+  const routes = {
+    'GET /motions/1': () => ({ ...MOTION, videoId: video.id }),
+    'GET /videos/7': () => video,
+  };
+  await renderApp({ path: 'motions/1', routes });
+  fireEvent.press(await screen.findByLabelText('Watch this round'));
+  return screen.findByTestId('video-surface');
+}
+
+test('a YouTube video is embedded inline, with fullscreen and the Referer it needs', async () => {
+  const { props } = await openPlayer(YOUTUBE_URL);
+  expect(props).toMatchObject({
+    source: { html: expect.stringContaining(EMBED_URL), baseUrl: 'https://app.crossbench/' },
+    allowsFullscreenVideo: true,
+    allowsInlineMediaPlayback: true,
+  });
+});
+
+test('the player cannot be navigated elsewhere', async () => {
+  const { props } = await openPlayer(YOUTUBE_URL);
+  expect(props.onShouldStartLoadWithRequest({ url: EMBED_URL })).toBe(true);
+  expect(props.onShouldStartLoadWithRequest({ url: 'https://other.example/' })).toBe(false);
+});
+
+test('the player stops when another screen covers it', async () => {
+  await openPlayer(FILE_URL);
+  fireEvent.press(screen.getByText("Every round's motion"));
+  await waitFor(() =>
+    expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
+test('a file that fails to play offers its source', async () => {
+  Linking.openURL.mockResolvedValue();
+  const webView = await openPlayer(FILE_URL);
+  fireEvent(webView, 'message', { nativeEvent: { data: PLAYBACK_ERROR_MESSAGE } });
+  await screen.findByText('This video won’t play here');
+  fireEvent.press(screen.getAllByLabelText('Open the source')[0]);
+  expect(Linking.openURL).toHaveBeenCalledWith(FILE_URL);
+});
+
+// Rendered here, because a browser would request the frame's address.
+test('the web player sandboxes an embed and sends it a Referer', () => {
+  render(<WebVideoSurface address={parseVideoAddress(YOUTUBE_URL)} title="Top room" />);
+  expect(screen.toJSON().props).toMatchObject({
+    src: expect.stringContaining(EMBED_URL),
+    sandbox: 'allow-scripts allow-same-origin allow-presentation',
+    referrerPolicy: 'strict-origin-when-cross-origin',
+  });
+});
