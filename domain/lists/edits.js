@@ -28,6 +28,11 @@ function createItem(listId, motion, position, addedAt) {
   };
 }
 
+function createTombstone(item, now) {
+  const removedAt = createItemTimestamp(item, now);
+  return { ...item, updatedAt: removedAt, removedAt, motion: null };
+}
+
 function findItem(list, motionId) {
   return list.items.find((item) => getItemKey(item) === motionId);
 }
@@ -41,9 +46,20 @@ export function updateListDetails(list, { name, description }, now) {
   return createChange({ ...list, name, description, updatedAt }, []);
 }
 
+/** Removes the list's motions too, so that they stay removed if a later edit restores the list. */
 export function deleteList(list, now) {
   const updatedAt = createTimestampAfter([list.updatedAt], now);
-  return createChange({ ...list, description: null, updatedAt, deletedAt: updatedAt }, []);
+  const tombstones = getActiveItems(list).map((item) => createTombstone(item, now));
+  return createChange({ ...list, description: null, updatedAt, deletedAt: updatedAt }, tombstones);
+}
+
+/** Restores `list` if a motion was added to it after its deletion. Otherwise returns null. */
+export function restoreListWithLaterAddition(list) {
+  if (!list.deletedAt) return null;
+  const laterAddition = getActiveItems(list).find((item) => item.addedAt > list.deletedAt);
+  if (!laterAddition) return null;
+  const updatedAt = createTimestampAfter([list.updatedAt], laterAddition.addedAt);
+  return createChange({ ...list, updatedAt, deletedAt: null }, []);
 }
 
 /** Appends those of `motions` that the list does not hold. */
@@ -62,8 +78,7 @@ export function addMotions(list, motions, now) {
 export function removeMotion(list, motionId, now) {
   const item = findItem(list, motionId);
   if (!item || item.removedAt) return createChange(list, []);
-  const removedAt = createItemTimestamp(item, now);
-  return createChange(list, [{ ...item, updatedAt: removedAt, removedAt, motion: null }]);
+  return createChange(list, [createTombstone(item, now)]);
 }
 
 /** Undoes a removal: adds `motion` again at the position that it had. */

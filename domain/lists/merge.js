@@ -27,8 +27,8 @@ function serializeDetails({ name, description, createdAt, deletedAt }) {
 
 function compareListVersions(left, right) {
   return (
-    compareValues(Boolean(left.deletedAt), Boolean(right.deletedAt)) ||
     compareValues(left.updatedAt, right.updatedAt) ||
+    compareValues(Boolean(left.deletedAt), Boolean(right.deletedAt)) ||
     compareValues(serializeDetails(left), serializeDetails(right))
   );
 }
@@ -41,8 +41,6 @@ function isNewerItem(item, itemsByKey) {
 /** Merges two versions of one list. `base` may be undefined, and either may omit items. */
 export function mergeLists(base, list) {
   const winner = base && compareListVersions(base, list) > 0 ? base : list;
-  if (winner.deletedAt) return { ...winner, items: [] };
-
   const itemsByKey = indexItemsByKey(base?.items ?? []);
   for (const item of list.items) {
     if (isNewerItem(item, itemsByKey)) itemsByKey.set(getItemKey(item), item);
@@ -53,9 +51,7 @@ export function mergeLists(base, list) {
 /** Returns the part of `list` that would change `base` in a merge, or undefined if none would. */
 export function subtractList(list, base) {
   const baseItemsByKey = indexItemsByKey(base.items);
-  const items = base.deletedAt
-    ? []
-    : list.items.filter((item) => isNewerItem(item, baseItemsByKey));
+  const items = list.items.filter((item) => isNewerItem(item, baseItemsByKey));
   const hasChanges = items.length > 0 || compareListVersions(list, base) > 0;
   return hasChanges ? { ...list, items } : undefined;
 }

@@ -1,4 +1,5 @@
 import { estimateClockOffset } from '../../domain/lists/clockCorrection.js';
+import { restoreListWithLaterAddition } from '../../domain/lists/edits.js';
 import { mergeLists, subtractList } from '../../domain/lists/merge.js';
 import { buildAccountKey, buildPendingKey, buildSyncedKey, GUEST_ID } from './entryFormat';
 
@@ -57,19 +58,29 @@ function getUsableSyncState(entryStore, userId) {
   return isComplete ? state : { cursor: null, listIds: [] };
 }
 
-async function exchangeLists({ api, entryStore, userId, assertActive }, lists) {
+async function sendLists({ api, assertActive }, lists, cursor) {
   assertActive();
-  const { cursor, listIds } = getUsableSyncState(entryStore, userId);
   const requestTime = Date.now();
   const reply = await api.request('POST', '/lists/sync', {
     body: { lists, cursor },
     timeoutMs: SYNC_TIMEOUT_MS,
   });
   const serverTime = Date.parse(reply.cursor);
+  const clockOffsetMs = estimateClockOffset({ serverTime, requestTime, responseTime: Date.now() });
+  return { ...reply, clockOffsetMs };
+}
+
+async function exchangeLists(context, lists) {
+  const { entryStore, userId, assertActive } = context;
+  const { cursor, listIds } = getUsableSyncState(entryStore, userId);
+  let reply = await sendLists(context, lists, cursor);
+  // Sent before the cursor advances, so that the next sync repeats them after a failure.
+  const restorations = reply.items.map(restoreListWithLaterAddition).filter(Boolean);
+  if (restorations.length > 0) reply = await sendLists(context, restorations, cursor);
   const nextState = {
     cursor: reply.cursor,
     listIds: [...new Set([...listIds, ...reply.items.map((list) => list.id)])],
-    clockOffsetMs: estimateClockOffset({ serverTime, requestTime, responseTime: Date.now() }),
+    clockOffsetMs: reply.clockOffsetMs,
   };
 
   // The lists are stored before the cursor, so a crash between the two only repeats a download.

@@ -57,10 +57,3 @@ export async function upsertItems(database, userId, lists) {
     [userId, JSON.stringify(flattenItems(lists))],
   );
 }
-
-export async function deleteItemsByListIds(database, userId, listIds) {
-  await database.query('DELETE FROM saved_items WHERE user_id = $1 AND list_id = ANY($2)', [
-    userId,
-    listIds,
-  ]);
-}

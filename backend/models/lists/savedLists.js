@@ -32,6 +32,7 @@ export async function findListsChangedSince(database, userId, cursor) {
   return rows.map(convertToList);
 }
 
+/** Deleting a list revokes its share link, even if a later edit restores the list. */
 export async function upsertLists(database, userId, lists, syncedAt) {
   await database.query(
     `INSERT INTO saved_lists (user_id, synced_at, ${LIST_COLUMNS}, clock_corrections)
@@ -42,7 +43,8 @@ export async function upsertLists(database, userId, lists, syncedAt) {
      ON CONFLICT (user_id, id) DO UPDATE SET
        name = excluded.name, description = excluded.description, created_at = excluded.created_at,
        updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
-       synced_at = excluded.synced_at, clock_corrections = excluded.clock_corrections`,
+       synced_at = excluded.synced_at, clock_corrections = excluded.clock_corrections,
+       share_token = CASE WHEN excluded.deleted_at IS NULL THEN saved_lists.share_token END`,
     [userId, syncedAt, JSON.stringify(lists.map(({ items, ...details }) => details))],
   );
 }
@@ -50,16 +52,17 @@ export async function upsertLists(database, userId, lists, syncedAt) {
 /** Returns the counts that limits apply to. The row counts include tombstones. */
 export async function countListUsage(database, userId) {
   const { rows } = await database.query(
-    `WITH item_counts AS (
-       SELECT count(*) FILTER (WHERE removed_at IS NULL) AS active_count, count(*) AS row_count
+    `WITH item_counts AS MATERIALIZED (
+       SELECT list_id, count(*) FILTER (WHERE removed_at IS NULL) AS active_count,
+         count(*) AS row_count
        FROM saved_items WHERE user_id = $1 GROUP BY list_id
      )
      SELECT count(*) FILTER (WHERE deleted_at IS NULL)::integer AS "listCount",
        count(*)::integer AS "listRowCount",
-       (SELECT coalesce(max(active_count), 0)::integer FROM item_counts) AS "listMotionCount",
-       (SELECT coalesce(sum(active_count), 0)::integer FROM item_counts) AS "totalMotionCount",
-       (SELECT coalesce(sum(row_count), 0)::integer FROM item_counts) AS "itemRowCount"
-     FROM saved_lists WHERE user_id = $1`,
+       coalesce(max(active_count) FILTER (WHERE deleted_at IS NULL), 0)::integer AS "listMotionCount",
+       coalesce(sum(active_count) FILTER (WHERE deleted_at IS NULL), 0)::integer AS "totalMotionCount",
+       coalesce(sum(row_count), 0)::integer AS "itemRowCount"
+     FROM saved_lists LEFT JOIN item_counts ON list_id = id WHERE user_id = $1`,
     [userId],
   );
   return rows[0];

@@ -14,8 +14,6 @@ export async function assertWithinListLimits(client, userId) {
     throw createListLimitError('This account has made too many lists to make another.');
   }
   if (usage.itemRowCount > MAX_ITEM_ROW_COUNT) {
-    throw createListLimitError(
-      'Your lists remember too many removed motions. Delete an old list to make room.',
-    );
+    throw createListLimitError('This account has saved too many motions to save another.');
   }
 }

@@ -2,7 +2,6 @@ import { correctFutureTimestamps } from '../../../domain/lists/clockCorrection.j
 import { mergeLists, subtractList } from '../../../domain/lists/merge.js';
 import { runInTransaction } from '../../models/database.js';
 import {
-  deleteItemsByListIds,
   findItemsByListIds,
   findMatchingItems,
   upsertItems,
@@ -55,7 +54,6 @@ async function storeSentLists(client, userId, sentLists, now) {
 
   await upsertLists(client, userId, updates, now);
   await upsertItems(client, userId, updates);
-  await deleteItemsByListIds(client, userId, getListIds(updates.filter((list) => list.deletedAt)));
   await assertWithinListLimits(client, userId);
 }
 

@@ -58,6 +58,13 @@ describe('share links', () => {
     assert.equal((await openLink(link)).status, 404);
   });
 
+  it('keeps the link invalid when a later edit restores a deleted list', async () => {
+    const { owner, list, link } = await createSharedList();
+    await syncLists(server, owner, [deleteList(list, buildTimestamp(1))]);
+    await syncLists(server, owner, [{ ...list, updatedAt: buildTimestamp(2) }]);
+    assert.equal((await openLink(link)).status, 404);
+  });
+
   it('invalidates the link of a deleted account', async () => {
     const { owner, link } = await createSharedList();
     await server.request('DELETE', '/me', {

@@ -180,6 +180,14 @@ describe('POST /lists/sync', () => {
       assert.equal(list.items.length, 2000);
     });
 
+    it('does not count the motions of a deleted list', async () => {
+      const list = {
+        ...buildList({ motionIds: buildMotionIds(2001) }),
+        deletedAt: buildTimestamp(0),
+      };
+      assert.equal((await requestSync(server, user, [list])).status, 200);
+    });
+
     it('refuses a request with too many items before validating them', async () => {
       const list = { ...buildList(), items: Array(30_001).fill({}) };
       assert.match((await requestSync(server, user, [list])).body.error.message, /at once/);

@@ -126,12 +126,6 @@ describe('concurrent edits', () => {
     assert.deepEqual(getMotionIds(mergeLists(removed, reordered)), ['2', '3']);
   });
 
-  it('keeps a list deleted when another device renames it later', () => {
-    const deleted = applyEdits({ kind: 'delete', seconds: 1 });
-    const renamed = applyEdits({ kind: 'rename', index: 1, seconds: 9 });
-    assert.deepEqual(mergeLists(deleted, renamed), deleted);
-  });
-
   it('takes the later of two renames', () => {
     const earlier = applyEdits({ kind: 'rename', index: 2, seconds: 1 });
     const later = applyEdits({ kind: 'rename', index: 1, seconds: 2 });
@@ -148,6 +142,35 @@ describe('concurrent edits', () => {
     const firstMoved = applyEdits({ kind: 'move', motionId: '1', index: 2, seconds: 1 });
     const lastMoved = applyEdits({ kind: 'move', motionId: '3', index: 0, seconds: 2 });
     assert.deepEqual(getMotionIds(mergeLists(firstMoved, lastMoved)), ['3', '2', '1']);
+  });
+});
+
+describe('a deletion and a concurrent edit', () => {
+  const deleted = applyEdits({ kind: 'delete', seconds: 5 });
+
+  function mergeWithDeletion(edit) {
+    const merged = mergeLists(deleted, applyEdits(edit));
+    return mergeLists(merged, edits.restoreListWithLaterAddition(merged) ?? merged);
+  }
+
+  for (const [description, edit] of Object.entries({
+    'an earlier rename': { kind: 'rename', index: 1, seconds: 1 },
+    'an earlier addition': { kind: 'add', motionId: '4', seconds: 1 },
+    'a later reorder': { kind: 'move', motionId: '1', index: 2, seconds: 9 },
+  })) {
+    it(`keeps the list deleted against ${description}`, () => {
+      assert.equal(mergeWithDeletion(edit).deletedAt, deleted.deletedAt);
+    });
+  }
+
+  it('restores the list without its deleted motions for a later rename', () => {
+    const list = mergeWithDeletion({ kind: 'rename', index: 1, seconds: 9 });
+    assert.deepEqual([list.deletedAt, getMotionIds(list)], [null, []]);
+  });
+
+  it('restores the list with only the new motion for a later addition', () => {
+    const list = mergeWithDeletion({ kind: 'add', motionId: '4', seconds: 9 });
+    assert.deepEqual([list.deletedAt, getMotionIds(list)], [null, ['4']]);
   });
 });
 

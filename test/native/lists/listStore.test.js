@@ -1,4 +1,4 @@
-import { addMotions, removeMotion } from '../../../domain/lists/edits.js';
+import { addMotions, deleteList, removeMotion } from '../../../domain/lists/edits.js';
 import { RequestError } from '../../../services/apiClient';
 import { readCachedPage, writeCachedPage } from '../../../services/library/pageCache';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
@@ -133,6 +133,14 @@ describe('sync', () => {
     await signIn(scheduler);
     await scheduler.syncLists();
     expect(getMotionIds(server.listsById.get(LIST.id))).toEqual([]);
+  });
+
+  test('keeps a motion added offline to a list that another device had deleted', async () => {
+    const server = createFakeListServer([deleteList(LIST, buildTimestamp(0))]);
+    const store = await launchStoreWithGuestLists(LIST, ADDITION);
+    await signIn(createScheduler(store, server));
+    expect(getVisibleMotionIds(store)).toEqual(['2']);
+    expect(server.listsById.get(LIST.id).deletedAt).toBeNull();
   });
 
   test('does not send a change that is not stored', async () => {
