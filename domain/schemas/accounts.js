@@ -31,8 +31,9 @@ const newPassword = z
   .string(SHORT_PASSWORD_MESSAGE)
   .min(MIN_PASSWORD_LENGTH, SHORT_PASSWORD_MESSAGE)
   .max(MAX_PASSWORD_LENGTH, LONG_PASSWORD_MESSAGE);
+const deviceId = z.guid("A device's id must be a UUID.").optional();
 
 export const requestCodeSchema = z.object({ email });
-export const setPasswordSchema = z.object({ email, code, password: newPassword });
-export const signInSchema = z.object({ email, password: currentPassword });
+export const setPasswordSchema = z.object({ email, code, password: newPassword, deviceId });
+export const signInSchema = z.object({ email, password: currentPassword, deviceId });
 export const deleteAccountSchema = z.object({ password: currentPassword });

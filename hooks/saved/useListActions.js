@@ -3,7 +3,7 @@ import { useSavedListsContext } from '../../context/SavedListsContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import * as edits from '../../domain/lists/edits.js';
 import { findDeviceLimitError } from '../../domain/lists/limits.js';
-import { createListId } from '../../services/lists/createListId';
+import { createUuid } from '../../services/createUuid';
 import { GUEST_ID } from '../../services/lists/entryFormat';
 
 const WRITE_FAILED_SNACKBAR = {
@@ -51,7 +51,7 @@ function createListActions({ store, scheduler }, showSnackbar) {
     const now = store.createTimestamp(ownerId);
     const changes = drafts.map(({ name, description, motions = [] }) =>
       edits.addMotions(
-        edits.createList({ id: createListId(), name, description }, now),
+        edits.createList({ id: createUuid(), name, description }, now),
         motions,
         now,
       ),

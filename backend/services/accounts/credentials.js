@@ -13,35 +13,44 @@ import {
   CODE_GUESSES_PER_EMAIL,
   CODE_GUESSES_PER_NETWORK,
   consumeAllLimits,
-  PASSWORD_GUESSES,
+  PASSWORD_GUESSES_PER_DEVICE,
+  PASSWORD_GUESSES_PER_NETWORK,
   SIGN_INS_PER_NETWORK,
   UNUSED_CODES_PER_EMAIL,
 } from './limits.js';
 import { hashSecret, verifySecret } from './secretHashes.js';
 import { createSession } from './sessions.js';
 
-// A key of the email alone would let anyone lock its owner out.
-function buildGuessKey(email, network) {
-  return `${email} ${network}`;
+// A key of the email alone would let anyone lock its owner out, and one without the device would
+// let a classmate do so.
+function listGuessLimits({ email, network, deviceId = '' }) {
+  return [
+    [PASSWORD_GUESSES_PER_DEVICE, `${email} ${network} ${deviceId}`],
+    [PASSWORD_GUESSES_PER_NETWORK, `${email} ${network}`],
+  ];
+}
+
+async function resetGuessLimits(pool, attempt) {
+  await Promise.all(
+    listGuessLimits(attempt).map(([limit, key]) => resetRateLimit(pool, limit, key)),
+  );
 }
 
 /** Returns { token, user }. Limits are consumed first, so parallel guesses cannot exceed them. */
-export async function signIn(pool, { email, password, network }) {
-  const guessKey = buildGuessKey(email, network);
-  await consumeAllLimits(pool, [
-    [SIGN_INS_PER_NETWORK, network],
-    [PASSWORD_GUESSES, guessKey],
-  ]);
+export async function signIn(pool, attempt) {
+  const { email, password, network } = attempt;
+  await consumeAllLimits(pool, [[SIGN_INS_PER_NETWORK, network], ...listGuessLimits(attempt)]);
   const credentials = await findCredentials(pool, email);
   if (!(await verifySecret(credentials?.passwordHash, password))) {
     throw createInvalidCredentialsError();
   }
-  await resetRateLimit(pool, PASSWORD_GUESSES, guessKey);
+  await resetGuessLimits(pool, attempt);
   return createSession(pool, credentials);
 }
 
 /** Creates the account, or resets its password and ends its sessions. Returns { token, user }. */
-export async function setPassword(pool, { email, code, password, network }) {
+export async function setPassword(pool, attempt) {
+  const { email, code, password, network } = attempt;
   await consumeAllLimits(pool, [
     [CODE_GUESSES_PER_NETWORK, network],
     [CODE_GUESSES_PER_EMAIL, email],
@@ -53,7 +62,7 @@ export async function setPassword(pool, { email, code, password, network }) {
     hashSecret(password),
     refundRateLimit(pool, CODE_GUESSES_PER_EMAIL, email),
     resetRateLimit(pool, UNUSED_CODES_PER_EMAIL, email),
-    resetRateLimit(pool, PASSWORD_GUESSES, buildGuessKey(email, network)),
+    resetGuessLimits(pool, attempt),
   ]);
   return runInTransaction(pool, async (client) => {
     // Of concurrent requests with one code, only the first deletes it.
@@ -67,7 +76,7 @@ export async function setPassword(pool, { email, code, password, network }) {
 
 /** Deletes `user`, and by cascade all that they own. Guesses are limited for each `token`. */
 export async function deleteAccount(pool, { user, password, token }) {
-  await consumeRateLimit(pool, PASSWORD_GUESSES, token);
+  await consumeRateLimit(pool, PASSWORD_GUESSES_PER_DEVICE, token);
   const credentials = await findCredentials(pool, user.email);
   if (!(await verifySecret(credentials?.passwordHash, password))) throw createWrongPasswordError();
 

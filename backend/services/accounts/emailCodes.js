@@ -8,12 +8,11 @@ import {
 } from '../../models/accounts/emailCodes.js';
 import { findUserByEmail } from '../../models/accounts/users.js';
 import { enqueueJob } from '../../models/jobQueue.js';
-import { refundRateLimit, tryConsumeRateLimit } from '../rateLimits.js';
 import { buildCodeMessage } from './codeMessage.js';
 import {
   CODES_PER_EMAIL,
   CODES_PER_NETWORK,
-  consumeAllLimits,
+  tryConsumeAllLimits,
   UNUSED_CODES_PER_EMAIL,
 } from './limits.js';
 import { hashSecret, verifySecret } from './secretHashes.js';
@@ -26,23 +25,22 @@ function generateCode() {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 
-/** Queues a code for `email`. It never reads the users table, so it cannot reveal an account. */
-export async function requestCode({ pool, clients }, { email, network }) {
+/**
+ * Queues a code for `email`, or does nothing past a limit. It never reads the users table, so it
+ * cannot reveal an account.
+ */
+export async function requestCode({ pool, clients, logger }, { email, network }) {
   if (!clients.mail) throw createNotConfiguredError('Email');
-  // Not an error: the codes that the address has just received are still valid.
-  const { isAllowed } = await tryConsumeRateLimit(pool, UNUSED_CODES_PER_EMAIL, email);
-  if (!isAllowed) return;
-
-  try {
-    await consumeAllLimits(pool, [
-      [CODES_PER_NETWORK, network],
-      [CODES_PER_EMAIL, email],
-    ]);
-    await enqueueJob(pool, SEND_CODE_JOB, { email }, { maxAttempts: MAX_SEND_ATTEMPTS });
-  } catch (error) {
-    await refundRateLimit(pool, UNUSED_CODES_PER_EMAIL, email);
-    throw error;
+  const { isAllowed, limit } = await tryConsumeAllLimits(pool, [
+    [UNUSED_CODES_PER_EMAIL, email],
+    [CODES_PER_NETWORK, network],
+    [CODES_PER_EMAIL, email],
+  ]);
+  if (!isAllowed) {
+    logger.warn({ limit: limit.name }, 'Email code not sent: rate limit exceeded');
+    return;
   }
+  await enqueueJob(pool, SEND_CODE_JOB, { email }, { maxAttempts: MAX_SEND_ATTEMPTS });
 }
 
 /** Generates the code at the time of sending, so that only its hash is ever stored. */

@@ -1,5 +1,6 @@
 import { CODE_LIFETIME_MINUTES } from '../../../domain/schemas/accounts.js';
-import { consumeRateLimit, refundRateLimit } from '../rateLimits.js';
+import { createRateLimitError } from '../../errors/apiError.js';
+import { refundRateLimit, tryConsumeRateLimit } from '../rateLimits.js';
 
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
@@ -14,25 +15,30 @@ export const SIGN_INS_PER_NETWORK = {
   message: 'Too many sign-in attempts have come from this network. Try again in 15 minutes.',
 };
 
-export const PASSWORD_GUESSES = {
-  name: 'password-guesses',
+export const PASSWORD_GUESSES_PER_DEVICE = {
+  name: 'device-password-guesses',
   points: 10,
   durationSeconds: 15 * MINUTE,
   message: 'Too many wrong passwords. Try again in 15 minutes, or reset your password now.',
+};
+
+// A client chooses its own deviceId, so this limit bounds one that keeps changing it.
+export const PASSWORD_GUESSES_PER_NETWORK = {
+  ...PASSWORD_GUESSES_PER_DEVICE,
+  name: 'network-password-guesses',
+  points: 50,
 };
 
 export const CODES_PER_NETWORK = {
   name: 'network-codes',
   points: 4 * USERS_PER_NETWORK,
   durationSeconds: HOUR,
-  message: 'Too many codes have been requested from this network. Try again in an hour.',
 };
 
 export const CODES_PER_EMAIL = {
   name: 'email-codes',
   points: 20,
   durationSeconds: DAY,
-  message: 'Too many codes have been sent to that address. Try again tomorrow.',
 };
 
 export const UNUSED_CODES_PER_EMAIL = {
@@ -56,18 +62,23 @@ export const CODE_GUESSES_PER_EMAIL = {
 };
 
 /**
- * Consumes every [limit, key] of `entries`, or none. Refused attempts on one account therefore
- * do not exhaust the limit of the network that others share.
+ * Consumes every [limit, key] of `entries`, or none, so that refused attempts do not exhaust a
+ * limit that others share. Returns { isAllowed }, with `limit` and `resetAt` for a refusal.
  */
-export async function consumeAllLimits(pool, entries) {
-  const consumedEntries = [];
-  try {
-    for (const [limit, key] of entries) {
-      await consumeRateLimit(pool, limit, key);
-      consumedEntries.push([limit, key]);
+export async function tryConsumeAllLimits(pool, entries) {
+  for (const [index, [limit, key]] of entries.entries()) {
+    const { isAllowed, resetAt } = await tryConsumeRateLimit(pool, limit, key);
+    if (!isAllowed) {
+      for (const consumedEntry of entries.slice(0, index))
+        await refundRateLimit(pool, ...consumedEntry);
+      return { isAllowed, limit, resetAt };
     }
-  } catch (error) {
-    for (const [limit, key] of consumedEntries) await refundRateLimit(pool, limit, key);
-    throw error;
   }
+  return { isAllowed: true };
+}
+
+/** As tryConsumeAllLimits, but throws a 429 with the exceeded limit's message. */
+export async function consumeAllLimits(pool, entries) {
+  const { isAllowed, limit, resetAt } = await tryConsumeAllLimits(pool, entries);
+  if (!isAllowed) throw createRateLimitError(limit.message, resetAt.toISOString());
 }

@@ -8,7 +8,8 @@ export default function ResendCodeButton({ email }) {
   const showSnackbar = useShowSnackbar();
   const { mutate, isPending } = useMutation({
     mutationFn: () => api.request('POST', '/auth/code', { body: { email } }),
-    onSuccess: () => showSnackbar({ message: 'Code requested. Any recent code will work.' }),
+    onSuccess: () =>
+      showSnackbar({ message: 'Code requested. If none arrives, use a recent one or try later.' }),
     onError: ({ message }) => showSnackbar({ tone: 'error', message }),
   });
   return (

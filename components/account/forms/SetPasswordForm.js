@@ -1,8 +1,7 @@
-import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { MIN_PASSWORD_LENGTH, setPasswordSchema } from '../../../domain/schemas/accounts.js';
 import useAccountForm from '../../../hooks/account/useAccountForm';
-import useCompleteSignIn from '../../../hooks/account/useCompleteSignIn';
+import useSignIn from '../../../hooks/account/useSignIn';
 import { FormField, IconButton } from '../../ui';
 import { ReadOnlyEmailField } from './EmailField';
 import FormContainer from './FormContainer';
@@ -11,15 +10,12 @@ import ResendCodeButton from './ResendCodeButton';
 import SubmitButton from './SubmitButton';
 
 export default function SetPasswordForm({ email, submitLabel, successMessage, onChangeEmail }) {
-  const { api } = useServices();
   const { user } = useSession();
-  const completeSignIn = useCompleteSignIn();
+  const signIn = useSignIn('/auth/password', successMessage);
   const form = useAccountForm({
     schema: setPasswordSchema,
     defaultValues: { email, code: '', password: '' },
-    async onSubmit(body) {
-      await completeSignIn(await api.request('POST', '/auth/password', { body }), successMessage);
-    },
+    onSubmit: signIn,
   });
   const changeEmailButton = !user && (
     <IconButton

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../../context/ServicesContext';
 import { signInSchema } from '../../../domain/schemas/accounts.js';
 import useAccountForm from '../../../hooks/account/useAccountForm';
-import useCompleteSignIn from '../../../hooks/account/useCompleteSignIn';
+import useSignIn from '../../../hooks/account/useSignIn';
 import useEmailDraft from '../../../hooks/account/useEmailDraft';
 import { Button } from '../../ui';
 import EmailField from './EmailField';
@@ -11,15 +10,12 @@ import PasswordField from './PasswordField';
 import SubmitButton from './SubmitButton';
 
 export default function SignInForm({ onForgotPassword }) {
-  const { api } = useServices();
-  const completeSignIn = useCompleteSignIn();
+  const signIn = useSignIn('/auth/sign-in');
   const { setEmailDraft } = useEmailDraft();
   const form = useAccountForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    async onSubmit(body) {
-      await completeSignIn(await api.request('POST', '/auth/sign-in', { body }));
-    },
+    onSubmit: signIn,
   });
   return (
     <FormContainer>

@@ -20,7 +20,8 @@ export async function startAccountServer(environment) {
     obtainCode,
     requestCode: (email, ip) => postJson('/auth/code', { email }, ip),
     setPassword: (body, ip) => postJson('/auth/password', body, ip),
-    signIn: ({ email, password }, ip) => postJson('/auth/sign-in', { email, password }, ip),
+    signIn: ({ email, password, deviceId }, ip) =>
+      postJson('/auth/sign-in', { email, password, deviceId }, ip),
     getUser: (token) => server.request('GET', '/me', { token }),
     deleteUser: ({ token, password }) =>
       server.request('DELETE', '/me', { token, body: { password } }),

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { getClientNetwork } from '../../../backend/middleware/clientNetwork.js';
 import { sendCode } from '../../../backend/services/accounts/emailCodes.js';
 import {
+  CODES_PER_EMAIL,
   CODES_PER_NETWORK,
+  PASSWORD_GUESSES_PER_NETWORK,
   SIGN_INS_PER_NETWORK,
-  UNUSED_CODES_PER_EMAIL,
 } from '../../../backend/services/accounts/limits.js';
-import { resetRateLimit } from '../../../backend/services/rateLimits.js';
 import { createSignedInUser, generateEmail } from '../../support/accounts.js';
 import { getWrongCode, receiveCode } from '../../support/mail.js';
 import { startAccountServer } from './accountServer.js';
@@ -35,8 +36,15 @@ async function countStatuses(requestCount, sendRequest) {
   return counts;
 }
 
-function sendWrongPasswords({ email }, ip) {
-  return countStatuses(12, () => server.signIn({ email, password: 'wrong password' }, ip));
+function sendWrongPasswords({ email, deviceId }, ip) {
+  return countStatuses(12, () =>
+    server.signIn({ email, deviceId, password: 'wrong password' }, ip),
+  );
+}
+
+async function countMessages(email) {
+  await server.runJobs();
+  return server.mail.messages.filter(({ to }) => to === email).length;
 }
 
 function setConsumedPoints(limit, points) {
@@ -46,7 +54,7 @@ function setConsumedPoints(limit, points) {
   ]);
 }
 
-test('one network gets ten password guesses for an address', async () => {
+test('one device gets ten password guesses for an address', async () => {
   const user = await createSignedInUser(server);
   assert.deepEqual(await sendWrongPasswords(user, OTHER_IP), { 401: 10, 429: 2 });
   assert.equal((await server.signIn(user, OTHER_IP)).status, 429);
@@ -61,6 +69,22 @@ test("another network's wrong passwords neither lock the owner out nor sign them
   await sendWrongPasswords(user, OTHER_IP);
   assert.equal((await server.signIn(user, SCHOOL_IP)).status, 200);
   assert.equal((await server.getUser(user.token)).status, 200);
+});
+
+test("a classmate's wrong passwords on the same network do not lock the owner out", async () => {
+  const user = await createSignedInUser(server);
+  const guess = { email: user.email, password: PASSWORD, deviceId: randomUUID() };
+  await countStatuses(PASSWORD_GUESSES_PER_NETWORK.points + 1, () =>
+    server.signIn(guess, SCHOOL_IP),
+  );
+  assert.equal((await server.signIn({ ...user, deviceId: randomUUID() }, SCHOOL_IP)).status, 200);
+});
+
+test('a new deviceId for each guess does not give unlimited guesses', async () => {
+  const guess = { email: generateEmail(), password: PASSWORD };
+  await server.signIn({ ...guess, deviceId: randomUUID() });
+  await setConsumedPoints(PASSWORD_GUESSES_PER_NETWORK, PASSWORD_GUESSES_PER_NETWORK.points);
+  assert.equal((await server.signIn({ ...guess, deviceId: randomUUID() })).status, 429);
 });
 
 test("a reset lifts the limit after wrong passwords on the owner's own network", async () => {
@@ -108,24 +132,24 @@ test('an address gets twenty code guesses a day, from any network and across new
 test('a flood of code requests answers 202 and sends five messages', async () => {
   const email = generateEmail();
   const counts = await countStatuses(30, (index) => server.requestCode(email, `192.0.2.${index}`));
-  await server.runJobs();
   assert.deepEqual(counts, { 202: 30 });
-  assert.equal(server.mail.messages.filter(({ to }) => to === email).length, 5);
+  assert.equal(await countMessages(email), 5);
 });
 
-test('an address gets twenty codes a day', async () => {
+test("a code request past the address's daily limit answers 202 and sends nothing", async () => {
   const email = generateEmail();
-  for (let index = 0; index < 20; index += 1) {
-    assert.equal((await server.requestCode(email)).status, 202);
-    await resetRateLimit(server.pool, UNUSED_CODES_PER_EMAIL, email);
-  }
-  assert.equal((await server.requestCode(email)).status, 429);
+  await server.requestCode(email);
+  await setConsumedPoints(CODES_PER_EMAIL, CODES_PER_EMAIL.points);
+  assert.equal((await server.requestCode(email)).status, 202);
+  assert.equal(await countMessages(email), 1);
 });
 
-test('one network cannot mail unlimited addresses', async () => {
+test("a code request past the network's limit answers 202 and sends nothing", async () => {
+  const email = generateEmail();
   await server.requestCode(generateEmail());
   await setConsumedPoints(CODES_PER_NETWORK, CODES_PER_NETWORK.points);
-  assert.equal((await server.requestCode(generateEmail())).status, 429);
+  assert.equal((await server.requestCode(email)).status, 202);
+  assert.equal(await countMessages(email), 0);
 });
 
 test('a class of forty registers, mistypes and signs in behind one IP address', async () => {

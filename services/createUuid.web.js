@@ -1,5 +1,5 @@
 /** Returns a version 4 UUID. A page served over plain HTTP has no crypto.randomUUID. */
-export function createListId() {
+export function createUuid() {
   const bytes = crypto.getRandomValues(new Uint8Array(16));
   bytes[6] = (bytes[6] & 0x0f) | 0x40;
   bytes[8] = (bytes[8] & 0x3f) | 0x80;

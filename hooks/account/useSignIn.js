@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
+import { getDeviceId } from '../../services/account/deviceId';
 
 const SIGN_IN_ROUTE_NAMES = ['SignIn', 'CreateAccount', 'ResetPassword'];
 
-/** Returns a function that starts `session` and returns to the screen that asked for a sign-in. */
-export default function useCompleteSignIn() {
+/**
+ * Returns a function that posts `credentials` to `path`, starts the session in the reply, and
+ * returns to the screen that asked for a sign-in.
+ */
+export default function useSignIn(path, successMessage) {
   const navigation = useNavigation();
+  const { api } = useServices();
   const { startSession } = useSession();
   const showSnackbar = useShowSnackbar();
 
-  return async function completeSignIn(session, message = `Signed in as ${session.user.email}`) {
+  return async function signIn(credentials) {
+    const body = { ...credentials, deviceId: await getDeviceId() };
+    const session = await api.request('POST', path, { body });
     await startSession(session);
-    showSnackbar({ message });
+    showSnackbar({ message: successMessage ?? `Signed in as ${session.user.email}` });
     // The user may have gone back while the request was pending.
     if (!navigation.isFocused()) return;
     const { routes, index } = navigation.getState();

@@ -1,1 +1,0 @@
-export { randomUUID as createListId } from 'expo-crypto';
