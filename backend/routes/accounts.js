@@ -2,12 +2,14 @@ import { Router } from 'express';
 import {
   deleteAccountSchema,
   requestCodeSchema,
+  revokeTokenSchema,
   setPasswordSchema,
   signInSchema,
 } from '../../domain/schemas/accounts.js';
 import { getBearerToken, requireUser } from '../middleware/authentication.js';
 import { getClientNetwork } from '../middleware/clientNetwork.js';
 import { parseInput, parseJsonBody } from '../middleware/input.js';
+import { deleteSession } from '../models/accounts/sessions.js';
 import { deleteAccount, setPassword, signIn } from '../services/accounts/credentials.js';
 import { requestCode } from '../services/accounts/emailCodes.js';
 import { revokeToken } from '../services/accounts/sessions.js';
@@ -35,6 +37,13 @@ export function createAccountRouter(dependencies) {
 
   router.post('/auth/sign-out', requireUser(dependencies), async (request, response) => {
     await revokeToken(pool, getBearerToken(request));
+    response.status(204).end();
+  });
+
+  // For a device that signed out offline, and has kept only the hash of its token.
+  router.post('/auth/revoke', parseJsonBody(), async (request, response) => {
+    const { tokenHash } = parseInput(revokeTokenSchema, request.body);
+    await deleteSession(pool, Buffer.from(tokenHash, 'hex'));
     response.status(204).end();
   });
 

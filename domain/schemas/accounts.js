@@ -36,4 +36,7 @@ const deviceId = z.guid("A device's id must be a UUID.").optional();
 export const requestCodeSchema = z.object({ email });
 export const setPasswordSchema = z.object({ email, code, password: newPassword, deviceId });
 export const signInSchema = z.object({ email, password: currentPassword, deviceId });
+export const revokeTokenSchema = z.object({
+  tokenHash: z.hash('sha256', { error: "Send the token's SHA-256 hash in hexadecimal." }),
+});
 export const deleteAccountSchema = z.object({ password: currentPassword });

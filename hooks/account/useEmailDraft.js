@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-const DRAFT_KEY = ['account', 'emailDraft'];
+const DRAFT_KEY = ['emailDraft'];
 
 /** Carries a typed address between screens. A route param would put it in the browser's history. */
 export default function useEmailDraft() {

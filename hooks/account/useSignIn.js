@@ -3,6 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { getDeviceId } from '../../services/account/deviceId';
+import useEmailDraft from './useEmailDraft';
 
 const SIGN_IN_ROUTE_NAMES = ['SignIn', 'CreateAccount', 'ResetPassword'];
 
@@ -15,11 +16,13 @@ export default function useSignIn(path, successMessage) {
   const { api } = useServices();
   const { startSession } = useSession();
   const showSnackbar = useShowSnackbar();
+  const { setEmailDraft } = useEmailDraft();
 
   return async function signIn(credentials) {
     const body = { ...credentials, deviceId: await getDeviceId() };
     const session = await api.request('POST', path, { body });
     await startSession(session);
+    setEmailDraft('');
     showSnackbar({ message: successMessage ?? `Signed in as ${session.user.email}` });
     // The user may have gone back while the request was pending.
     if (!navigation.isFocused()) return;

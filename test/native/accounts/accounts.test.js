@@ -1,7 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { readStoredSession } from '../../../services/sessionStorage';
+import { readStoredSession } from '../../../services/account/sessionStorage';
 import { renderApp } from '../support/renderApp';
 import { storeSession, TEST_USER } from '../support/session';
+
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async () => 'digest',
+  randomUUID: () => 'random-uuid',
+}));
 
 const SESSION = { token: 'issued-token', user: TEST_USER };
 
@@ -9,8 +16,8 @@ function createUnauthorizedReply(message) {
   return { status: 401, error: { code: 'unauthenticated', message } };
 }
 
-async function submitSignIn(reply) {
-  await renderApp({ path: 'more', routes: { 'POST /auth/sign-in': () => reply } });
+async function submitSignIn(handleSignIn) {
+  await renderApp({ path: 'more', routes: { 'POST /auth/sign-in': handleSignIn } });
   fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
   fireEvent.changeText(await screen.findByLabelText('Email address'), TEST_USER.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'point of information');
@@ -18,14 +25,37 @@ async function submitSignIn(reply) {
 }
 
 test('signing in stores the session and returns to More', async () => {
-  await submitSignIn(SESSION);
+  await submitSignIn(() => SESSION);
   await screen.findByRole('button', { name: 'Sign out' });
   expect(await readStoredSession()).toEqual(SESSION);
 });
 
+test("signing in sends the device's id", async () => {
+  const handleSignIn = jest.fn(() => SESSION);
+  await submitSignIn(handleSignIn);
+  await screen.findByRole('button', { name: 'Sign out' });
+  expect(handleSignIn.mock.calls[0][0].body.deviceId).toBe('random-uuid');
+});
+
 test("a refused sign-in shows the server's message", async () => {
-  await submitSignIn(createUnauthorizedReply('No match.'));
+  await submitSignIn(() => createUnauthorizedReply('No match.'));
   expect(await screen.findByText('No match.')).toBeOnTheScreen();
+});
+
+test('an offline sign-in says so and keeps what was typed', async () => {
+  await submitSignIn();
+  await screen.findByText(/You're offline/);
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('point of information');
+});
+
+test('an offline sign-out leaves only a hash of the token on the device', async () => {
+  await storeSession({ token: SESSION.token });
+  await renderApp({ path: 'more' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByText("You're not signed in");
+  const storedText = (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
+  expect(storedText).toContain('pendingRevocation:digest');
+  expect(storedText).not.toContain(SESSION.token);
 });
 
 test('a 401 clears the stored session', async () => {

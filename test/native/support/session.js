@@ -1,4 +1,4 @@
-import { writeStoredSession } from '../../../services/sessionStorage';
+import { writeStoredSession } from '../../../services/account/sessionStorage';
 
 export const TEST_USER = {
   id: '6f1c2a34-5b7d-4e89-9a01-23456789abcd',

@@ -1,4 +1,5 @@
-import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from './deviceStorage';
+import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from '../deviceStorage';
+import { subscribeToStorageKey } from './storageEvents';
 
 const SESSION_KEY = 'session';
 
@@ -9,6 +10,11 @@ function isSession(value) {
 /** Resolves to { token, user }, or null. */
 export function readStoredSession() {
   return readStoredValueOrDefault(SESSION_KEY, null, isSession);
+}
+
+/** Calls `listener` when another browser tab signs in or out. Returns the unsubscribe function. */
+export function subscribeToStoredSession(listener) {
+  return subscribeToStorageKey(SESSION_KEY, listener);
 }
 
 export function writeStoredSession(session) {
