@@ -16,8 +16,10 @@ const REMOVAL_FAILED_SNACKBAR = {
 };
 
 function createListActions({ store, scheduler }, showSnackbar) {
+  // A list made after a 401 stays with the others, so another account gets it only on request.
   function getOwnerId(list) {
-    return store.getSnapshot().userId ?? list?.ownerId ?? GUEST_ID;
+    const { userId, expiredUserId } = store.getSnapshot();
+    return userId ?? list?.ownerId ?? expiredUserId ?? GUEST_ID;
   }
 
   function checkLimits(changes) {

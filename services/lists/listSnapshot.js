@@ -46,6 +46,8 @@ export function buildListSnapshot(entries, userId, previousSnapshot) {
   const lists = buildLists(visibleEntries, previousSnapshot?.lists);
   return {
     lists,
+    // Signing out removes an account's lists, so any that remain were left by a 401.
+    expiredUserId: userId ? undefined : lists.find((list) => list.ownerId !== GUEST_ID)?.ownerId,
     otherAccountLists: buildLists(hiddenEntries, previousSnapshot?.otherAccountLists),
     savedMotionIds: new Set(lists.flatMap((list) => list.motions.map((motion) => motion.id))),
     unreadableKeys: visibleEntries.filter((entry) => !entry.value).map((entry) => entry.key),

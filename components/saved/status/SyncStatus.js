@@ -13,18 +13,17 @@ function describeSyncError(error) {
 export default function SyncStatus() {
   const navigation = useNavigation();
   const { scheduler } = useSavedListsContext();
-  const { userId, lists, hasSynced, hasUnsentChanges, syncError } = useListState();
+  const { userId, expiredUserId, lists, hasSynced, hasUnsentChanges, syncError } = useListState();
 
   if (!userId) {
     const action = { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
+    if (expiredUserId) {
+      const message = "You've been signed out. These lists will sync when you sign in again.";
+      return <Banner tone="gold" icon="cloud-offline-outline" message={message} action={action} />;
+    }
+    if (lists.length === 0) return null;
     return (
-      lists.length > 0 && (
-        <Banner
-          icon="cloud-outline"
-          message="Keep your lists on all your devices."
-          action={action}
-        />
-      )
+      <Banner icon="cloud-outline" message="Keep your lists on all your devices." action={action} />
     );
   }
   if (syncError) {

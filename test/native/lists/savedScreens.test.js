@@ -38,8 +38,9 @@ function getListedMotionIds() {
   return screen.getAllByLabelText(/^\d\. THW adopt/).map((row) => row.props['aria-label'].at(-1));
 }
 
-function countListFiles() {
-  return [...storedFiles.keys()].filter((path) => path.startsWith('document/lists/')).length;
+function countListFiles(ownerId) {
+  return [...storedFiles.keys()].filter((path) => path.startsWith(`document/lists/${ownerId}`))
+    .length;
 }
 
 describe('editing', () => {
@@ -132,6 +133,15 @@ describe('accounts', () => {
     expect(screen.getByText(LIST.name)).toBeOnTheScreen();
   });
 
+  test('a list made after a 401 belongs to the account that was signed in', async () => {
+    await storeList(TEST_USER.id, LIST);
+    await renderApp({ path: 'saved' });
+    await pressButton('New list');
+    fireEvent.changeText(screen.getByLabelText('List name'), 'Week 2');
+    await pressButton('Create');
+    await waitFor(() => expect(countListFiles(TEST_USER.id)).toBe(2));
+  });
+
   test("another account's lists are neither shown nor sent", async () => {
     const { handleSync, listsById } = createFakeListServer();
     await renderSignedIn({ path: 'saved', listOwnerId: 'other', handleSync });
@@ -154,13 +164,13 @@ describe('accounts', () => {
     await pressButton(/Sign out/);
     await screen.findByRole('button', { name: 'Sign in' });
     expect(listsById.get(LIST.id)).toEqual(LIST);
-    expect(countListFiles()).toBe(0);
+    expect(countListFiles(TEST_USER.id)).toBe(0);
   });
 
   test('signing out asks first when a change is unsent', async () => {
     await renderSignedIn({ path: 'more', listOwnerId: TEST_USER.id });
     await pressButton(/Sign out/);
     await pressButton('Stay signed in');
-    expect(countListFiles()).toBe(1);
+    expect(countListFiles(TEST_USER.id)).toBe(1);
   });
 });
