@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
-import { createListFiles } from '../services/lists/listFiles';
+import { createFileStore } from '../services/fileStore';
 import { createListStore } from '../services/lists/listStore';
 import { createSyncScheduler } from '../services/lists/syncScheduler';
 import { blockUpdateReload } from '../services/serviceWorker';
@@ -16,7 +16,7 @@ export function SavedListsProvider({ children }) {
   const { api } = useServices();
   const userId = useSession().user?.id ?? null;
   const [value] = useState(() => {
-    const store = createListStore(createListFiles());
+    const store = createListStore(createFileStore('lists'));
     return { store, scheduler: createSyncScheduler(api, store) };
   });
   const { store, scheduler } = value;

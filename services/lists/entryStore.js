@@ -29,10 +29,11 @@ export function createEntryStore(files, onChange) {
 
   async function readEntry(key) {
     try {
-      const text = await files.readText(key);
-      cacheValue(key, text === undefined ? undefined : decodeEntry(key, text));
+      cacheValue(key, decodeEntry(key, await files.readText(key)));
     } catch {
-      entries.set(key, parseEntryKey(key));
+      // Another tab may have deleted the file.
+      if (await files.hasFile(key)) entries.set(key, parseEntryKey(key));
+      else entries.delete(key);
     }
   }
 
@@ -70,7 +71,7 @@ export function createEntryStore(files, onChange) {
   }
 
   async function readAllEntries() {
-    await Promise.all((await files.listKeys()).map(readEntry));
+    await Promise.all((await files.listFileNames()).map(readEntry));
   }
 
   async function deleteEntries(shouldDelete) {

@@ -2,7 +2,7 @@ import { addMotions, deleteList, removeMotion } from '../../../domain/lists/edit
 import { RequestError } from '../../../services/apiClient';
 import { readCachedPage, writeCachedPage } from '../../../services/library/pageCache';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
-import { createListFiles } from '../../../services/lists/listFiles';
+import { createFileStore } from '../../../services/fileStore';
 import { createListStore } from '../../../services/lists/listStore';
 import { createSyncScheduler } from '../../../services/lists/syncScheduler';
 import { buildList, buildMotion, buildTimestamp, getMotionIds } from '../../support/lists.js';
@@ -12,10 +12,10 @@ import { createFakeListServer } from './fakeListServer';
 const USER_ID = 'user';
 const LIST = buildList({ motionIds: ['1'] });
 const ADDITION = addMotions(LIST, [buildMotion('2')], buildTimestamp(1));
-const GUEST_PATH = `document/lists/guest_pending_${LIST.id}.json`;
+const GUEST_PATH = `document/lists/guest_pending_${LIST.id}`;
 
 async function launchStore() {
-  const store = createListStore(createListFiles());
+  const store = createListStore(createFileStore('lists'));
   await store.loadLists();
   return store;
 }
@@ -54,7 +54,7 @@ describe('device storage', () => {
     const time = '2025-01-01T00:00:00.000Z';
     const item = `{"listId":"a","motionId":"7","generatedMotionId":null,"position":1024,"addedAt":"${time}","updatedAt":"${time}","removedAt":null,"motion":{"text":"THW keep it"}}`;
     const list = `{"id":"a","name":"Old","description":null,"createdAt":"${time}","updatedAt":"${time}","deletedAt":null,"items":[${item}]}`;
-    storedFiles.set('document/lists/guest_pending_a.json', `{"formatVersion":1,"value":${list}}`);
+    storedFiles.set('document/lists/guest_pending_a', `{"formatVersion":1,"value":${list}}`);
     expect(getVisibleMotionIds(await launchStore())).toEqual(['7']);
   });
 
@@ -83,7 +83,7 @@ describe('device storage', () => {
 
   test('finishes a replacement that a crash interrupted', async () => {
     await launchStoreWithGuestLists(LIST);
-    storedFiles.set(GUEST_PATH.replace('.json', '.tmp'), storedFiles.get(GUEST_PATH));
+    storedFiles.set(`${GUEST_PATH}.tmp`, storedFiles.get(GUEST_PATH));
     storedFiles.delete(GUEST_PATH);
     expect(getVisibleMotionIds(await launchStore())).toEqual(['1']);
   });
@@ -166,7 +166,7 @@ describe('sync', () => {
   test('downloads a damaged copy of a synced list again', async () => {
     const server = createFakeListServer([LIST]);
     await signIn(createScheduler(await launchStore(), server));
-    storedFiles.set(`document/lists/${USER_ID}_synced_${LIST.id}.json`, 'damaged text');
+    storedFiles.set(`document/lists/${USER_ID}_synced_${LIST.id}`, 'damaged text');
     const store = await launchStore();
     await signIn(createScheduler(store, server));
     expect(getVisibleMotionIds(store)).toEqual(['1']);

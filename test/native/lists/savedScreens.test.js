@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
-import { createListFiles } from '../../../services/lists/listFiles';
+import { createFileStore } from '../../../services/fileStore';
 import { createListStore } from '../../../services/lists/listStore';
 import { buildList, buildMotion } from '../../support/lists.js';
 import { storedFiles } from '../support/memoryFileSystem';
@@ -15,7 +15,7 @@ const LIST = buildList({ motionIds: ['1', '2', '3'] });
 const LIST_PATH = `saved/${LIST.id}`;
 
 function storeList(ownerId, list) {
-  return createListStore(createListFiles()).applyChange(ownerId, list);
+  return createListStore(createFileStore('lists')).applyChange(ownerId, list);
 }
 
 async function renderGuestList(path, list = LIST) {
