@@ -83,8 +83,9 @@ export function createApiClient(baseUrl) {
     if (response.ok) return reply;
     if (!reply?.error) throw new RequestError(UNREADABLE_FAILURE);
 
+    const isTokenRefused = response.status === 401 && reply.error.code !== 'invalid_credentials';
     // A late 401 for an earlier token must not end the session that replaced it.
-    if (response.status === 401 && requestSession === session) session?.onUnauthorized();
+    if (isTokenRefused && requestSession === session) session?.onUnauthorized();
     throw new RequestError({ ...reply.error, status: response.status });
   }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredSession } from '../../../services/account/sessionStorage';
+import { createApiClient } from '../../../services/apiClient';
 import { renderApp } from '../support/renderApp';
 import { storeSession, TEST_USER } from '../support/session';
 
@@ -68,7 +69,17 @@ test('a 401 clears the stored session', async () => {
   expect(await readStoredSession()).toBeNull();
 });
 
-test('a signed-in user is not offered the sign-in form, whose 401 would sign them out', async () => {
+test('a 401 for a mistyped password does not end the session', async () => {
+  const reply = JSON.stringify({ error: { code: 'invalid_credentials', message: 'No match.' } });
+  globalThis.fetch = async () => ({ ok: false, status: 401, text: async () => reply });
+  const onUnauthorized = jest.fn();
+  const api = createApiClient('');
+  api.setSession({ token: SESSION.token, onUnauthorized });
+  await expect(api.request('POST', '/auth/sign-in')).rejects.toThrow('No match.');
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test('a signed-in user is not offered the sign-in form', async () => {
   await storeSession();
   await renderApp({ path: 'sign-in' });
   await screen.findByText("You're already signed in");
