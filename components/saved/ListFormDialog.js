@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { listDetailsSchema } from '../../domain/schemas/lists.js';
-import { Button, ButtonRow, Dialog, FormField } from '../ui';
-import InlineConfirmation from './InlineConfirmation';
+import { Button, ButtonRow, Dialog, FormField, InlineConfirmation } from '../ui';
 
 /** Asks for the name and description of `list`, or of a new list when there is none. */
 export default function ListFormDialog({ list, onSubmit, onClose }) {

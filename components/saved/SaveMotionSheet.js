@@ -3,8 +3,7 @@ import { formatCount } from '../../domain/display.js';
 import { findNameError, normalizeListText } from '../../domain/lists/listDetails.js';
 import useListActions from '../../hooks/saved/useListActions';
 import useSavedLists from '../../hooks/saved/useSavedLists';
-import { Button, Icon, Row, RowGroup, Sheet, TextField } from '../ui';
-import InlineConfirmation from './InlineConfirmation';
+import { Button, Icon, InlineConfirmation, Row, RowGroup, Sheet, TextField } from '../ui';
 import LoadedLists from './LoadedLists';
 
 function ListOption({ list, motion, onToggle }) {

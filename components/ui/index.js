@@ -22,6 +22,7 @@ export { default as Card } from './surfaces/Card';
 export { default as ConfirmDialog } from './surfaces/ConfirmDialog';
 export { default as Dialog } from './surfaces/Dialog';
 export { default as DiscardDialog } from './surfaces/DiscardDialog';
+export { default as InlineConfirmation } from './surfaces/InlineConfirmation';
 export { default as Sheet } from './surfaces/Sheet';
 export { default as Badge } from './text/Badge';
 export { default as Icon } from './text/Icon';

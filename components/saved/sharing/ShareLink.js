@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import useShareLink from '../../../hooks/saved/useShareLink';
 import useCopyText from '../../../hooks/useCopyText';
-import { Banner, Button, ButtonRow, Card, Typography } from '../../ui';
-import InlineConfirmation from '../InlineConfirmation';
+import { Banner, Button, ButtonRow, Card, InlineConfirmation, Typography } from '../../ui';
 
 function ErrorBanner({ error, action }) {
   const message =

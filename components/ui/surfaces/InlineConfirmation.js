@@ -1,6 +1,11 @@
-import { Button, ButtonRow, Typography } from '../ui';
+import Button from '../buttons/Button';
+import ButtonRow from '../buttons/ButtonRow';
+import Typography from '../text/Typography';
 
-/** Confirms a destructive action inside a sheet or dialog, without stacking a second modal. */
+/**
+ * Confirms a destructive action inside a Sheet or Dialog. Use it instead of a second modal:
+ * react-native-web leaves the covered one with aria-modal and no role.
+ */
 export default function InlineConfirmation({
   question = 'Discard what you typed?',
   confirmLabel = 'Discard',
