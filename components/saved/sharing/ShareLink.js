@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import useShareLink from '../../../hooks/saved/useShareLink';
-import useCopyText from '../../../hooks/useCopyText';
 import { Banner, Button, ButtonRow, Card, InlineConfirmation, Typography } from '../../ui';
+import SendLinkButton from './SendLinkButton';
 
 function ErrorBanner({ error, action }) {
   const message =
@@ -11,7 +11,6 @@ function ErrorBanner({ error, action }) {
 
 export default function ShareLink({ listId }) {
   const { query, mutation, createLink, revokeLink } = useShareLink(listId);
-  const copyText = useCopyText();
   const [isConfirmingRevoke, setIsConfirmingRevoke] = useState(false);
   const url = query.data?.url;
 
@@ -49,7 +48,7 @@ export default function ShareLink({ listId }) {
             </Typography>
           </Card>
           <ButtonRow>
-            <Button icon="link" label="Copy link" onPress={() => copyText(url, 'Link copied')} />
+            <SendLinkButton url={url} />
             <Button
               variant="danger"
               label="Revoke link"

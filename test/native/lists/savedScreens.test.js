@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
 import { createFileStore } from '../../../services/fileStore';
 import { createListStore } from '../../../services/lists/listStore';
@@ -113,6 +114,17 @@ describe('editing', () => {
     await pressButton('Share list');
     await pressButton(/Export as CSV/);
     expect(storedFiles.get(shareAsync.mock.calls[0][0])).toContain('THW adopt proposal 3');
+  });
+
+  test('a share link goes to the share sheet', async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({});
+    const link = { token: 'abc', url: 'https://crossbench.test/shared/abc' };
+    await storeList(TEST_USER.id, LIST);
+    await storeSession();
+    await renderApp({ path: LIST_PATH, routes: { [`GET /lists/${LIST.id}/share`]: () => link } });
+    await pressButton('Share list');
+    await pressButton('Send link');
+    expect(shareSpy).toHaveBeenCalledWith({ message: link.url });
   });
 
   test('a share link opens as a deep link', async () => {
