@@ -25,6 +25,12 @@ async function submitSignIn(handleSignIn) {
   fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 }
 
+async function submitNewPassword(code) {
+  fireEvent.changeText(await screen.findByLabelText('Code'), code);
+  fireEvent.changeText(screen.getByLabelText('New password'), 'point of information');
+  fireEvent(screen.getByLabelText('New password'), 'submitEditing');
+}
+
 test('signing in stores the session and returns to More', async () => {
   await submitSignIn(() => SESSION);
   await screen.findByRole('button', { name: 'Sign out' });
@@ -47,6 +53,34 @@ test('an offline sign-in says so and keeps what was typed', async () => {
   await submitSignIn();
   await screen.findByText(/You're offline/);
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('point of information');
+});
+
+test('a forgotten password is reset after a mistyped code', async () => {
+  const error = { code: 'invalid_code', message: 'Wrong code.', field: 'code' };
+  const routes = {
+    'POST /auth/code': () => ({}),
+    'POST /auth/password': ({ body }) =>
+      body.code === '123456' ? SESSION : { status: 400, error },
+  };
+  await renderApp({ path: 'sign-in', routes });
+  fireEvent.press(await screen.findByRole('button', { name: 'Forgot password?' }));
+  const requestButton = await screen.findByRole('button', { name: 'Email me a code' });
+  fireEvent.changeText(screen.getByLabelText('Email address'), TEST_USER.email);
+  fireEvent.press(requestButton);
+  await submitNewPassword('654321');
+  await screen.findByText('Wrong code.');
+  await submitNewPassword('123456');
+  await screen.findByText('Password changed');
+  expect(await readStoredSession()).toEqual(SESSION);
+});
+
+test('signing out revokes the token', async () => {
+  const handleSignOut = jest.fn(() => null);
+  await storeSession();
+  await renderApp({ path: 'more', routes: { 'POST /auth/sign-out': handleSignOut } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByText("You're not signed in");
+  expect(handleSignOut).toHaveBeenCalled();
 });
 
 test('an offline sign-out leaves only a hash of the token on the device', async () => {

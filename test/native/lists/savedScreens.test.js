@@ -127,6 +127,12 @@ describe('editing', () => {
     expect(shareSpy).toHaveBeenCalledWith({ message: link.url });
   });
 
+  test("a revoked link shows the server's refusal", async () => {
+    const refusal = { status: 404, error: { code: 'not_found', message: 'Link revoked.' } };
+    await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': () => refusal } });
+    expect(await screen.findByText('Link revoked.')).toBeOnTheScreen();
+  });
+
   test('a share link opens as a deep link', async () => {
     const sharedList = { name: 'From a coach', description: null, items: [buildMotion('1')] };
     await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': () => sharedList } });
