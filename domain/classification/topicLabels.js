@@ -5,10 +5,12 @@ import { createKeywordIndex, rankTopics, scoreTopics } from './topicScores.js';
 
 const SUBJECT_SEPARATOR = /[,;|/&]|\band\b/i;
 
-const KEYWORD_INDEX = createKeywordIndex([LABEL_KEYWORDS, ...MOTION_KEYWORD_SETS]);
+// Built on first use, because most sources have no labels.
+let keywordIndex;
 
 function findSubjectTopic(subject) {
-  return rankTopics(scoreTopics(KEYWORD_INDEX, subject))[0];
+  keywordIndex ??= createKeywordIndex([LABEL_KEYWORDS, ...MOTION_KEYWORD_SETS]);
+  return rankTopics(scoreTopics(keywordIndex, subject))[0];
 }
 
 /**
@@ -16,7 +18,7 @@ function findSubjectTopic(subject) {
  * label gives at most one topic, so "Economics and development" gives two and "Funny" none.
  */
 export function mapTopicLabels(labels) {
-  const subjects = labels.flatMap((label) => label.split(SUBJECT_SEPARATOR));
+  const subjects = labels.flatMap((label) => label.split(SUBJECT_SEPARATOR)).filter(Boolean);
   const topics = subjects.map(findSubjectTopic).filter(Boolean);
   return [...new Set(topics)].slice(0, MAX_TOPICS_PER_MOTION);
 }

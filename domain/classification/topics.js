@@ -6,14 +6,16 @@ import { createKeywordIndex, KEYWORD_WEIGHTS, rankTopics, scoreTopics } from './
 const INFOSLIDE_WEIGHT = 0.4;
 const MIN_SHARE_OF_BEST_SCORE = 1 / 3;
 
-const KEYWORD_INDEX = createKeywordIndex(MOTION_KEYWORD_SETS);
+// Built on first use, which most commands never reach.
+let keywordIndex;
 
 function scoreMotion(text, infoslide) {
-  const scores = scoreTopics(KEYWORD_INDEX, text);
+  keywordIndex ??= createKeywordIndex(MOTION_KEYWORD_SETS);
+  const scores = scoreTopics(keywordIndex, text);
   const isTextDecisive = Math.max(...scores.values()) >= KEYWORD_WEIGHTS.strong;
   if (isTextDecisive || !infoslide) return scores;
 
-  for (const [topic, score] of scoreTopics(KEYWORD_INDEX, infoslide)) {
+  for (const [topic, score] of scoreTopics(keywordIndex, infoslide)) {
     scores.set(topic, (scores.get(topic) ?? 0) + score * INFOSLIDE_WEIGHT);
   }
   return scores;
