@@ -47,7 +47,8 @@ function listFields(item, itemName) {
   const wrapperKey = WRAPPER_KEYS.find((key) => isObject(item[key]));
   return Object.entries({ ...item, ...item[wrapperKey] }).flatMap(([key, value]) => {
     if (key === wrapperKey) return [];
-    if (!isObject(value)) return [[key === 'name' ? itemName : key, formatCell(value)]];
+    const isItemName = key === 'name' || (key === 'title' && /^round$/i.test(itemName));
+    if (!isObject(value)) return [[isItemName ? itemName : key, formatCell(value)]];
     const labelKey = LABEL_KEYS.find((childKey) => childKey in value);
     return Object.entries(value).map(([childKey, childValue]) => [
       childKey === labelKey ? key : `${key} ${childKey}`,

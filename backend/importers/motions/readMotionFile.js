@@ -6,7 +6,9 @@ import { findKindByName } from '../files/fileKinds.js';
 import { readTables } from '../files/readTables.js';
 import { UnreadableFileError } from '../files/unreadableFileError.js';
 import { completeEditionName } from '../records/tournamentNames.js';
+import { fillGroupedRounds, fillGroupedTournaments } from './groupedRecords.js';
 import { buildMotionAliases } from './motionColumns.js';
+import { isRoundHeading } from './outlineLines.js';
 import { readOutlineRecords } from './outlineRecords.js';
 import { readTableRecords } from './tableRecords.js';
 
@@ -32,9 +34,19 @@ function getFileTitle({ name }) {
   return findKindByName(name) ? path.posix.parse(name).name : name;
 }
 
-function getTableTitle(table, file) {
-  const isNamed = table.name && !GENERIC_TABLE_NAME.test(table.name);
-  return isNamed ? completeEditionName(table.name, getFileTitle(file)) : getFileTitle(file);
+function getTableTitle(tableName, file) {
+  const isNamed = tableName && !GENERIC_TABLE_NAME.test(tableName);
+  return isNamed ? completeEditionName(tableName, getFileTitle(file)) : getFileTitle(file);
+}
+
+/** Fills the tournaments and rounds that `records` leave to an earlier row or to their table's name. */
+function completeTableRecords(records, { table, file, tournament }) {
+  if (!tournament) fillGroupedTournaments(records);
+  fillGroupedRounds(records);
+  const isRoundTable = isRoundHeading(table.name ?? '') && !records.some(({ round }) => round);
+  if (isRoundTable) for (const record of records) record.round = table.name;
+  const tableName = isRoundTable ? table.parentName : table.name;
+  return fillTournament(records, tournament ?? getTableTitle(tableName, file));
 }
 
 /** Returns the tables of `file`, or null for a text file that is an outline. */
@@ -63,7 +75,7 @@ export function readMotionRecords(file, tables, { columns, tournament }) {
 
   return tables.flatMap((table, index) =>
     contents[index]
-      ? fillTournament(contents[index].records, tournament ?? getTableTitle(table, file))
+      ? completeTableRecords(contents[index].records, { table, file, tournament })
       : [{ row: table.rows[0].row, skipReason: `"${table.name}" has no motion column` }],
   );
 }

@@ -56,6 +56,11 @@ function readRow(tableRow, columns, columnCount) {
   return records.length === 1 ? records : records.filter((record) => record.text);
 }
 
+// Sheets that list several tournaments often repeat the header above each.
+function repeatsHeader({ cells }, header) {
+  return cells.every((cell, index) => cell === header.cells[index]);
+}
+
 // Beside other sheets, a column of text is more often notes than motions.
 function isBareList({ name, rows }) {
   if (rows.some(({ cells }) => cells.findLastIndex(Boolean) > 0)) return false;
@@ -67,7 +72,9 @@ export function readTableRecords(table, aliases) {
   const header = findHeader(table, aliases, ['motion']);
   if (header) {
     const columns = chooseColumns(header, aliases);
-    const records = header.dataRows.flatMap((row) => readRow(row, columns, header.cells.length));
+    const records = header.dataRows
+      .filter((row) => !repeatsHeader(row, header))
+      .flatMap((row) => readRow(row, columns, header.cells.length));
     return { records, fields: Object.keys(columns) };
   }
   if (!isBareList(table)) return null;

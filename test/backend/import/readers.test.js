@@ -2,22 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
-import { findKindByName } from '../../../backend/importers/files/fileKinds.js';
-import { readMotionFile } from '../../../backend/importers/motions/readMotionFile.js';
-
-function readContent(name, content, options) {
-  return readMotionFile({ name, kind: findKindByName(name), bytes: Buffer.from(content) }, options);
-}
-
-/** Asserts the fields that `expectedRecords` name, and ignores the others. */
-async function assertRecords(pendingRecords, expectedRecords) {
-  const actualRecords = (await pendingRecords).map((record, index) =>
-    Object.fromEntries(
-      Object.keys(expectedRecords[index] ?? record).map((key) => [key, record[key]]),
-    ),
-  );
-  assert.deepEqual(actualRecords, expectedRecords);
-}
+import { assertRecords, readContent } from './fixtures/readContent.js';
 
 describe('CSV and TSV', () => {
   const SPELLINGS = {
@@ -81,6 +66,33 @@ describe('CSV and TSV', () => {
       [{ text: 'THW fly' }],
     ));
 
+  const GROUPED_ROWS =
+    'Event,Year,Round,Motion\nAlder Open,2020,1,THW fly\n,,,THW sail\n,,,THW row';
+
+  test('fills down a tournament and a round that only their first row names', () =>
+    assertRecords(
+      readContent('a.csv', GROUPED_ROWS),
+      new Array(3).fill({ tournament: 'Alder Open', year: '2020', round: '1' }),
+    ));
+
+  test('prefers the `tournament` option to filling down', async () => {
+    const records = await readContent('a.csv', GROUPED_ROWS, { tournament: 'Birch Cup' });
+    assert.equal(records[1].tournament, 'Birch Cup');
+  });
+
+  test('does not fill down a column that is mostly filled', async () => {
+    const records = await readContent(
+      'Club.csv',
+      'Event,Motion\nAlder,THW fly\nBirch,THW sail\n,THW row',
+    );
+    assert.equal(records[2].tournament, 'Club');
+  });
+
+  test('ignores a repeated header', () =>
+    assertRecords(readContent('a.csv', 'Round,Motion text\n1,THW fly\nRound,Motion text'), [
+      { text: 'THW fly' },
+    ]));
+
   test('skips a row that an unquoted separator has shifted', async () => {
     const [record] = await readContent('a.csv', 'Motion,Round\nTHW fly, slowly,1');
     assert.match(record.skipReason, /more cells than the header/);
@@ -100,6 +112,9 @@ describe('JSON', () => {
     'a title at every level': [
       { title: 'Alder Open', rounds: [{ title: 'R1', motions: [{ title: 'THW fly' }] }] },
     ],
+    'titled rounds of one motion': [
+      { title: 'Alder Open', rounds: [{ title: 'R1', motion: 'THW fly' }] },
+    ],
     'a tournament object with a title': [{ content: 'THW fly', event: { title: 'Alder Open' } }],
     'rows wrapped in "fields"': {
       records: [{ id: 1, fields: { Motion: 'THW fly', Event: 'Alder Open' } }],
@@ -111,6 +126,15 @@ describe('JSON', () => {
         { row: 1, text: 'THW fly', tournament: 'Alder Open', infoslide: undefined },
       ]));
   }
+
+  test('reads an object keyed by tournament and round', () =>
+    assertRecords(
+      readContent('a.json', '{"Alder Open": {"R1": ["THW fly"], "Final": ["THW sail"]}}'),
+      [
+        { tournament: 'Alder Open', round: 'R1' },
+        { tournament: 'Alder Open', round: 'Final' },
+      ],
+    ));
 
   test('reads JSON Lines', () =>
     assertRecords(readContent('a.jsonl', '{"motion":"THW fly"}\n\n{"motion":"THW sail"}\n'), [
@@ -162,96 +186,6 @@ test('refuses a workbook whose uncompressed size is over the limit', async () =>
     bytes.indexOf(CENTRAL_HEADER_SIGNATURE) + UNCOMPRESSED_SIZE_OFFSET,
   );
   await assert.rejects(readContent('a.xlsx', bytes), /larger than 250 MB uncompressed/);
-});
-
-describe('text', () => {
-  function readOutline(...roundLines) {
-    const lines = ['Birch Cup', '\t2019', '\t\tR1', ...roundLines.map((line) => `\t\t\t${line}`)];
-    return readContent('a.txt', lines.join('\n'));
-  }
-
-  function createPositionLines(...counts) {
-    return ['OG', 'OO', 'CG', 'CO'].map(
-      (position, index) => `\t${position} $stats ${counts[index]}`,
-    );
-  }
-
-  test('names an edition that is only a year after its series', () =>
-    assertRecords(readOutline('THW fly'), [
-      { row: 4, text: 'THW fly', tournament: 'Birch Cup 2019', round: 'R1' },
-    ]));
-
-  test('keeps $stats out of the infoslide, and removes CSV quoting', () =>
-    assertRecords(
-      readOutline('THW fly', '\tBalance $stats 1, 2', '\t"A ""kite"" flies.', '\tIt lands."'),
-      [{ infoslide: 'A "kite" flies.\nIt lands.' }],
-    ));
-
-  test('gives an infoslide that opens a round to the motion after it', () =>
-    assertRecords(readOutline('Info: Kites fly.', 'THW fly'), [
-      { text: 'THW fly', infoslide: 'Kites fly.' },
-    ]));
-
-  test('reads ranks by position', async () => {
-    const [{ results }] = await readOutline(
-      'THW fly',
-      ...createPositionLines('1, 0, 0, 0', '0, 1, 0, 0', '0, 0, 1, 0', '0, 0, 0, 1'),
-    );
-    assert.deepEqual(results, {
-      kind: 'ranks',
-      positions: { OG: [1, 0, 0, 0], OO: [0, 1, 0, 0], CG: [0, 0, 1, 0], CO: [0, 0, 0, 1] },
-    });
-  });
-
-  test('reads teams advancing by position', async () => {
-    const [{ results }] = await readOutline(
-      'THW fly',
-      ...createPositionLines('2, 0', '1, 1', '1, 1', '0, 2'),
-    );
-    assert.deepEqual(results, {
-      kind: 'advancing',
-      positions: { OG: [2, 0], OO: [1, 1], CG: [1, 1], CO: [0, 2] },
-    });
-  });
-
-  test('adds up the wins of parallel rounds, and keeps vetoes', async () => {
-    const [{ results }] = await readOutline(
-      'THW fly',
-      '\tQF Balance $stats 1, 2, 4',
-      '\tESL SF Balance $stats 1, 0, 2',
-      '\tQF Veto $stats 0, 1, 8',
-    );
-    assert.deepEqual(results, {
-      kind: 'wins',
-      governmentWins: 2,
-      oppositionWins: 2,
-      roundRoomCount: 6,
-      governmentVetoes: 0,
-      oppositionVetoes: 1,
-    });
-  });
-
-  test('reads a shallower outline indented with spaces', () =>
-    assertRecords(readContent('a.txt', 'Alder Open\n  Final\n    THW fly'), [
-      { text: 'THW fly', tournament: 'Alder Open', round: 'Final' },
-    ]));
-
-  test('reads an outline of editions with no rounds', () =>
-    assertRecords(readContent('a.txt', 'Birch Cup\n\t2019\n\t\tTHW fly'), [
-      { tournament: 'Birch Cup 2019', round: undefined },
-    ]));
-
-  test("takes the line before Round 1 in a flat list for the tournament's name", () =>
-    assertRecords(readContent('a.txt', 'Alder Open\nR1 - THW fly\nBirch Cup\nRound 1\nTHW sail'), [
-      { text: 'THW fly', tournament: 'Alder Open', round: 'R1' },
-      { text: 'THW sail', tournament: 'Birch Cup', round: 'Round 1' },
-    ]));
-
-  test('reads one motion a line, under any round headings', () =>
-    assertRecords(readContent('Club.txt', 'THW fly\n\nRound 2\nFinals are unfair'), [
-      { text: 'THW fly', tournament: 'Club', round: undefined },
-      { text: 'Finals are unfair', tournament: 'Club', round: 'Round 2' },
-    ]));
 });
 
 describe('an unreadable file names the cause', () => {
