@@ -17,7 +17,7 @@ async function closeServer(server) {
 }
 
 /** Listens on `port`. `close` lets running requests finish, for at most SHUTDOWN_TIMEOUT_MS. */
-export async function startHttpServer(app, { port, host }) {
+export async function startHttpServer(app, { port, host, portSetting = 'PORT' }) {
   const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...createMessageClasses(app) };
   const server = createServer(options, app);
   try {
@@ -25,8 +25,8 @@ export async function startHttpServer(app, { port, host }) {
   } catch (error) {
     throw new OperatorError(
       error.code === 'EADDRINUSE'
-        ? `Port ${port} is in use. Stop the other program, or set PORT.`
-        : `The server cannot listen (${error.message}). Check PORT and LISTEN_HOST.`,
+        ? `Port ${port} is in use. Stop the other program, or set ${portSetting}.`
+        : `Cannot listen on ${portSetting}=${port}: ${error.message}`,
     );
   }
   return { port: server.address().port, close: () => closeServer(server) };

@@ -16,17 +16,18 @@ import { startStandIns } from './standIns/standIns.js';
  * `print` receives what the stand-ins show in the terminal, such as mail.
  */
 export async function startDevBackend({ environment, password, print, host, webDirectory }) {
-  const standIns = await startStandIns({ environment, print });
-  const settings = parseSettings({ ...environment, ...standIns.environment });
-  const logger = createLogger(settings);
-  await createDatabaseIfMissing(settings.DATABASE_URL);
-  await migrateDatabase(settings.DATABASE_URL, logger);
+  // The database and the port come first, so that their failure is the only thing printed.
+  const { DATABASE_URL, PORT, LOG_LEVEL } = parseSettings(environment);
+  const logger = createLogger({ LOG_LEVEL });
+  await createDatabaseIfMissing(DATABASE_URL);
+  await migrateDatabase(DATABASE_URL, logger);
+  const app = express().use(cors({ exposedHeaders: '*', maxAge: 7200 }));
+  const server = await startHttpServer(app, { port: PORT, host });
 
+  const standIns = await startStandIns({ environment, print });
+  app.use('/dev', standIns.router);
+  const settings = parseSettings({ ...environment, ...standIns.environment });
   const dependencies = createDependencies(settings, logger, standIns.createClients(settings));
-  const app = express()
-    .use(cors({ exposedHeaders: '*', maxAge: 7200 }))
-    .use('/dev', standIns.router);
-  const server = await startHttpServer(app, { port: settings.PORT, host });
   await seedDatabase(dependencies, {
     password,
     standIns: standIns.byName,

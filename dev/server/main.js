@@ -1,8 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import express from 'express';
 import { resolveDatabaseUrl } from '../../backend/config/localDatabase.js';
 import { loadEnvironment } from '../../backend/config/settings.js';
 import { exitWithError } from '../../backend/errors/exitWithError.js';
+import { startHttpServer } from '../../backend/httpServer.js';
 import { stopOnSignal } from '../../backend/processes/shutdown.js';
 import { startDevBackend } from './devBackend.js';
 import { copyPublicDirectory, DEV_PROJECT_DIRECTORY, EXPO_CLI_PATH } from './expoProject.js';
@@ -21,6 +23,13 @@ Crossbench is starting.
 `);
 }
 
+// Expo would move to another port, which would make the printed address wrong.
+async function assertExpoPortFree(expoPort) {
+  const options = { port: Number(expoPort), portSetting: 'EXPO_PORT' };
+  const server = await startHttpServer(express(), options);
+  await server.close();
+}
+
 function startExpo({ apiPort, expoPort }) {
   copyPublicDirectory();
   return spawn(
@@ -35,6 +44,8 @@ function startExpo({ apiPort, expoPort }) {
 
 try {
   const environment = loadEnvironment();
+  const expoPort = environment.EXPO_PORT || DEFAULT_EXPO_PORT;
+  await assertExpoPortFree(expoPort);
   const password = loadTestPassword();
   const backend = await startDevBackend({
     environment: {
@@ -45,7 +56,7 @@ try {
     password,
     print: console.log,
   });
-  const ports = { apiPort: backend.port, expoPort: environment.EXPO_PORT || DEFAULT_EXPO_PORT };
+  const ports = { apiPort: backend.port, expoPort };
   printInstructions({ ...ports, password });
 
   const expoProcess = startExpo(ports);
