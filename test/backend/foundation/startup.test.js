@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync } from 'node:fs';
+import { mkdtempSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
+import { SETTING_NAMES } from '../../../backend/config/settings.js';
 import { createTestDatabase } from '../../support/database.js';
-import { runScript, startProductionServer } from '../../support/processes.js';
+import { PROJECT_DIRECTORY, runScript, startProductionServer } from '../../support/processes.js';
 
 test('two servers migrate one empty database together and stop cleanly', async (context) => {
   const database = await createTestDatabase({ migrate: false });
@@ -40,4 +41,12 @@ test('an unreachable database gets advice without a stack trace', async () => {
   assert.equal(exitCode, 1);
   assert.match(stderr, /PostgreSQL is not reachable/);
   assert.doesNotMatch(stderr, /\n\s+at /);
+});
+
+test('.env.example names every server setting', () => {
+  const example = readFileSync(path.join(PROJECT_DIRECTORY, '.env.example'), 'utf8');
+  assert.deepEqual(
+    SETTING_NAMES.filter((name) => !example.includes(`# ${name}=`)),
+    [],
+  );
 });
