@@ -141,8 +141,6 @@ test('a slow request renews its lease', async (context) => {
 test('a second server process on the same database', async (context) => {
   const productionServer = await startProductionServer({
     ...sharedEnvironment,
-    // Keeps a developer's own store settings away from the stand-in purchases in this database.
-    STORE_PRODUCT_IDS: '',
     WEB_CONCURRENCY: '1',
   });
   context.after(() => productionServer.stop());

@@ -7,6 +7,8 @@ import { receiveCode, startSilentMailStandIn } from '../../support/mail.js';
 import { startProductionServer } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/waitUntil.js';
+import { callOperation } from '../api/support/callOperation.js';
+import { OPERATIONS } from '../api/support/operations.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
 import { lockTable } from './support/tableLock.js';
 
@@ -88,6 +90,20 @@ test('the health route answers 503 during an outage', async () => {
   await proxy.stop();
   const { status, body } = await server.request('GET', '/health');
   assert.deepEqual([status, body.error.code], [503, 'unavailable']);
+});
+
+test('no route answers 500, or signs a user out, during an outage', async () => {
+  const { token } = await createSignedInUser(directServer);
+  const params = { id: '1', otherId: '2', token: '3' };
+  await proxy.stop();
+  for (const operation of OPERATIONS) {
+    const { status } = await callOperation(server, operation, {
+      ...operation.exampleInput,
+      params,
+      token,
+    });
+    assert.ok(![401, 500].includes(status), `${operation.name} answered ${status}`);
+  }
 });
 
 test('an import by another server during an outage becomes searchable', async () => {
