@@ -28,6 +28,9 @@ function buildIosConfig({ serverUrl, buildNumber }) {
     supportsTablet: true,
     associatedDomains: serverUrl ? [`applinks:${serverUrl.hostname}`] : [],
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   };
 }

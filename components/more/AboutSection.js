@@ -11,7 +11,7 @@ export default function AboutSection() {
           routeName="RecordRequest"
           icon="person-remove-outline"
           label="Correct or remove a record"
-          description="For anyone named in a tournament's results"
+          description="For debaters and judges"
         />
         <LinkRow routeName="Privacy" icon="shield-checkmark-outline" label="Privacy policy" />
         <LinkRow routeName="Terms" icon="document-text-outline" label="Terms of use" />

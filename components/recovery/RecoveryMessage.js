@@ -16,7 +16,7 @@ export default function RecoveryMessage({ onRetry }) {
       <EmptyState
         icon="construct-outline"
         title="Crossbench hit a problem"
-        message="Your lists, practice rounds and settings are safe."
+        message="Your lists, rounds and settings are safe."
         action={{
           variant: 'main',
           icon: 'refresh',

@@ -70,6 +70,6 @@ test('the page may frame only the two embedded players', async ({ request }) => 
 test('the list and the player pass axe', { tag: '@tablet' }, async ({ page }) => {
   await page.goto('/videos');
   await page.getByTestId('video-card').first().click();
-  await page.getByTestId('motion-text').waitFor();
+  await page.getByRole('button', { name: 'Infoslide' }).waitFor();
   expect(await findSeriousViolations(page)).toEqual([]);
 });
