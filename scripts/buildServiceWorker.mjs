@@ -15,7 +15,8 @@ const { count, warnings } = await generateSW({
   // Files with a content hash in their name can be copied from the HTTP cache.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/index.html',
-  navigateFallbackDenylist: [/^\/api\//],
+  // The second pattern lets a file on this origin, such as a video, open in its own tab.
+  navigateFallbackDenylist: [/^\/api\//, /^[^?]*\.\w+(\?|$)/],
   skipWaiting: true,
   clientsClaim: true,
   cleanupOutdatedCaches: true,
