@@ -26,9 +26,17 @@ function createCacheEntry(motion, side, ownerId) {
   return { motion, side, ownerId, cacheKey };
 }
 
-function generateSet(dependencies, model, requestId, { motion, ...entry }) {
+/** Returns the set that `userId` sees: their own, else the shared one, else null. */
+function findCurrentSet(pool, userId, motion, side) {
+  const cacheKeys = [userId, null].map(
+    (ownerId) => createCacheEntry(motion, side, ownerId).cacheKey,
+  );
+  return findCachedSet(pool, cacheKeys);
+}
+
+function generateSet(dependencies, model, requestId, { motion, ...entry }, previousClaims) {
   return runReservedRequest(dependencies, requestId, {
-    generate: () => model.generateOutput(buildArgumentPrompt(motion, entry.side)),
+    generate: () => model.generateOutput(buildArgumentPrompt(motion, entry.side, previousClaims)),
     save: (client, output) =>
       saveArgumentSet(client, { ...entry, motionText: motion.text, arguments: output.arguments }),
   });
@@ -36,19 +44,21 @@ function generateSet(dependencies, model, requestId, { motion, ...entry }) {
 
 async function regenerateSet(dependencies, userId, motion, side) {
   const model = getModelClient(dependencies);
+  const currentSet = await findCurrentSet(dependencies.pool, userId, motion, side);
+  const previousClaims = currentSet?.arguments.map(({ title }) => title);
   const requestId = await reserveRequest(dependencies.pool, userId);
-  return generateSet(dependencies, model, requestId, createCacheEntry(motion, side, userId));
+  const entry = createCacheEntry(motion, side, userId);
+  return generateSet(dependencies, model, requestId, entry, previousClaims);
 }
 
 /** Of simultaneous requests in any process, one calls the model and the rest poll the cache. */
 async function findOrGenerateSet(dependencies, userId, motion, side) {
   const { pool, settings } = dependencies;
-  const ownEntry = createCacheEntry(motion, side, userId);
-  const entry = isGeneratedMotionId(motion.id) ? ownEntry : createCacheEntry(motion, side, null);
+  const entry = createCacheEntry(motion, side, isGeneratedMotionId(motion.id) ? userId : null);
 
   const deadline = performance.now() + settings.AI_TIMEOUT_MS;
   do {
-    const cachedSet = await findCachedSet(pool, [ownEntry.cacheKey, entry.cacheKey]);
+    const cachedSet = await findCurrentSet(pool, userId, motion, side);
     if (cachedSet) return cachedSet;
     const model = getModelClient(dependencies);
     const requestId = await reserveCacheFill(pool, userId, entry.cacheKey);

@@ -56,6 +56,7 @@ The user message is JSON. Spread the motions across its "topicAreas". Its "examp
 Every motion must be:
 - Balanced: equally good teams would win from either side about as often. Before keeping one, think of three strong arguments for each side.
 - Clear: one sentence, one question, and an evident actor and comparison.
+- Still open: not already the status quo in most places, and not dependent on who holds office or on news that may have moved on.
 - Fair to speak on: no side has to defend hatred or deny any group's dignity.
 Vary the kinds: policies (would), judgements (believes that), regrets, preferences, and motions argued as a named actor.
 
