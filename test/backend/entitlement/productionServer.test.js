@@ -6,10 +6,13 @@ import { after, before, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { createSignedInUser } from '../../support/accounts.js';
 import { PROJECT_DIRECTORY, startProductionServer } from '../../support/processes.js';
+import { startTestServer } from '../../support/server.js';
 import { findStandInMarkers } from '../../support/standInMarkers.js';
 import { startServerWithStores } from '../../support/storeServer.js';
 
+const STORE_NAMES = ['appStore', 'googlePlay'];
 const DEV_ONLY_PATH = /^(dev|test|bench|node_modules.(smtp-server|@peculiar))\b/;
+const FETCH_MOCK_URL = new URL('fixtures/mockGoogleFetch.js', import.meta.url).href;
 
 const devServer = await startServerWithStores();
 const coverageDirectory = await mkdtemp(path.join(tmpdir(), 'crossbench-modules-'));
@@ -25,24 +28,28 @@ async function readLoadedPaths() {
     for (const script of result) urls.add(script.url);
   }
   return [...urls]
-    .filter((url) => url.startsWith('file:'))
+    .filter((url) => url.startsWith('file:') && url !== FETCH_MOCK_URL)
     .map((url) => path.relative(PROJECT_DIRECTORY, fileURLToPath(url)));
+}
+
+async function sendStandInReceipt(server, storeName) {
+  const { receipt } = await devServer.stores[storeName].saveSubscription();
+  return server.request('POST', '/entitlement/verify', { token: user.token, body: receipt });
 }
 
 before(async () => {
   const server = await startProductionServer({
     ...devServer.stores.environment,
-    // No setting can point the Google client at the stand-in, so it is left unconfigured.
     GOOGLE_PLAY_PRIVATE_KEY: '',
+    MOCK_GOOGLE_PRIVATE_KEY: devServer.stores.environment.GOOGLE_PLAY_PRIVATE_KEY,
+    NODE_OPTIONS: `--import=${FETCH_MOCK_URL}`,
     DATABASE_URL: devServer.settings.DATABASE_URL,
     WEB_CONCURRENCY: '1',
     NODE_V8_COVERAGE: coverageDirectory,
   });
   try {
-    for (const storeName of ['appStore', 'googlePlay']) {
-      const { receipt } = await devServer.stores[storeName].saveSubscription();
-      const options = { token: user.token, body: receipt };
-      responses[storeName] = await server.request('POST', '/entitlement/verify', options);
+    for (const storeName of STORE_NAMES) {
+      responses[storeName] = await sendStandInReceipt(server, storeName);
     }
   } finally {
     await server.stop();
@@ -51,14 +58,19 @@ before(async () => {
 });
 after(() => Promise.all([devServer.close(), rm(coverageDirectory, { recursive: true })]));
 
-test("a stand-in's receipt grants nothing, even with all of its settings", async () => {
-  assert.equal(responses.appStore.body.error.code, 'invalid_receipt');
-  assert.equal(await devServer.getEntitlement(user), 'None');
-});
+for (const storeName of STORE_NAMES) {
+  test(`a receipt of the ${storeName} stand-in grants nothing, even with all of its settings`, async () => {
+    assert.equal(responses[storeName].body.error.code, 'invalid_receipt');
+    assert.equal(await devServer.getEntitlement(user), 'None');
+  });
+}
 
-test('a store without settings answers 503 and does not fall back to a stand-in', () => {
-  assert.equal(responses.googlePlay.status, 503);
-  assert.equal(responses.googlePlay.body.error.code, 'not_configured');
+test('a store without settings answers 503 and does not fall back to a stand-in', async (context) => {
+  const { DATABASE_URL } = devServer.settings;
+  const server = await startTestServer({ environment: { DATABASE_URL } });
+  context.after(() => server.close());
+  const { status, body } = await sendStandInReceipt(server, 'googlePlay');
+  assert.deepEqual([status, body.error.code], [503, 'not_configured']);
 });
 
 test('npm start loads no module of dev/, test/ or bench/', () => {
