@@ -5,6 +5,7 @@ import { createSession } from '../../backend/services/accounts/sessions.js';
 
 // Hashing is slow by design, so users who are given the same password share its hash.
 const hashesByPassword = new Map();
+const DEFAULT_PASSWORD = randomUUID();
 
 export function generateEmail() {
   return `user-${randomUUID().slice(0, 8)}@crossbench.test`;
@@ -13,7 +14,7 @@ export function generateEmail() {
 /** Creates a user with a session. Returns { id, email, isModerator, password, token }. */
 export async function createSignedInUser(
   { pool },
-  { isModerator = false, password = randomUUID() } = {},
+  { isModerator = false, password = DEFAULT_PASSWORD } = {},
 ) {
   if (!hashesByPassword.has(password)) hashesByPassword.set(password, await hashSecret(password));
   const passwordHash = hashesByPassword.get(password);

@@ -61,3 +61,22 @@ export async function startProductionServer(environment) {
   }
   return { url, pid: child.pid, logLines, request: createApiRequester(url), stop };
 }
+
+/** Starts one API process of `npm start` on a migrated database, without the other processes. */
+export async function startApiProcess(environment) {
+  const child = spawn(process.execPath, ['backend/processes/apiProcess.js'], {
+    ...buildProcessOptions({ PORT: '0', LISTEN_HOST: '127.0.0.1', ...environment }),
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  const exited = once(child, 'exit');
+  const { port } = await new Promise((resolve, reject) => {
+    exited.then(([exitCode]) => reject(new Error(`API process exited with code ${exitCode}`)));
+    child.once('message', resolve);
+  });
+
+  async function kill() {
+    child.kill('SIGKILL');
+    await exited;
+  }
+  return { request: createApiRequester(`http://127.0.0.1:${port}`), kill };
+}
