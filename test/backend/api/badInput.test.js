@@ -13,7 +13,7 @@ import {
   listLimitViolations,
   replaceField,
 } from './support/inputFields.js';
-import { OPERATIONS } from './support/operations.js';
+import { getOperation, OPERATIONS } from './support/operations.js';
 import { buildValidInput } from './support/validInputs.js';
 
 const RUNS_PER_FIELD = 5;
@@ -120,7 +120,7 @@ for (const operation of OPERATIONS) {
 }
 
 describe('a JSON body', () => {
-  const operation = OPERATIONS.find(({ name }) => name === 'POST /lists/sync');
+  const operation = getOperation('POST /lists/sync');
 
   async function sendExtraProperty(value) {
     const input = replaceField(await prepareInput(operation), ['body', 'extra'], value);
@@ -135,3 +135,16 @@ describe('a JSON body', () => {
     assert.equal(await sendExtraProperty(`\\"${'['.repeat(100)}`), 200);
   });
 });
+
+// The other rate limits are tested with their features.
+for (const [name, limit] of Object.entries({ 'POST /lists/sync': 600, 'POST /ai/reports': 50 })) {
+  test(`${name} answers 429 after ${limit} requests`, async () => {
+    const operation = getOperation(name);
+    const input = await prepareInput(operation);
+    await callOperation(server, operation, input);
+    await server.pool.query('UPDATE rate_limits SET points = $1', [limit - 1]);
+    const lastAllowed = await callOperation(server, operation, input);
+    const firstRefused = await callOperation(server, operation, input);
+    assert.deepEqual([lastAllowed.status, firstRefused.status], [operation.successStatus, 429]);
+  });
+}

@@ -8,7 +8,7 @@ import { createSignedInUser } from '../../support/accounts.js';
 import { createSubscriber } from '../../support/entitlements.js';
 import { startApiServer } from './support/apiServer.js';
 import { callOperation } from './support/callOperation.js';
-import { OPERATIONS } from './support/operations.js';
+import { getOperation, OPERATIONS } from './support/operations.js';
 import { buildValidInput } from './support/validInputs.js';
 
 // The refusal of each caller, by the access that the OpenAPI file declares. The others succeed.
@@ -76,7 +76,7 @@ async function callAsEachCaller(operation) {
 }
 
 describe('docs/openapi.yaml', () => {
-  const searchOperation = OPERATIONS.find(({ name }) => name === 'GET /motions');
+  const searchOperation = getOperation('GET /motions');
   const searchParameters = searchOperation.inputSchemas.query.properties;
 
   test('lists exactly the routes of the app', () => {

@@ -65,3 +65,7 @@ export const OPERATIONS = Object.entries(resolveNode(openApi.paths)).flatMap(([p
     describeOperation(path, method.toUpperCase(), definition),
   ),
 );
+
+export function getOperation(name) {
+  return OPERATIONS.find((operation) => operation.name === name);
+}
