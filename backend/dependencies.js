@@ -4,12 +4,15 @@ import { createStoreClients } from './clients/stores/storeClients.js';
 import { createGuardedHttpClient } from './clients/guardedHttp.js';
 import { createPool } from './models/database.js';
 
+// Frees a connection whose server has stopped answering without closing it, as in a failover.
+const QUERY_TIMEOUT_MS = 60_000;
+
 /** Builds what routes, jobs and commands share. A client whose settings are missing is null. */
 export function createDependencies(settings, logger, clientOverrides = {}) {
   return {
     settings,
     logger,
-    pool: createPool(settings.DATABASE_URL, logger),
+    pool: createPool(settings.DATABASE_URL, logger, { queryTimeoutMs: QUERY_TIMEOUT_MS }),
     clients: {
       mail: createMailClient(settings),
       model: createModelClient(settings),

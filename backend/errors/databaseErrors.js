@@ -12,7 +12,7 @@ const SOCKET_ERROR_CODES = new Set([
 const UNAVAILABLE_SQLSTATE = /^(08|53|57P)/;
 // pg raises these without a code.
 const DRIVER_MESSAGE =
-  /^(Connection terminated|timeout exceeded when|Client has encountered a conn)/;
+  /^(Connection terminated|timeout exceeded when|Query read timeout|Client has encountered a conn)/;
 
 const CREATE_ROLE_ADVICE = [
   'On Debian or Ubuntu, give your user a role with:',

@@ -1,11 +1,15 @@
 import pg from 'pg';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export function createPool(databaseUrl, logger) {
+export function createPool(databaseUrl, logger, { queryTimeoutMs } = {}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // Without listeners on idle and checked-out clients, a PostgreSQL restart crashes the process.
   pool.on('error', (error) => logger.debug({ err: error }, 'Idle database client discarded'));

@@ -12,7 +12,11 @@ export async function runProcess(startProcess) {
       logger.fatal({ err: error }, 'Uncaught error');
       process.exit(1);
     });
-    stopOnSignal(await startProcess(settings, logger));
+    const stopProcess = await startProcess(settings, logger);
+    stopOnSignal(() => {
+      logger.info('Process stopping');
+      return stopProcess();
+    });
   } catch (error) {
     exitWithError(error);
   }

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import { isDatabaseUnavailable } from '../../../backend/errors/databaseErrors.js';
+import { createPool } from '../../../backend/models/database.js';
 import { createSignedInUser, generateEmail } from '../../support/accounts.js';
 import { addMotions } from '../../support/library.js';
 import { buildList, getMotionIds, requestSync, syncLists } from '../../support/lists.js';
@@ -126,4 +128,12 @@ test('a job that an outage interrupts runs again', async () => {
   await waitUntil(() => server.logLines.some((line) => line.includes('Failed task')));
   await proxy.start();
   assert.match(await receiveCode(mail, email), /^\d{6}$/);
+});
+
+test('a query that is never answered counts as an outage', async (context) => {
+  const { settings, logger } = directServer;
+  const pool = createPool(settings.DATABASE_URL, logger, { queryTimeoutMs: 1 });
+  const lock = await lockTable(directServer.pool, 'rate_limits');
+  context.after(() => Promise.all([lock.release(), pool.end()]));
+  await assert.rejects(pool.query('DELETE FROM rate_limits'), isDatabaseUnavailable);
 });

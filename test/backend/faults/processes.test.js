@@ -12,6 +12,9 @@ import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { lockTable } from './support/tableLock.js';
 
+// The primary, one API process and the job process.
+const PROCESS_COUNT = 3;
+
 async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -35,9 +38,12 @@ after(async () => {
   await Promise.all([secondServer.close(), mail.close()]);
 });
 
+function listLogEntries(message) {
+  return server.logLines.map((line) => JSON.parse(line)).filter(({ msg }) => msg === message);
+}
+
 function listProcessStarts(role) {
-  const entries = server.logLines.map((line) => JSON.parse(line));
-  return entries.filter((entry) => entry.msg === 'Process started' && entry.role === role);
+  return listLogEntries('Process started').filter((entry) => entry.role === role);
 }
 
 /** Kills the server's `role` process, and resolves once its replacement has started. */
@@ -160,7 +166,7 @@ test('SIGTERM during a request and a job', async (context) => {
   await requestCode(email);
   await Promise.all(locks.map((lock) => lock.waitForWriter()));
   const pendingExit = server.stop();
-  await waitUntil(() => server.request('GET', '/health').then(() => false, Boolean));
+  await waitUntil(() => listLogEntries('Process stopping').length === PROCESS_COUNT);
   await Promise.all(locks.map((lock) => lock.release()));
   const exitCode = await pendingExit;
 
