@@ -260,6 +260,7 @@ paths:
                 email: { $ref: '#/components/schemas/Email' }
                 code: { type: string, minLength: 6, maxLength: 6 }
                 password: { type: string, minLength: 8, maxLength: 200 }
+                deviceId: { $ref: '#/components/schemas/DeviceId' }
       responses:
         '200': { $ref: '#/components/responses/Session' }
         default: { $ref: '#/components/responses/Error' }
@@ -278,6 +279,7 @@ paths:
               properties:
                 email: { $ref: '#/components/schemas/Email' }
                 password: { type: string, minLength: 1, maxLength: 200 }
+                deviceId: { $ref: '#/components/schemas/DeviceId' }
       responses:
         '200': { $ref: '#/components/responses/Session' }
         default: { $ref: '#/components/responses/Error' }
@@ -288,6 +290,23 @@ paths:
       security: [session: []]
       responses:
         '204': { description: Signed out }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/revoke:
+    post:
+      operationId: revokeSession
+      summary: End the session whose token has this SHA-256 hash, after signing out offline
+      requestBody:
+        required: true
+        content:
+          application/json:
+            example: { tokenHash: 3c469e9d6c5875d37a43f353d4f88e61fcf812c66eee3457465a40b0da4153e0 }
+            schema:
+              type: object
+              required: [tokenHash]
+              properties:
+                tokenHash: { type: string, minLength: 64, maxLength: 64 }
+      responses:
+        '204': { description: 'Ended, or already unknown' }
         default: { $ref: '#/components/responses/Error' }
   /me:
     get:
@@ -955,6 +974,7 @@ components:
         - War & Security
     Role: { enum: [Debater, Judge] }
     Email: { type: string, format: email, maxLength: 254 }
+    DeviceId: { type: string, format: uuid, description: Counts wrong passwords for each device. }
     SearchText: { type: string, maxLength: 500 }
     PageNumber: { type: integer, minimum: 1, default: 1 }
     LibraryVersion: { type: integer, minimum: 0, maximum: 2147483647 }
