@@ -191,6 +191,10 @@ describe('page formats', () => {
     assert.throws(() => loadDocument('</p>'.repeat(30_000)), /MAX_TAG_COUNT/);
   });
 
+  test('thousands of sibling elements are refused', () => {
+    assert.throws(() => loadDocument('<p>x'.repeat(2000)), /MAX_CHILD_COUNT/);
+  });
+
   test('the statistics page gives two-team wins and vetoes', () => {
     const html = readFileSync(new URL('fixtures/motionStatistics.html', import.meta.url), 'utf8');
     assert.deepEqual(parseMotionStatisticsPage(html)[0].motions, [

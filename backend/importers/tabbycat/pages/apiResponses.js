@@ -3,10 +3,15 @@ import { cleanLine } from '../../records/text.js';
 import { parseJson } from './pageFormat.js';
 
 export const MAX_ROUND_COUNT = 80;
+const MAX_TOURNAMENT_COUNT = 1000;
 
 const textSchema = z.string().max(500).transform(cleanLine);
 
-const tournamentsSchema = z.array(z.object({ name: textSchema, slug: textSchema }));
+// An API process parses this list, so its length is checked before any of its items.
+const tournamentsSchema = z
+  .array(z.unknown())
+  .max(MAX_TOURNAMENT_COUNT)
+  .pipe(z.array(z.object({ name: textSchema, slug: textSchema })));
 const roundsSchema = z
   .array(
     z.object({

@@ -3,10 +3,11 @@ import { compile } from 'html-to-text';
 import { cleanInfoslide, cleanLine } from '../../records/text.js';
 import { PageFormatError } from './pageFormat.js';
 
-// Parsing and selecting take quadratic time in tags and depth. Real pages are far below these.
+// Parsing takes quadratic time in depth, and selecting in siblings. Real pages are far below these.
 const MAX_MARKUP_LENGTH = 1_000_000;
 const MAX_TAG_COUNT = 20_000;
 const MAX_DEPTH = 100;
+const MAX_CHILD_COUNT = 1000;
 
 // An image pasted into an infoslide is embedded in the page, and can take megabytes.
 const DATA_URL = /"data:[^"]*"/g;
@@ -25,10 +26,13 @@ const convertHtmlToText = compile({
   ],
 });
 
-function assertDepth(rootNode) {
+function assertTreeLimits(rootNode) {
   let nodes = [rootNode];
   for (let depth = 0; nodes.length > 0; depth += 1) {
     if (depth > MAX_DEPTH) throw new PageFormatError(`Nesting exceeds MAX_DEPTH=${MAX_DEPTH}`);
+    if (nodes.some((node) => node.children?.length > MAX_CHILD_COUNT)) {
+      throw new PageFormatError(`An element exceeds MAX_CHILD_COUNT=${MAX_CHILD_COUNT}`);
+    }
     nodes = nodes.flatMap((node) => node.children ?? []);
   }
 }
@@ -42,7 +46,7 @@ export function loadDocument(html) {
     throw new PageFormatError(`The page exceeds MAX_TAG_COUNT=${MAX_TAG_COUNT}`);
   }
   const $ = load(markup);
-  assertDepth($.root()[0]);
+  assertTreeLimits($.root()[0]);
   return $;
 }
 
