@@ -4,7 +4,15 @@ const API_PREFIX = /^\/api\/v1\/tournaments(?=\/)/;
 const SLUG = /^[\w-]{1,100}$/;
 const MAX_HOST_LENGTH = 260;
 const SITE_PATHS = ['api', 'accounts', 'database', 'static', 'inactive', 'privateurls'];
-const PRIVATE_PATH = /privateurls\/\S*/gi;
+// Tabbycat puts a participant's key after each of these paths.
+const PRIVATE_PATH_PREFIXES = [
+  'privateurls',
+  'feedback/add',
+  'checkins/submit',
+  'registration/institution',
+  'results/(?:round/\\d+/)?(?:add|adjudicator|speaker)',
+];
+const PRIVATE_PATH = new RegExp(`(?:${PRIVATE_PATH_PREFIXES.join('|')})/\\S*`, 'gi');
 
 function parseWebUrl(text) {
   const hasScheme = SCHEME.test(text);

@@ -47,14 +47,16 @@ test('parsing a reduced address changes nothing', () => {
   );
 });
 
-test('a parsed submission holds a private key in no field', () => {
-  const link = 'https://tab.example/open25/privateurls/k3y9/';
+for (const path of ['privateurls/k3y9/', 'feedback/add/tk3y9/', 'results/round/3/speaker/k3y9/']) {
+  test(`a parsed submission holds the key of ${path} in no field`, () => {
+    const link = `https://tab.example/open25/${path}`;
 
-  const submission = submissionSchema.parse({
-    url: link,
-    tournamentName: link,
-    note: `See ${link} too`,
+    const submission = submissionSchema.parse({
+      url: link,
+      tournamentName: link,
+      note: `See ${link} too`,
+    });
+
+    assert.doesNotMatch(JSON.stringify(submission), /k3y9/);
   });
-
-  assert.doesNotMatch(JSON.stringify(submission), /k3y9/);
-});
+}
