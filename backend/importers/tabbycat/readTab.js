@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { assembleJudges, assembleSpeakers } from './assemble/people.js';
 import { assembleMotionResults } from './assemble/results.js';
 import { assembleRounds } from './assemble/rounds.js';
+import { createTeamKeyLookup } from './assemble/teamKeys.js';
 import { assembleTeams } from './assemble/teams.js';
 import { findTabYear, inferTabFormat, isTabFinished } from './assemble/tournamentFacts.js';
 import { readHomePage, readPublicPages } from './readPages.js';
@@ -58,7 +59,8 @@ export async function readTab(httpClient, address) {
     );
     throw new TabReadError(hasFailure ? 'unreachable' : 'noMotions');
   }
-  const speakers = assembleSpeakers(pages, rounds);
+  const getTeamKey = createTeamKeyLookup(pages, rounds);
+  const speakers = assembleSpeakers(pages, rounds, getTeamKey);
   const date = rounds.find((round) => round.date)?.date ?? null;
   return {
     url: homePage.address.url,
@@ -70,7 +72,7 @@ export async function readTab(httpClient, address) {
     speakerCount:
       pages.speakers.content?.speakerCount ?? pages.participants.content?.speakerCount ?? null,
     rounds: rounds.map(describeRound),
-    teams: assembleTeams(pages, rounds),
+    teams: assembleTeams(pages, rounds, getTeamKey),
     speakers,
     judges: assembleJudges(pages, rounds),
     parts: describeParts(pages, rounds),

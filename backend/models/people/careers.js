@@ -36,7 +36,9 @@ export async function findMeetings(database, personId, otherPersonId) {
   const { rows } = await database.query(
     `SELECT own.id || '-' || entry.sequence AS id, ${TOURNAMENT_FIELDS},
             entry.round_label AS "roundLabel", entry.motion_id AS "motionId",
-            motions.text AS "motionText", own.team = other.team AS "isSameTeam",
+            motions.text AS "motionText",
+            own.team = other.team AND entry.position IS NOT DISTINCT FROM other_entry.position
+              AS "isSameTeam",
             json_build_array(${selectMeetingSide('entry')}, ${selectMeetingSide('other_entry')})
               AS sides
      FROM appearances AS own

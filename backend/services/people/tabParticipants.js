@@ -66,7 +66,7 @@ function createParticipant({ name, institution, institutionCode }, fields) {
 }
 
 function buildDebaters(tab, rounds) {
-  const teamsByName = new Map(tab.teams.map((team) => [team.name, team]));
+  const teamsByKey = new Map(tab.teams.map((team) => [team.key, team]));
   return tab.speakers
     .filter((speaker) => !speaker.isSwing)
     .map((speaker) =>
@@ -75,7 +75,7 @@ function buildDebaters(tab, rounds) {
         team: speaker.team,
         speakerRank: speaker.scores.length > 0 ? speaker.rank : null,
         speakerCount: tab.speakerCount,
-        entries: buildSpeakerEntries(speaker, teamsByName.get(speaker.team)?.rounds ?? [], rounds),
+        entries: buildSpeakerEntries(speaker, teamsByKey.get(speaker.teamKey)?.rounds ?? [], rounds),
       }),
     );
 }

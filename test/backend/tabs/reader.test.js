@@ -81,6 +81,18 @@ describe('reading a tab', () => {
     assert.deepEqual(listTexts(await readLoopbackTab(tournament.url)), listTexts(tournament));
   });
 
+  test('gives no results to two teams that only their shared name identifies', async () => {
+    const tournament = addTournament(site);
+    for (const team of tournament.teams.slice(0, 2)) {
+      Object.assign(team, { name: 'Union A', recordPath: null });
+    }
+
+    const { teams } = await readLoopbackTab(tournament.url);
+
+    const listNames = (items) => items.map(({ name }) => name).sort();
+    assert.deepEqual(listNames(teams), listNames(tournament.teams.slice(2)));
+  });
+
   test('reports a bye that the team tab counts as a win', async () => {
     const tournament = addTournament(site, { format: 'AsiansAustrals', teamCount: 7 });
 

@@ -155,3 +155,28 @@ test('two debaters met in exactly the rounds that put their teams in one room', 
     expectedRounds.map(({ name }) => name),
   );
 });
+
+async function importNamesakeTeams() {
+  const tournament = createTournament();
+  const teams = tournament.rounds[0].debates[0].sides.slice(0, 2).map(({ team }) => team);
+  for (const team of teams) team.name = 'Union A';
+  await importTournament(tournament);
+  const stats = await Promise.all(teams.map((team) => getStats(team.speakers[0].name)));
+  return { tournament, teams, stats };
+}
+
+test('two teams with one name keep their own results', async () => {
+  const { tournament, teams, stats } = await importNamesakeTeams();
+
+  assert.deepEqual(
+    stats.map(({ history }) => history[0].result),
+    teams.map((team) => ['4th', '3rd', '2nd', '1st'][listSides(tournament, team)[0].points]),
+  );
+});
+
+test('speakers of two teams with one name meet as opponents', async () => {
+  const [left, right] = (await importNamesakeTeams()).stats;
+
+  const { items } = await fetchBody(`/people/${left.personId}/meetings/${right.personId}`);
+  assert.equal(items[0].isSameTeam, false);
+});

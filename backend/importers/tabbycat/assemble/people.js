@@ -10,13 +10,14 @@ function createInstitutionLookup({ institutions }) {
 }
 
 /** Speakers come from the speaker tab alone: other pages name people whom it withholds. */
-export function assembleSpeakers(pages, rounds) {
+export function assembleSpeakers(pages, rounds, getTeamKey) {
   const { roundLabels = [], speakers = [] } = pages.speakers.content ?? {};
   const columnRounds = matchRoundColumns(roundLabels, rounds);
   const findInstitution = createInstitutionLookup(pages);
-  return speakers.map(({ name, team, institutionCode, rank, scores }) => ({
+  return speakers.map(({ name, team, teamSiteId, institutionCode, rank, scores }) => ({
     name,
     team,
+    teamKey: getTeamKey(team, teamSiteId),
     ...findInstitution(institutionCode),
     isSwing: isPlaceholderPerson(name) || isSwingTeam(team),
     rank,

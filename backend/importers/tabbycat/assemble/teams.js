@@ -6,10 +6,10 @@ const UNKNOWN_ROOM = { position: null, debateIndex: null, motionIndex: null };
 
 function listResultPageEntries({ sequence, stage, sideLabels, debates }) {
   return debates.flatMap(({ teams, debateIndex, motionIndex }) =>
-    teams.map(({ name, position, resultCode, isBye }) => {
-      if (isBye) return { name, sequence, ...UNKNOWN_ROOM, result: 'bye' };
+    teams.map(({ name, siteId, position, resultCode, isBye }) => {
+      if (isBye) return { name, siteId, sequence, ...UNKNOWN_ROOM, result: 'bye' };
       const result = decodeResult(resultCode, stage, sideLabels.length);
-      return { name, sequence, position, debateIndex, motionIndex, result };
+      return { name, siteId, sequence, position, debateIndex, motionIndex, result };
     }),
   );
 }
@@ -17,8 +17,9 @@ function listResultPageEntries({ sequence, stage, sideLabels, debates }) {
 function listTeamTabEntries({ roundLabels, sideCount, teams }, rounds) {
   return matchRoundColumns(roundLabels, rounds).flatMap((round, columnIndex) => {
     if (!round) return [];
-    return teams.map(({ name, results }) => ({
+    return teams.map(({ name, siteId, results }) => ({
       name,
+      siteId,
       sequence: round.sequence,
       position: results[columnIndex].position,
       debateIndex: null,
@@ -35,27 +36,28 @@ function markByes(entries, total) {
   return entries.map((entry) => (entry.result === 'bye' ? { ...entry, isWin } : entry));
 }
 
-/** Returns every team with a public result or speaker. Results pages take priority over the team tab. */
-export function assembleTeams(pages, rounds) {
+/** Returns every identifiable team on the team tab or with a result. Results pages take priority. */
+export function assembleTeams(pages, rounds, getTeamKey) {
   const teamTab = pages.teams.content ?? { roundLabels: [], teams: [] };
-  const totalsByName = new Map(teamTab.teams.map(({ name, total }) => [name, total]));
   const entries = [
     ...listTeamTabEntries(teamTab, rounds),
     ...rounds.flatMap(listResultPageEntries),
   ].filter(({ result }) => result);
-  const names = [
-    ...totalsByName.keys(),
-    ...(pages.speakers.content?.speakers ?? []).map(({ team }) => team),
-    ...entries.map(({ name }) => name),
-  ];
-  const entriesByTeam = new Map(Array.from(new Set(names), (name) => [name, new Map()]));
-  for (const { name, ...entry } of entries) entriesByTeam.get(name).set(entry.sequence, entry);
 
-  return Array.from(entriesByTeam, ([name, entriesBySequence]) => {
-    const total = totalsByName.get(name) ?? null;
+  const teamsByKey = new Map();
+  for (const { name, siteId, total = null } of [...teamTab.teams, ...entries]) {
+    const key = getTeamKey(name, siteId);
+    if (!teamsByKey.has(key)) teamsByKey.set(key, { name, total, entriesBySequence: new Map() });
+  }
+  for (const { name, siteId, ...entry } of entries) {
+    teamsByKey.get(getTeamKey(name, siteId)).entriesBySequence.set(entry.sequence, entry);
+  }
+  teamsByKey.delete(null);
+
+  return Array.from(teamsByKey, ([key, { name, total, entriesBySequence }]) => {
     const teamEntries = [...entriesBySequence.values()].sort(
       (left, right) => left.sequence - right.sequence,
     );
-    return { name, isSwing: isSwingTeam(name), total, rounds: markByes(teamEntries, total) };
+    return { key, name, isSwing: isSwingTeam(name), total, rounds: markByes(teamEntries, total) };
   });
 }

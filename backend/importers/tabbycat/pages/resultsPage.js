@@ -5,6 +5,7 @@ import {
   parseTables,
   readName,
   readResultCode,
+  readTeamSiteId,
   requireColumn,
   sortByContent,
 } from './tables.js';
@@ -52,6 +53,7 @@ function readTeams(row, sideColumns) {
   return sideColumns
     .map(({ index, label }, sideIndex) => ({
       name: readName(row[index]),
+      siteId: readTeamSiteId(row[index]),
       position: positions && !UNCONFIRMED_SIDE_LABEL.test(label) ? positions[sideIndex] : null,
       resultCode: readResultCode(row[index]),
       isBye: row[index].subtext === 'Bye',

@@ -5,6 +5,7 @@ import {
   readName,
   readNumber,
   readResultCode,
+  readTeamSiteId,
   requireColumn,
   sortByContent,
 } from './tables.js';
@@ -26,6 +27,7 @@ export function parseSpeakerTab(html) {
   const speakers = table.data.map((row) => ({
     name: readName(row[nameColumn]),
     team: readName(row[teamColumn]),
+    teamSiteId: readTeamSiteId(row[teamColumn]),
     institutionCode: readName(row[institutionColumn]),
     rank: Math.trunc(readNumber(row[rankColumn])) || null,
     scores: roundColumns.map(({ index }) => readNumber(row[index])),
@@ -53,6 +55,7 @@ export function parseTeamTab(html) {
   const roundColumns = findLabelledColumns(table);
   const teams = table.data.map((row) => ({
     name: readName(row[teamColumn]),
+    siteId: readTeamSiteId(row[teamColumn]),
     total: readNumber(row[totalColumn]),
     results: roundColumns.map(({ index }) => ({
       resultCode: readResultCode(row[index]),

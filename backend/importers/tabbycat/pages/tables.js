@@ -23,6 +23,7 @@ const CHARACTERS_BY_ESCAPE = {
   '&#39;': "'",
 };
 const WITHHELD_TEXT = /^(?:—?|(?:<em>)?(?:redacted|anonymous)(?:<\/em>)?)$/i;
+const TEAM_RECORD_PATH = /\/participants\/team\/(\d{1,10})\//;
 
 const htmlSchema = z.coerce.string().max(MAX_CELL_HTML_LENGTH).nullish();
 const popoverSchema = z.object({
@@ -76,6 +77,12 @@ export function decodeCellHtml(html) {
 export function readName(cell) {
   const name = decodeCellHtml(cell?.text);
   return WITHHELD_TEXT.test(name) || name.length > MAX_NAME_LENGTH ? null : name;
+}
+
+/** Returns the site's id of the team in `cell`, or null when the cell has no link to its record. */
+export function readTeamSiteId(cell) {
+  const matches = cell.popover?.content.map(({ link }) => link?.match(TEAM_RECORD_PATH));
+  return matches?.find(Boolean)?.[1] ?? null;
 }
 
 /** Returns the number shown in `cell`, such as 9 for the tied rank "9=", or null. */

@@ -32,6 +32,7 @@ function enterTeams({ slug, circuit, teamCount, teamSize, skillBonus }) {
     const institution = circuit[index % circuit.length];
     const speakers = squads[index % circuit.length].splice(0, teamSize);
     return {
+      recordPath: `/${slug}/participants/team/${index + 1}/`,
       name: `${institution.code} ${Math.floor(index / circuit.length) + 1}`,
       institution,
       speakers: speakers.map(({ name, skill }) => ({ name, skill: skill + skillBonus })),

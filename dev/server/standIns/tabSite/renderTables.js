@@ -15,7 +15,8 @@ function renderName({ name, isRedacted }) {
 // As in older releases, the popover names even a redacted speaker.
 function createTeamCell(team) {
   const speakerNames = escapeHtml(team.speakers.map(({ name }) => name).join(', '));
-  return { ...createCell(team.name), popover: { content: [{ text: speakerNames }] } };
+  const content = [{ text: speakerNames }, { text: 'View Record', link: team.recordPath }];
+  return { ...createCell(team.name), popover: { content } };
 }
 
 function renderTablePage(tournament, title, head, data) {
