@@ -11,13 +11,14 @@ CREATE TABLE tabs (
   tournament_id bigint REFERENCES tournaments ON DELETE SET NULL,
   -- A hash of each page as an operator or moderator last saw it.
   reviewed_digests jsonb NOT NULL DEFAULT '{}',
-  -- True from an approval until the tab's people have been read and stored.
-  needs_people boolean NOT NULL DEFAULT false,
+  -- Set from an approval until the tab's people are stored. Attempts stop once it has passed.
+  people_deadline timestamptz,
   watch_until timestamptz,
   next_read_at timestamptz,
   -- Set while a job reads the tab. Once it has passed, that job is presumed dead.
   lease_expires_at timestamptz,
-  failing_since timestamptz
+  -- The first failed read since the tab was last submitted or approved.
+  first_failed_at timestamptz
 );
 CREATE INDEX tabs_next_read_at_index ON tabs (next_read_at) WHERE next_read_at IS NOT NULL;
 

@@ -1,36 +1,37 @@
 /** Makes the tab due now, unless it already has a preview. */
 export async function scheduleImmediateRead(client, tabId) {
   await client.query(
-    `UPDATE tabs SET next_read_at = now(), failing_since = NULL
+    `UPDATE tabs SET next_read_at = now(), first_failed_at = NULL
      WHERE id = $1 AND NOT EXISTS (SELECT FROM tab_previews WHERE tab_id = $1)`,
     [tabId],
   );
 }
 
-/** Makes the tab due in a day while it is imported and watched, and otherwise never. */
+/** Makes the tab due in a day while it is imported, and watched or awaiting its people. */
 export async function scheduleDailyRead(client, tabId) {
   await client.query(
-    `UPDATE tabs SET failing_since = NULL, next_read_at = CASE
-       WHEN source_id IS NOT NULL AND watch_until > now() THEN now() + interval '1 day' END
+    `UPDATE tabs SET next_read_at = CASE
+       WHEN source_id IS NOT NULL AND greatest(watch_until, people_deadline) > now()
+       THEN now() + interval '1 day' END
      WHERE id = $1`,
     [tabId],
   );
 }
 
 export async function cancelRead(client, tabId) {
-  await client.query('UPDATE tabs SET next_read_at = NULL, failing_since = NULL WHERE id = $1', [
+  await client.query('UPDATE tabs SET next_read_at = NULL, first_failed_at = NULL WHERE id = $1', [
     tabId,
   ]);
 }
 
-/** Backs off from one minute to two hours. Returns false once the tab has failed for a day. */
+/** Backs off from one minute to two hours. Returns false from a day after the first failure. */
 export async function scheduleRetry(client, tabId) {
   const { rowCount } = await client.query(
     `UPDATE tabs
-     SET failing_since = coalesce(failing_since, now()),
+     SET first_failed_at = coalesce(first_failed_at, now()),
        next_read_at = now()
-         + least(greatest(now() - failing_since, interval '1 minute'), interval '2 hours')
-     WHERE id = $1 AND (failing_since IS NULL OR failing_since > now() - interval '1 day')`,
+         + least(greatest(now() - first_failed_at, interval '1 minute'), interval '2 hours')
+     WHERE id = $1 AND (first_failed_at IS NULL OR first_failed_at > now() - interval '1 day')`,
     [tabId],
   );
   return rowCount > 0;
@@ -45,7 +46,7 @@ export async function leaseDueTab(client, { leaseSeconds, maxLeaseCount }) {
        AND id = (
          SELECT id FROM tabs
          WHERE next_read_at <= now() AND (lease_expires_at IS NULL OR lease_expires_at <= now())
-         ORDER BY failing_since IS NOT NULL, next_read_at
+         ORDER BY first_failed_at IS NOT NULL, next_read_at
          LIMIT 1
        )
      RETURNING id, url`,

@@ -6,7 +6,7 @@ const SELECT_SUBMISSIONS = `
     CASE
       WHEN status <> 'Pending' THEN NULL
       WHEN tab_previews.id IS NOT NULL THEN 'review'
-      WHEN failing_since IS NULL THEN 'reading'
+      WHEN first_failed_at IS NULL THEN 'reading'
       ELSE 'retrying'
     END AS stage
   FROM submissions

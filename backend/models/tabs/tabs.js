@@ -1,7 +1,7 @@
 const TAB_FIELDS = `id, url, source_id IS NOT NULL AS "isImported",
   (SELECT name FROM sources WHERE sources.id = source_id) AS "sourceName",
-  tournament_id AS "tournamentId", reviewed_digests AS "reviewedDigests",
-  needs_people AS "needsPeople"`;
+  source_id AS "sourceId", tournament_id AS "tournamentId", reviewed_digests AS "reviewedDigests",
+  people_deadline IS NOT NULL AS "needsPeople"`;
 
 /** Returns the row of the tab at `address`, which it creates if needed and locks. */
 export async function upsertTab(client, { key, url }) {
@@ -38,22 +38,34 @@ export async function findOtherTabTournamentIds(database, name) {
 export async function markTabImported(
   client,
   tabId,
-  { name, sourceId, tournamentId, needsPeople, watchDays, pageDigests },
+  { name, sourceId, tournamentId, watchDays, pageDigests },
 ) {
   await client.query(
     `UPDATE tabs
-     SET name = $2, source_id = $3, tournament_id = $4, needs_people = $5,
-       watch_until = coalesce(watch_until, now() + make_interval(days => $6)),
-       reviewed_digests = reviewed_digests || $7
+     SET name = $2, source_id = $3, tournament_id = $4,
+       watch_until = coalesce(watch_until, now() + make_interval(days => $5)),
+       reviewed_digests = reviewed_digests || $6
      WHERE id = $1`,
-    [tabId, name, sourceId, tournamentId, needsPeople, watchDays, pageDigests],
+    [tabId, name, sourceId, tournamentId, watchDays, pageDigests],
   );
+}
+
+export async function setPeopleDeadline(client, tabId, dayCount) {
+  await client.query(
+    'UPDATE tabs SET people_deadline = now() + make_interval(days => $2) WHERE id = $1',
+    [tabId, dayCount],
+  );
+}
+
+export async function clearPeopleDeadline(client, tabId) {
+  await client.query('UPDATE tabs SET people_deadline = NULL WHERE id = $1', [tabId]);
 }
 
 /** Records the rejected pages, so that they neither return to review nor have their people stored. */
 export async function markTabRejected(client, tabId, pageDigests) {
   await client.query(
-    'UPDATE tabs SET reviewed_digests = reviewed_digests || $2, needs_people = false WHERE id = $1',
+    `UPDATE tabs SET reviewed_digests = reviewed_digests || $2, people_deadline = NULL
+     WHERE id = $1`,
     [tabId, pageDigests],
   );
 }

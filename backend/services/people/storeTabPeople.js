@@ -18,8 +18,16 @@ function updateAppearance(storedAppearance, participant, parts) {
   return { ...participant, id, personId, institution, institutionCode };
 }
 
+// Two divisions of one tournament can have separate tabs, and neither lists the other's people.
+function selectSourceAppearances(appearances, sourceId) {
+  return appearances.filter((appearance) => appearance.sourceId === sourceId);
+}
+
 /** Deletes what the tab no longer shows. Only a page that was read is evidence of that. */
-async function deleteWithdrawnData(client, { parts, appearances, absentAppearances, entries }) {
+async function deleteWithdrawnData(
+  client,
+  { parts, absentAppearances, appearances = [], entries = [] },
+) {
   const absentJudges = absentAppearances.filter(({ role }) => role === 'Judge');
   const withdrawnIds = await deleteStaleEntries(client, {
     appearanceIds: [...appearances, ...absentJudges].map(({ id }) => id),
@@ -32,6 +40,21 @@ async function deleteWithdrawnData(client, { parts, appearances, absentAppearanc
   await deleteAppearances(
     client,
     redactedAppearances.map(({ id }) => id),
+  );
+}
+
+/** Deletes the stored people whom `tab` no longer names, and stores nothing new from it. */
+export async function deleteUnlistedPeople(client, { tournamentId, sourceId, tab }) {
+  const { unpaired } = await matchStoredAppearances(client, {
+    tournamentId,
+    participants: buildParticipants(tab, { motionIds: {}, includesSpeakers: true }),
+    appearances: await findTournamentAppearances(client, tournamentId),
+  });
+  const absentAppearances = selectSourceAppearances(unpaired.appearances, sourceId);
+  await deleteWithdrawnData(client, { parts: tab.parts, absentAppearances });
+  await refreshPeople(
+    client,
+    absentAppearances.map(({ personId }) => personId),
   );
 }
 
@@ -62,8 +85,7 @@ export async function storeTabPeople(
   await saveAppearances(client, appearances, { tournamentId, sourceId });
   await saveRoundEntries(client, entries);
 
-  // Two divisions of one tournament can have separate tabs, and neither speaks for the other.
-  const absentAppearances = unpaired.appearances.filter((stored) => stored.sourceId === sourceId);
+  const absentAppearances = selectSourceAppearances(unpaired.appearances, sourceId);
   await deleteWithdrawnData(client, { parts: tab.parts, appearances, absentAppearances, entries });
   await refreshPeople(
     client,

@@ -75,7 +75,11 @@ function buildDebaters(tab, rounds) {
         team: speaker.team,
         speakerRank: speaker.scores.length > 0 ? speaker.rank : null,
         speakerCount: tab.speakerCount,
-        entries: buildSpeakerEntries(speaker, teamsByKey.get(speaker.teamKey)?.rounds ?? [], rounds),
+        entries: buildSpeakerEntries(
+          speaker,
+          teamsByKey.get(speaker.teamKey)?.rounds ?? [],
+          rounds,
+        ),
       }),
     );
 }

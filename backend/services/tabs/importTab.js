@@ -1,11 +1,17 @@
 import { parseTabAddress } from '../../../domain/tabs/tabAddress.js';
 import { createMotionRecords } from '../../importers/tabbycat/motionRecords.js';
+import { listFailedPages } from '../../importers/tabbycat/pageReports.js';
 import { lockLibrary } from '../../models/library/libraryVersion.js';
 import { findSourceByName } from '../../models/library/sources.js';
 import { deleteTabPreview } from '../../models/tabs/previews.js';
 import { scheduleDailyRead } from '../../models/tabs/readSchedule.js';
 import { settleSubmissions } from '../../models/tabs/submissions.js';
-import { findOtherTabTournamentIds, markTabImported, upsertTab } from '../../models/tabs/tabs.js';
+import {
+  clearPeopleDeadline,
+  findOtherTabTournamentIds,
+  markTabImported,
+  upsertTab,
+} from '../../models/tabs/tabs.js';
 import { correctTournament } from '../import/correctTournament.js';
 import { importMotions } from '../import/importMotions.js';
 import { storeTabPeople } from '../people/storeTabPeople.js';
@@ -32,7 +38,7 @@ function groupMotionIds(records, placements) {
 export async function publishTabMotions(
   client,
   tab,
-  { sourceName, credit, defaults, corrections = {}, needsPeople = false },
+  { sourceName, credit, defaults, corrections = {} } = {},
 ) {
   const address = parseTabAddress(tab.url);
   await lockLibrary(client);
@@ -58,7 +64,6 @@ export async function publishTabMotions(
     name: tab.name,
     sourceId,
     tournamentId,
-    needsPeople,
     watchDays: tab.isFinished ? null : UNFINISHED_TAB_WATCH_DAYS,
     pageDigests: tab.pageDigests,
   });
@@ -84,11 +89,12 @@ export async function publishTab(client, tab, options) {
     motionIds,
     confirmedLevel: getConfirmedLevel(tournament),
   });
+  if (listFailedPages(tab).length === 0) await clearPeopleDeadline(client, result.tabId);
   return { ...result, ...peopleCounts };
 }
 
 /** Imports a tab from readTab without review, inside the caller's transaction. */
-export async function importTab(client, tab, options = {}) {
+export async function importTab(client, tab, options) {
   const result = await publishTab(client, tab, options);
   await scheduleDailyRead(client, result.tabId);
   return result;

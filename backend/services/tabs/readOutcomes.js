@@ -12,13 +12,9 @@ import {
   settleSubmissions,
 } from '../../models/tabs/submissions.js';
 import { upsertTab } from '../../models/tabs/tabs.js';
+import { deleteUnlistedPeople } from '../people/storeTabPeople.js';
 import { createPreview } from './createPreview.js';
 import { publishTab } from './importTab.js';
-
-async function queueForReview(client, tabId, preview) {
-  await insertPreview(client, tabId, preview);
-  await cancelRead(client, tabId);
-}
 
 /** Returns the row for the address at which `tab` was found, and moves the submissions to it. */
 async function relocateSubmissions(client, storedTab, tab) {
@@ -42,25 +38,25 @@ async function recordSubmittedTab(client, storedTab, tab) {
       status: 'Rejected',
       reason: ALREADY_IMPORTED_MESSAGE,
     });
-  } else if ((await findPendingSubmissions(client, tabId)).length > 0) {
-    await queueForReview(client, tabId, createPreview(tab));
-  } else {
-    await cancelRead(client, tabId);
+    return;
   }
+  const submissions = await findPendingSubmissions(client, tabId);
+  if (submissions.length > 0) await insertPreview(client, tabId, createPreview(tab));
+  await cancelRead(client, tabId);
 }
 
 async function recordImportedTab(client, storedTab, tab) {
-  const changedPages = listChangedPages(tab, storedTab.reviewedDigests);
+  const { id: tabId, tournamentId, sourceId, reviewedDigests, needsPeople } = storedTab;
+  const changedPages = listChangedPages(tab, reviewedDigests);
   if (changedPages.length > 0) {
-    await queueForReview(client, storedTab.id, createPreview(tab, changedPages));
-    return;
+    // A redaction publishes nothing, so it does not wait for the review.
+    await deleteUnlistedPeople(client, { tournamentId, sourceId, tab });
+    await insertPreview(client, tabId, createPreview(tab, changedPages));
+  } else if (needsPeople) {
+    await publishTab(client, tab);
+    if (listFailedPages(tab).length > 0 && (await scheduleRetry(client, tabId))) return;
   }
-  if (storedTab.needsPeople) {
-    const isIncomplete = listFailedPages(tab).length > 0;
-    await publishTab(client, tab, { needsPeople: isIncomplete });
-    if (isIncomplete && (await scheduleRetry(client, storedTab.id))) return;
-  }
-  await scheduleDailyRead(client, storedTab.id);
+  await scheduleDailyRead(client, tabId);
 }
 
 /** Prepares a preview of `tab`, or stores its people if its pages are those that were approved. */

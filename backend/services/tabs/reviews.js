@@ -8,9 +8,11 @@ import { findTournament } from '../../models/library/tournaments.js';
 import { deleteTabPreview, findPreview } from '../../models/tabs/previews.js';
 import { scheduleDailyRead } from '../../models/tabs/readSchedule.js';
 import { findPendingSubmissions, settleSubmissions } from '../../models/tabs/submissions.js';
-import { markTabRejected } from '../../models/tabs/tabs.js';
+import { markTabRejected, setPeopleDeadline } from '../../models/tabs/tabs.js';
 import { getConfirmedLevel, publishTabMotions } from './importTab.js';
 import { requestTabRead } from './readQueue.js';
+
+const PEOPLE_RETRY_DAYS = 30;
 
 async function suggestDetails(database, { tournamentId, content }, submissions) {
   if (tournamentId) {
@@ -76,9 +78,9 @@ export function approveReview(pool, previewId, details) {
           { ...details, name: cleanLine(details.name) },
           suggestedDetails,
         ),
-        needsPeople: true,
       },
     );
+    await setPeopleDeadline(client, preview.tabId, PEOPLE_RETRY_DAYS);
     await requestTabRead(client, preview.tabId);
     return { tournamentId: tournament.id };
   });

@@ -20,6 +20,14 @@ async function submitNewTournament(options) {
   return { tournament, url: tournament.url, ...(await server.prepareReview(tournament.url)) };
 }
 
+async function approveWithFailingPage(path) {
+  const { tournament, url, review } = await submitNewTournament();
+  const restorePage = tournament.replacePage(path, 503);
+  await server.approveReview(review, { level: 'Open' });
+  await server.runJobs();
+  return { url, restorePage };
+}
+
 describe('reviewing a tab', () => {
   test('is for moderators only', async () => {
     const { user, review } = await submitNewTournament();
@@ -146,22 +154,39 @@ describe('reviewing a tab', () => {
 
   for (const path of ['', 'tab/speaker/']) {
     test(`stores the speakers later when path="${path}" fails after approval`, async () => {
-      const { tournament, url, review } = await submitNewTournament();
-      const restorePage = tournament.replacePage(path, 503);
-      await server.approveReview(review, { level: 'Open' });
-      await server.runJobs();
+      const { url, restorePage } = await approveWithFailingPage(path);
       restorePage();
 
       await server.advanceTime(url, '1 minute');
 
       assert.equal((await findImportedTournament(server, url)).speakerCount, 16);
     });
+
+    test(`stores the speakers when path="${path}" recovers days after approval`, async () => {
+      const { url, restorePage } = await approveWithFailingPage(path);
+      await server.advanceTime(url, '3 days');
+      restorePage();
+
+      await server.advanceTime(url, '1 day');
+
+      assert.equal((await findImportedTournament(server, url)).speakerCount, 16);
+    });
   }
+
+  test('stops reading a site that is still down 30 days after approval', async () => {
+    const { url, restorePage } = await approveWithFailingPage('');
+    await server.advanceTime(url, '31 days');
+    restorePage();
+
+    await server.advanceTime(url, '1 day');
+
+    assert.equal((await findImportedTournament(server, url)).speakerCount, 0);
+  });
 });
 
 describe('a tab imported before its final', () => {
-  async function importUnfinishedTab() {
-    const { url, rounds } = addTournament(site);
+  async function importUnfinishedTab(tournament = addTournament(site)) {
+    const { url, rounds } = tournament;
     const releaseFinal = withholdRound(rounds.at(-1));
     await importLoopbackTab(server, url, { level: 'Open' });
     return { url, releaseFinal };
@@ -184,6 +209,37 @@ describe('a tab imported before its final', () => {
     assert.equal((await findImportedTournament(server, url)).motionCount, 4);
     await server.approveReview(await server.findReview(url));
     assert.equal((await findImportedTournament(server, url)).motionCount, 5);
+  });
+
+  for (const [name, getPerson] of [
+    ['Rhoda Speakwell', ({ teams }) => teams[0].speakers[0]],
+    ['Jonah Chairley', ({ rounds }) => rounds[0].debates[0].panel[0].judge],
+  ]) {
+    test(`loses the redacted ${name} at once, even while it awaits review`, async () => {
+      const tournament = addTournament(site);
+      const person = Object.assign(getPerson(tournament), { name });
+      const { url, releaseFinal } = await importUnfinishedTab(tournament);
+      releaseFinal();
+      await server.advanceTime(url, '1 day');
+      assert.deepEqual(await findStoredTexts(server, [name]), [name]);
+      person.isRedacted = true;
+
+      await server.advanceTime(url, '1 day');
+
+      assert.deepEqual(await findStoredTexts(server, [name]), []);
+    });
+  }
+
+  test('neither loses nor gains a record when it changes while pages fail', async () => {
+    const tournament = addTournament(site);
+    const { url, releaseFinal } = await importUnfinishedTab(tournament);
+    const expected = await findImportedTournament(server, url);
+    releaseFinal();
+    for (const path of ['tab/speaker/', 'results/round/1/']) tournament.replacePage(path, 500);
+
+    await server.advanceTime(url, '1 day');
+
+    assert.deepEqual(await findImportedTournament(server, url), expected);
   });
 
   test('does not return with a change that was rejected', async () => {

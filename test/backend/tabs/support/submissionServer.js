@@ -47,7 +47,8 @@ export async function startSubmissionServer(...trustedOrigins) {
     await server.pool.query(
       `UPDATE tabs
        SET next_read_at = next_read_at - $2::interval, watch_until = watch_until - $2::interval,
-         failing_since = failing_since - $2::interval,
+         first_failed_at = first_failed_at - $2::interval,
+         people_deadline = people_deadline - $2::interval,
          lease_expires_at = lease_expires_at - $2::interval
        WHERE url = $1`,
       [url, interval],
