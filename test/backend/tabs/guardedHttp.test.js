@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { createGuardedHttpClient } from '../../../backend/clients/guardedHttp.js';
 import { isPublicAddress, isRequestableUrl } from '../../../backend/clients/httpGuard.js';
-import { createClientTrusting } from '../../support/tabs.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { startLoopbackServer } from './support/loopbackServer.js';
 
@@ -10,9 +10,13 @@ const answerOk = (request, response) => response.end('ok');
 const createRedirect = (location) => (request, response) =>
   response.writeHead(302, { location }).end();
 
+function createClient(trustedOrigin) {
+  return createGuardedHttpClient({}, { isTrustedOrigin: (origin) => origin === trustedOrigin });
+}
+
 async function startTrustedServer(testContext, handleRequest, limits) {
   const server = await startLoopbackServer(testContext, handleRequest);
-  const session = createClientTrusting(server.origin).startSession(limits);
+  const session = createClient(server.origin).startSession(limits);
   return { ...server, fetchRoot: () => session.fetchText(server.origin) };
 }
 
@@ -42,7 +46,7 @@ describe('the guarded client', () => {
   for (const hostname of ['127.0.0.1', 'localhost', '2130706433', '[::ffff:127.0.0.1]']) {
     test(`refuses a loopback server addressed as ${hostname}`, async (testContext) => {
       const server = await startLoopbackServer(testContext, answerOk);
-      const session = createClientTrusting().startSession();
+      const session = createClient().startSession();
 
       for (const scheme of ['http', 'https']) {
         const url = `${scheme}://${hostname}:${new URL(server.origin).port}/`;
@@ -111,7 +115,7 @@ describe('the guarded client', () => {
     const server = await startLoopbackServer(testContext, (request, response) => {
       maxOpenCount = Math.max(maxOpenCount, openResponses.push(response));
     });
-    const client = createClientTrusting(server.origin);
+    const client = createClient(server.origin);
 
     const requests = Array.from({ length: 6 }, () =>
       client.startSession().fetchText(server.origin),

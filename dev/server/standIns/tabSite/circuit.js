@@ -13,6 +13,8 @@ function combineWords(beginnings, endings, separator = '') {
   return beginnings.flatMap((beginning) => endings.map((ending) => beginning + separator + ending));
 }
 
+const FULL_NAMES = combineWords(GIVEN_NAMES, combineWords(NAME_STEMS, FAMILY_NAME_ENDINGS), ' ');
+
 export function pickRandomItems(items, count, seed) {
   return shuffleFirst(items, count, seed).slice(0, count);
 }
@@ -25,9 +27,8 @@ export function generateCircuit({
   judgesPerInstitution,
 }) {
   const getRandomNumber = createRandomGenerator(seed);
-  const allNames = combineWords(GIVEN_NAMES, combineWords(NAME_STEMS, FAMILY_NAME_ENDINGS), ' ');
   const personCount = institutionCount * (debatersPerInstitution + judgesPerInstitution);
-  const people = pickRandomItems(allNames, personCount, seed).map((name) => ({
+  const people = pickRandomItems(FULL_NAMES, personCount, seed).map((name) => ({
     name,
     skill: getRandomNumber() * 2 - 1,
   }));

@@ -10,15 +10,15 @@ const MOTION_ACTIONS = ['ban', 'subsidise', 'nationalise', 'heavily tax', 'licen
 const MOTION_SUBJECTS = `airships allotments arcades bakeries bandstands bookshops canals carnivals
   ferries fireworks funfairs greenhouses lighthouses orchards piers quarries racecourses trams
   vineyards windmills`.split(/\s+/);
+const MOTION_TEXTS = MOTION_ACTIONS.flatMap((action) =>
+  MOTION_SUBJECTS.flatMap((subject, index) =>
+    MOTION_SUBJECTS.slice(index + 1).map((other) => `That we ${action} ${subject} and ${other}`),
+  ),
+);
 
 function generateMotions({ slug, format, roundCount }) {
   const motionsPerRound = format === 'BP' ? 1 : 3;
-  const texts = MOTION_ACTIONS.flatMap((action) =>
-    MOTION_SUBJECTS.flatMap((subject, index) =>
-      MOTION_SUBJECTS.slice(index + 1).map((other) => `That we ${action} ${subject} and ${other}`),
-    ),
-  );
-  const pickedTexts = pickRandomItems(texts, roundCount * motionsPerRound, slug);
+  const pickedTexts = pickRandomItems(MOTION_TEXTS, roundCount * motionsPerRound, slug);
   return Array.from({ length: roundCount }, () =>
     pickedTexts.splice(0, motionsPerRound).map((text) => ({ text })),
   );

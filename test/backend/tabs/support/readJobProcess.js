@@ -1,11 +1,12 @@
-// Runs the queued jobs in a process that a test can kill. Arguments: database URL, trusted origin.
-import { startTestServer } from '../../../support/server.js';
-import { createClientTrusting } from '../../../support/tabs.js';
+// Runs the read job in a process that a test can kill. Arguments: database URL, trusted origin.
+import pg from 'pg';
+import { createGuardedHttpClient } from '../../../../backend/clients/guardedHttp.js';
+import { readDueTab } from '../../../../backend/services/tabs/readDueTab.js';
 
-const [databaseUrl, trustedOrigin] = process.argv.slice(2);
-const server = await startTestServer({
-  environment: { DATABASE_URL: databaseUrl },
-  createClients: () => ({ guardedHttp: createClientTrusting(trustedOrigin) }),
+const [connectionString, trustedOrigin] = process.argv.slice(2);
+const isTrustedOrigin = (origin) => origin === trustedOrigin;
+await readDueTab({
+  pool: new pg.Pool({ connectionString, allowExitOnIdle: true }),
+  clients: { guardedHttp: createGuardedHttpClient({}, { isTrustedOrigin }) },
+  logger: console,
 });
-await server.runJobs();
-await server.close();

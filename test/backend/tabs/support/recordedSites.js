@@ -2,18 +2,6 @@ import { readFileSync } from 'node:fs';
 import { resolveReferencePath } from '../../../support/referenceData.js';
 import { startLoopbackServer } from './loopbackServer.js';
 
-export const PUBLIC_SITE_NAMES = [
-  'australs',
-  'bp',
-  'bp-api-disabled',
-  'bp-limits',
-  'bp-motions-only',
-  'bp-presets-only',
-  'bp-v2.4.7',
-  'two-tournaments',
-  'wsdc',
-];
-
 function readSiteFile(siteName, fileName) {
   return JSON.parse(readFileSync(resolveReferencePath('tab-sites', siteName, fileName), 'utf8'));
 }

@@ -1,12 +1,13 @@
+import { createGuardedHttpClient } from '../../../../backend/clients/guardedHttp.js';
 import { enqueueReadJob } from '../../../../backend/services/tabs/readQueue.js';
 import { createSignedInUser } from '../../../support/accounts.js';
 import { startTestServer } from '../../../support/server.js';
-import { createClientTrusting } from '../../../support/tabs.js';
 
 /** Starts a test server whose jobs may read `trustedOrigins`, with the steps of a submission. */
 export async function startSubmissionServer(...trustedOrigins) {
+  const isTrustedOrigin = (origin) => trustedOrigins.includes(origin);
   const server = await startTestServer({
-    createClients: () => ({ guardedHttp: createClientTrusting(...trustedOrigins) }),
+    createClients: () => ({ guardedHttp: createGuardedHttpClient({}, { isTrustedOrigin }) }),
   });
   const moderator = await createSignedInUser(server, { isModerator: true });
   const requestAsModerator = (method, path, body) =>
@@ -59,6 +60,7 @@ export async function startSubmissionServer(...trustedOrigins) {
 
   return {
     ...server,
+    trustOrigin: (origin) => trustedOrigins.push(origin),
     submitTab,
     listSubmissions,
     findReview,
