@@ -16,9 +16,9 @@ const FACTS_BY_SITE_NAME = {
   'bp-limits': { year: 2025, isFinished: false },
   'bp-motions-only': { year: 2023, isFinished: false },
   'bp-presets-only': { year: null, isFinished: true },
-  'bp-v2.4.7': { year: 2020 },
-  'two-tournaments': {},
-  wsdc: { year: 2024 },
+  'bp-v2.4.7': { year: 2020, isFinished: true },
+  'two-tournaments': { isFinished: true },
+  wsdc: { year: 2024, isFinished: true },
 };
 
 describe('reading a recorded Tabbycat site', NEEDS_REFERENCE_DATA, () => {

@@ -61,10 +61,17 @@ export function requireColumn(table, key) {
   return index;
 }
 
+// Up to 2.6 a title is its key in title case: "Og" for "OG", and "Adjudicators" for a built-in key.
+function isLabelledColumn({ key, title, tooltip }) {
+  if (!key || !title || tooltip) return false;
+  const isLowerCaseKey = key === key.toLowerCase();
+  return isLowerCaseKey ? key === title : key.toLowerCase() === title.toLowerCase();
+}
+
 /** Returns the { index, label } of round and side columns, which alone have just a title as key. */
 export function findLabelledColumns(table) {
-  return table.head.flatMap(({ key, title, tooltip }, index) =>
-    key && key === title && !tooltip ? [{ index, label: decodeCellHtml(key) }] : [],
+  return table.head.flatMap((column, index) =>
+    isLabelledColumn(column) ? [{ index, label: decodeCellHtml(column.key) }] : [],
   );
 }
 

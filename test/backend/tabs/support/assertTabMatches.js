@@ -59,6 +59,22 @@ function assertJudges(judges, expectedJudges) {
   );
 }
 
+// expected.json has no positions or outround results, but every judged room must have them.
+function assertJudgedRoomsHaveTeams({ format, teams, judges }) {
+  const getRoomKey = ({ sequence, debateIndex }) => `round ${sequence}, room ${debateIndex}`;
+  const teamEntries = teams.flatMap(({ rounds }) => rounds);
+  const expectedPositions =
+    format === 'BP' ? ['CG', 'CO', 'OG', 'OO'] : ['Government', 'Opposition'];
+  for (const roomKey of new Set(judges.flatMap(({ rounds }) => rounds.map(getRoomKey)))) {
+    const roomEntries = teamEntries.filter((entry) => getRoomKey(entry) === roomKey);
+    assert.deepEqual(
+      roomEntries.map(({ position }) => position).sort(),
+      expectedPositions,
+      roomKey,
+    );
+  }
+}
+
 /** Asserts that `tab`, from readTab, equals the `expected` tournament of a recorded site. */
 export function assertTabMatches(tab, expected) {
   assert.deepEqual([tab.name, tab.format], [expected.name, expected.format]);
@@ -66,4 +82,5 @@ export function assertTabMatches(tab, expected) {
   assertSpeakers(tab.speakers, expected.speakers);
   assertTeams(tab.teams, expected.teams);
   assertJudges(tab.judges, expected.adjudicators);
+  assertJudgedRoomsHaveTeams(tab);
 }
