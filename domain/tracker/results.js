@@ -26,7 +26,11 @@ export function isLoss({ result }) {
   return [RESULTS.third, RESULTS.fourth, RESULTS.loss].includes(result);
 }
 
+export function isFinal(roundLabel) {
+  return roundLabel.endsWith(' Final');
+}
+
 /** Tabs record the winner of a final as advancing from it. */
 export function isFinalWin({ result, roundLabel }) {
-  return result === RESULTS.advanced && roundLabel.endsWith(' Final');
+  return result === RESULTS.advanced && isFinal(roundLabel);
 }

@@ -1,7 +1,12 @@
 import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { createNameKey } from '../../../domain/tracker/names.js';
-import { RESULTS } from '../../../domain/tracker/results.js';
+import { isFinal, RESULTS } from '../../../domain/tracker/results.js';
 import { groupItems } from '../import/merge/multimap.js';
+
+function countAdvancingTeams({ teams }, roundSequence) {
+  const isAdvance = ({ sequence, result }) => sequence === roundSequence && result === 'advanced';
+  return teams.filter(({ rounds }) => rounds.some(isAdvance)).length;
+}
 
 function listRounds(tab, motionIds) {
   const scoredSequences = new Set(
@@ -12,6 +17,7 @@ function listRounds(tab, motionIds) {
     label: parseRoundLabel(name).label,
     isOutround: stage === 'elimination',
     hasScores: scoredSequences.has(sequence),
+    advancingTeamCount: countAdvancingTeams(tab, sequence),
     motionIds: motionIds[sequence] ?? [],
   }));
 }
@@ -33,6 +39,12 @@ function createEntry(round, debate, fields) {
   };
 }
 
+function getTeamResult(round, debate) {
+  // Early releases advance two teams from a BP final too, and so do not say which of them won.
+  const isWinnerUnknown = isFinal(round.label) && round.advancingTeamCount > 1;
+  return isWinnerUnknown && debate?.result === 'advanced' ? null : RESULTS[debate?.result];
+}
+
 function buildSpeakerEntries(speaker, teamDebates, rounds) {
   // Outrounds have no scores to show who spoke, so only a member who never spoke is ruled out.
   const isReserve = speaker.scores.length === 0 && rounds.some(({ hasScores }) => hasScores);
@@ -45,7 +57,7 @@ function buildSpeakerEntries(speaker, teamDebates, rounds) {
     return createEntry(round, debate, {
       role: 'Speaker',
       position: debate?.position,
-      result: RESULTS[debate?.result],
+      result: getTeamResult(round, debate),
       isByeWin: isBye && Boolean(debate.isWin),
       // Some tabs award an average score for a bye, which is not a speech.
       speaks: isBye ? null : speech?.score,

@@ -156,6 +156,16 @@ test('two debaters met in exactly the rounds that put their teams in one room', 
   );
 });
 
+test('a final from which two teams advance is reached but not won', async () => {
+  const tournament = createTournament();
+  const finalRound = Object.assign(tournament.rounds.at(-1), { minAdvancingPoints: 2 });
+  enterSpeaker(finalRound.debates[0].sides.find(({ points }) => points === 2).team, NAME);
+  await importTournament(tournament);
+
+  const { roundLabel, result } = (await getStats(NAME)).history.at(-1);
+  assert.deepEqual([roundLabel, result], ['Grand Final', '']);
+});
+
 async function importNamesakeTeams() {
   const tournament = createTournament();
   const teams = tournament.rounds[0].debates[0].sides.slice(0, 2).map(({ team }) => team);
