@@ -31,7 +31,7 @@ function printTabResult(tab, result) {
   const failedPages = listFailedPages(tab);
   const notes = [
     `${formatCount(result.speakerCount)} speakers and ${formatCount(result.judgeCount)} judges stored.`,
-    describeSpeakerPolicy(getConfirmedLevel(result.tournament)),
+    tab.speakers.length > 0 && describeSpeakerPolicy(getConfirmedLevel(result.tournament)),
     failedPages.length > 0 &&
       `These pages failed, so import again later: ${failedPages.join(', ')}.`,
     !tab.isFinished && 'The tab does not show its final yet.',

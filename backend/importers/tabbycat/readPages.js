@@ -65,5 +65,10 @@ export async function readPublicPages(session, { address, linkedPaths }) {
       }),
     ),
   );
-  return { ...pages, results: Object.fromEntries(resultEntries) };
+  const results = Object.fromEntries(resultEntries);
+  // The results page of a round that has not been held answers 500.
+  for (const { sequence, isCompleted } of pages.rounds.content ?? []) {
+    if (!isCompleted && results[sequence]?.status === 'failed') results[sequence] = CLOSED_PAGE;
+  }
+  return { ...pages, results };
 }

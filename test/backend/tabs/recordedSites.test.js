@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, test } from 'node:test';
+import { listFailedPages } from '../../../backend/importers/tabbycat/pageReports.js';
 import { NEEDS_REFERENCE_DATA } from '../../support/referenceData.js';
 import { readLoopbackTab } from '../../support/tabs.js';
 import { assertProfilesMatch } from './support/assertProfilesMatch.js';
@@ -32,6 +33,7 @@ describe('reading a recorded Tabbycat site', NEEDS_REFERENCE_DATA, () => {
 
         assertTabMatches(tab, expected);
         assert.deepEqual(tab, { ...tab, ...facts });
+        assert.deepEqual(listFailedPages(tab), []);
       }
       assert.deepEqual(site.unrecordedPaths, []);
     });
