@@ -1,5 +1,4 @@
 import { Router } from 'express';
-import { PAGE_SIZE } from '../../domain/catalogue/limits.js';
 import {
   approvalSchema,
   pageQuerySchema,
@@ -10,13 +9,12 @@ import { requireModerator, requireUser } from '../middleware/authentication.js';
 import { parseInput, parseJsonBody, parseNumericId } from '../middleware/input.js';
 import { findPreviewSummaries } from '../models/tabs/previews.js';
 import { findUserSubmissions } from '../models/tabs/submissions.js';
+import { loadPage } from '../services/loadPage.js';
 import { approveReview, getReview, rejectReview } from '../services/tabs/reviews.js';
 import { submitTab } from '../services/tabs/submitTab.js';
 
-async function loadRequestedPage(request, findItems) {
-  const { page } = parseInput(pageQuerySchema, request.query);
-  const { items, total } = await findItems({ limit: PAGE_SIZE, offset: (page - 1) * PAGE_SIZE });
-  return { items, total, page, size: PAGE_SIZE };
+function loadRequestedPage(request, findItems) {
+  return loadPage(parseInput(pageQuerySchema, request.query).page, findItems);
 }
 
 function parseReviewId(request) {

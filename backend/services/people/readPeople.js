@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../errors/apiError.js';
 import { findCareer, findMeetings } from '../../models/people/careers.js';
 import { resolvePersonId } from '../../models/people/people.js';
 import { findNamesakes, findPeopleByName, findPerson } from '../../models/people/personSearch.js';
-import { loadPage } from './loadPage.js';
+import { loadPage } from '../loadPage.js';
 
 export function searchPeople(database, { q, role, page = 1 }) {
   const terms = parseNameQuery(q);

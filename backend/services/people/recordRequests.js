@@ -8,8 +8,8 @@ import {
   findRecordRequests,
   insertRecordRequest,
 } from '../../models/people/recordRequests.js';
+import { loadPage } from '../loadPage.js';
 import { consumeRateLimit } from '../rateLimits.js';
-import { loadPage } from './loadPage.js';
 import { getPerson } from './readPeople.js';
 import { refreshPeople } from './refreshPeople.js';
 import { removePerson } from './removals.js';

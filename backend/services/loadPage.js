@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../../domain/catalogue/limits.js';
+import { PAGE_SIZE } from '../../domain/catalogue/limits.js';
 
 /** Returns the API's page `page`. `findRows({ limit, offset })` resolves to { items, total }. */
 export async function loadPage(page, findRows) {
