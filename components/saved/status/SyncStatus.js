@@ -18,7 +18,7 @@ export default function SyncStatus() {
   if (!userId) {
     const action = { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
     if (expiredUserId) {
-      const message = "You've been signed out. These lists will sync when you sign in again.";
+      const message = 'These lists will sync when you sign in again.';
       return <Banner tone="gold" icon="cloud-offline-outline" message={message} action={action} />;
     }
     if (lists.length === 0) return null;

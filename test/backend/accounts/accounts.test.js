@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { findCredentials } from '../../../backend/models/accounts/users.js';
 import { enqueueJob } from '../../../backend/models/jobQueue.js';
@@ -196,6 +197,19 @@ describe('confidentiality', () => {
 });
 
 describe('sessions', () => {
+  const hashToken = (token) => createHash('sha256').update(token).digest('hex');
+
+  test("a token's hash revokes it", async () => {
+    const { token } = await createSignedInUser(server);
+    await server.request('POST', '/auth/revoke', { body: { tokenHash: hashToken(token) } });
+    assert.equal((await server.getUser(token)).status, 401);
+  });
+
+  test("a token's hash does not authenticate", async () => {
+    const { token } = await createSignedInUser(server);
+    assert.equal((await server.getUser(hashToken(token))).status, 401);
+  });
+
   test('a missing or unknown token answers 401', async () => {
     assert.equal((await server.getUser()).status, 401);
     assert.equal((await server.getUser('unknown')).status, 401);

@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';
 import {
   createList,
+  expectListedMotions,
   fetchServerMotionIds,
   getButton,
   getListCard,
@@ -11,12 +12,11 @@ import {
 } from './listPages.js';
 
 async function loadAndDisconnect(page, backend) {
-  await page.goto(backend.url);
-  await getButton(page, 'Save to list').first().waitFor();
-  await openTab(page, 'Saved');
+  await page.goto(`${backend.url}/saved`);
   await page.getByText('Synced with your account').waitFor();
-  await page.context().setOffline(true);
   await openTab(page, 'Motions');
+  await page.getByTestId('motion-card').first().waitFor();
+  await page.context().setOffline(true);
 }
 
 async function openList(page, name) {
@@ -57,20 +57,23 @@ test('two browsers edit one account offline, reconnect and agree', async ({
   await otherPage.close();
 });
 
-test("two tabs of one browser keep each other's additions", async ({ page, context }) => {
+test("two tabs of one browser keep each other's edits to a list", async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { list } = await signInWithList(page, backend, { motionIds: ['1', '2', '3'] });
   const otherTab = await context.newPage();
-  await Promise.all([page.goto('/saved'), otherTab.goto('/')]);
-  await createList(page, 'Week 1');
-  await openTab(page, 'Motions');
-  await getButton(page, 'Save to list').nth(0).click();
-  await getButton(otherTab, 'Save to list').nth(1).click();
-  await Promise.all(
-    [page, otherTab].map((tab) => tab.getByRole('checkbox', { name: 'Week 1' }).click()),
-  );
-
-  await expect(getButton(otherTab, 'Saved to list')).toHaveCount(2);
-  await page.reload();
-  await expect(getButton(page, 'Saved to list')).toHaveCount(2);
+  for (const tab of [page, otherTab]) {
+    await tab.goto(`/saved/${list.id}`);
+    await expectListedMotions(tab, ['1', '2', '3']);
+  }
+  await context.setOffline(true);
+  await Promise.all([
+    getButton(page, 'Remove from list').first().click(),
+    getButton(otherTab, 'Remove from list').last().click(),
+  ]);
+  for (const tab of [page, otherTab]) await expectListedMotions(tab, ['2']);
 });
 
 test('a full IndexedDB is reported, and Retry stores the change once there is room', async ({
