@@ -19,8 +19,8 @@ export function enterSpeaker(team, name, code = 'Testford') {
   team.institution = { code };
 }
 
-/** Starts a server and a tab site for one test file. Each test begins without any people. */
-export async function startTrackerFixture(serverOptions) {
+/** Starts a server and a tab site. Each test begins without any people. */
+async function startTrackerFixture(serverOptions) {
   const server = await startTestServer(serverOptions);
   const site = await startTabSite();
   const subscriber = await createSubscriber(server);
@@ -80,3 +80,7 @@ export async function startTrackerFixture(serverOptions) {
     failPage,
   };
 }
+
+export const trackerFixture = await startTrackerFixture({
+  environment: { TRACKER_HIDDEN_PLATFORMS: 'ios' },
+});

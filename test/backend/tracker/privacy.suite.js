@@ -4,7 +4,7 @@ import { runInTransaction } from '../../../backend/models/database.js';
 import { correctTournament } from '../../../backend/services/import/correctTournament.js';
 import { removeSource } from '../../../backend/services/import/removeSource.js';
 import { createSignedInUser } from '../../support/accounts.js';
-import { enterSpeaker, startTrackerFixture } from './support/trackerFixture.js';
+import { enterSpeaker, trackerFixture } from './support/trackerFixture.js';
 
 const NAME = 'Odile Quarrington';
 const {
@@ -15,7 +15,7 @@ const {
   createTournament,
   importTournament,
   importSpeaker,
-} = await startTrackerFixture();
+} = trackerFixture;
 const { token } = await createSignedInUser(server, { isModerator: true });
 
 async function assertNameIsNotStored() {

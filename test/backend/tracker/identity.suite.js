@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { runInTransaction } from '../../../backend/models/database.js';
 import { mergePeople, splitPerson } from '../../../backend/services/people/editPeople.js';
 import { runCli } from '../../support/processes.js';
-import { enterSpeaker, startTrackerFixture } from './support/trackerFixture.js';
+import { enterSpeaker, trackerFixture } from './support/trackerFixture.js';
 
 const NAME = 'Odile Quarrington';
 const {
@@ -15,7 +15,7 @@ const {
   importTournament,
   importSpeaker,
   failPage,
-} = await startTrackerFixture();
+} = trackerFixture;
 
 async function runAdminCommand(...commandArguments) {
   const { exitCode, stdout, stderr } = await runCli(server.settings.DATABASE_URL, [

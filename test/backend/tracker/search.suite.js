@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createSignedInUser } from '../../support/accounts.js';
-import { enterSpeaker, startTrackerFixture } from './support/trackerFixture.js';
+import { enterSpeaker, trackerFixture } from './support/trackerFixture.js';
 
 const PATHS = ['/people?q=jo', '/people/1/stats', '/people/1/meetings/2'];
 const { server, subscriber, fetchBody, searchPeople, createTournament, importTournament } =
-  await startTrackerFixture({ environment: { TRACKER_HIDDEN_PLATFORMS: 'ios' } });
+  trackerFixture;
 
 async function importNames(names, teamCount) {
   const tournament = createTournament({ teamCount });

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { enterSpeaker, listSides, startTrackerFixture } from './support/trackerFixture.js';
+import { enterSpeaker, listSides, trackerFixture } from './support/trackerFixture.js';
 
 const NAME = 'Odile Quarrington';
-const { server, fetchBody, getStats, createTournament, importTournament } =
-  await startTrackerFixture();
+const { server, fetchBody, getStats, createTournament, importTournament } = trackerFixture;
 
 function setScores(tournament, team, scores) {
   const sides = listSides(tournament, team).filter(Boolean);
