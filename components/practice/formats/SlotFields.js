@@ -55,7 +55,6 @@ export default function SlotFields({ form, sides, children }) {
       )}
       {children}
       <Section title="Side">
-        {' '}
         <WrapRow role="radiogroup" aria-label="Side">
           {sides.map((side) => (
             <Chip
@@ -67,7 +66,7 @@ export default function SlotFields({ form, sides, children }) {
             />
           ))}
         </WrapRow>
-      </Section>{' '}
+      </Section>
     </>
   );
 }
