@@ -46,6 +46,6 @@ export function applyAction(round, action, now) {
   if (UNDOABLE_ACTIONS.includes(action) && nextRound !== currentRound) {
     return pushUndoEntry(currentRound, nextRound, action, now);
   }
-  // An undo can restore a slot whose grace period has ended since.
+  // An undo can restore a point of information that has ended since.
   return advanceRound(nextRound, now).round;
 }

@@ -1,4 +1,4 @@
-import { getElapsedMs } from './round.js';
+import { getCurrentPeriod, getElapsedMs } from './round.js';
 import { stopClock } from './transitions.js';
 
 const UNDO_WINDOW_MS = 60_000;
@@ -31,14 +31,17 @@ export function getUndoableAction(round) {
 /**
  * Within UNDO_WINDOW_MS the speaker is assumed to have continued, so the time since the action
  * counts. After it, the slot is restored paused, with the time that it had at the action.
+ * A slot that is restored in overtime is held, or it could advance again at once.
  */
 export function undoLastAction(round, now) {
   const entry = round.undoStack.at(-1);
   if (!entry) return round;
-  const restoredRound = { ...round, ...entry.snapshot };
+  const snapshotRound = { ...round, ...entry.snapshot };
   const isRecent = now - entry.time <= UNDO_WINDOW_MS;
+  const restoredRound = isRecent ? snapshotRound : stopClock(snapshotRound, entry.time);
+  const isInOvertime = getCurrentPeriod(restoredRound, now) === 'overtime';
   return setUndoStack(
-    isRecent ? restoredRound : stopClock(restoredRound, entry.time),
+    { ...restoredRound, isHeld: restoredRound.isHeld || isInOvertime },
     round.undoStack.slice(0, -1),
     now,
   );

@@ -161,6 +161,13 @@ describe('undo', () => {
       assert.deepEqual(readClock(round, 505), ['Leader of the Opposition', 105, 'Running']);
     });
   }
+  test('an undo returns to a slot whose grace period has ended since', () => {
+    const round = runRound([
+      [430, 'next'],
+      [440, 'undo'],
+    ]);
+    assert.deepEqual(readClock(round, 440), ['Prime Minister', 440, 'Running']);
+  });
   test('a late undo restores the slot paused at the time of the action', () => {
     const round = runRound([
       [100, 'reset'],
