@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
-import { isRoundActive } from '../domain/timer/round.js';
+import { isClockRunning, isRoundActive } from '../domain/timer/round.js';
 import useRoundLifecycle from '../hooks/practice/useRoundLifecycle';
 import useRoundSignals from '../hooks/practice/useRoundSignals';
 import useScreenWakeLock from '../hooks/practice/useScreenWakeLock';
+import useTickWatchdog from '../hooks/practice/useTickWatchdog';
 import { createRoundStore } from '../services/practice/roundStore';
 import createRequiredContext from './createRequiredContext';
 import { useShowSnackbar } from './SnackbarContext';
@@ -28,8 +29,13 @@ export function PracticeProvider({ children }) {
   const isActive = useSyncExternalStore(store.subscribe, () =>
     isRoundActive(store.getSnapshot().round),
   );
+  const isTiming = useSyncExternalStore(store.subscribe, () => {
+    const { round } = store.getSnapshot();
+    return round !== null && isClockRunning(round);
+  });
   useRoundLifecycle(store, isActive);
   useRoundSignals(store, isActive);
-  useScreenWakeLock(store);
+  useTickWatchdog(store, isTiming);
+  useScreenWakeLock(isTiming);
   return <PracticeContext value={store}>{children}</PracticeContext>;
 }

@@ -15,6 +15,10 @@ function createSlotResult({ name, side, seconds }, { usedMs, outcome }) {
   };
 }
 
+export function hasUsedTime(round) {
+  return round.results.some(({ usedMs }) => floorToSeconds(usedMs) > 0);
+}
+
 /** Returns what is kept of a finished round. `prepResult` is null for a round without prep. */
 export function createRoundSummary(round) {
   const { id, startedAt, format, formatName, motion, side, slots } = round;

@@ -1,7 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { isClockRunning } from '../../domain/timer/round.js';
 
 const WAKE_LOCK_TAG = 'practice-timer';
 
@@ -9,12 +8,7 @@ const WAKE_LOCK_TAG = 'practice-timer';
 function ignoreRefusal() {}
 
 /** Keeps the screen on while the clock runs. */
-export default function useScreenWakeLock(store) {
-  const isTiming = useSyncExternalStore(store.subscribe, () => {
-    const { round } = store.getSnapshot();
-    return round !== null && isClockRunning(round);
-  });
-
+export default function useScreenWakeLock(isTiming) {
   useEffect(() => {
     if (!isTiming) return undefined;
     const acquireLock = () => activateKeepAwakeAsync(WAKE_LOCK_TAG).catch(ignoreRefusal);

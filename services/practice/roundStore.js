@@ -2,7 +2,7 @@ import { applyAction } from '../../domain/timer/actions.js';
 import { findDueCue, listCues } from '../../domain/timer/cues.js';
 import { createRound, isClockRunning, isRoundActive } from '../../domain/timer/round.js';
 import { createRoundClock } from '../../domain/timer/roundClock.js';
-import { createRoundSummary } from '../../domain/timer/summary.js';
+import { createRoundSummary, hasUsedTime } from '../../domain/timer/summary.js';
 import { advanceRound, getNextTickDelayMs } from '../../domain/timer/timeline.js';
 import {
   createLocalId,
@@ -38,7 +38,7 @@ export function createRoundStore({ onPastRoundsChange, onWriteError }) {
 
   async function updatePastRounds(previousRound, round) {
     if (previousRound?.id !== round?.id || previousRound.isFinished === round.isFinished) return;
-    await (round.isFinished
+    await (round.isFinished && hasUsedTime(round)
       ? writePastRound(createRoundSummary(round))
       : removePastRound(round.id));
     onPastRoundsChange();
@@ -136,6 +136,7 @@ export function createRoundStore({ onPastRoundsChange, onWriteError }) {
     subscribe: (listener) => addListener(snapshotListeners, listener),
     subscribeToCues: (listener) => addListener(cueListeners, listener),
     loadRound,
+    advanceToNow,
     startRound,
     dispatchAction,
     deleteRound,
