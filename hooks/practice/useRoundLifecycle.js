@@ -6,6 +6,10 @@ import { clearScheduledBells, scheduleBells } from '../../services/practice/bell
 import { blockUpdateReload } from '../../services/serviceWorker';
 import usePracticeSettings from './usePracticeSettings';
 
+// An iOS app that is closed from the app switcher may run no code after the "inactive" event.
+// Notifications are not presented in that state, so no bell rings twice.
+const BELL_SCHEDULING_STATES = ['inactive', 'background'];
+
 /** Restores the stored round, and hands its bells to the system while the app is in the background. */
 export default function useRoundLifecycle(store, isActive) {
   const { settings, isLoaded: areSettingsLoaded } = usePracticeSettings();
@@ -22,12 +26,14 @@ export default function useRoundLifecycle(store, isActive) {
   useEffect(() => {
     if (!isRoundLoaded || !areSettingsLoaded) return undefined;
 
+    let areBellsScheduled = false;
     function applyAppState(appState) {
       // On iOS, timers still run in the "inactive" state, as under Control Centre.
-      const isForeground = appState !== 'background';
-      store.setForeground(isForeground);
-      if (isForeground) clearScheduledBells();
-      else scheduleBells(store.listUpcomingCues(), { isMuted });
+      store.setForeground(appState !== 'background');
+      const needsScheduledBells = BELL_SCHEDULING_STATES.includes(appState);
+      if (!needsScheduledBells) clearScheduledBells();
+      else if (!areBellsScheduled) scheduleBells(store.listUpcomingCues(), { isMuted });
+      areBellsScheduled = needsScheduledBells;
     }
     // A background task can launch the app without bringing it to the foreground.
     applyAppState(AppState.currentState);
