@@ -10,6 +10,7 @@ import {
 import usePracticeSettings from '../../../hooks/practice/usePracticeSettings';
 import { useRoundValue } from '../../../hooks/practice/useRound';
 import useVisibleCue from '../../../hooks/practice/useVisibleCue';
+import { RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import { Card, Icon, Typography } from '../../ui';
 import ClockDigits from '../ClockDigits';
@@ -62,7 +63,14 @@ export default function ClockCard({ round, layout }) {
         },
       ]}
     >
-      {cue && <CueFlash cue={cue} color={colors[foreground]} />}
+      {cue && (
+        <CueFlash
+          cue={cue}
+          color={colors[foreground]}
+          borderWidth={sizes.padding - 2}
+          borderRadius={RADII.hero - 1}
+        />
+      )}
       <View style={styles.lines}>
         <Typography variant={sizes.detail} color="secondary" align="center">
           {describePosition(round)}

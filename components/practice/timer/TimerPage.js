@@ -4,6 +4,7 @@ import createThemedStyles from '../../../styles/createThemedStyles';
 import { CARD_GAP, GUTTER } from '../../../styles/metrics';
 import { Page } from '../../layout';
 import ClockCard from './ClockCard';
+import ClockScrollView from './ClockScrollView';
 import MuteButton from './MuteButton';
 import RoundDetails from './RoundDetails';
 import TimerControls from './TimerControls';
@@ -20,10 +21,9 @@ export default function TimerPage({ round }) {
   if (!layout.isLandscape) {
     return (
       <Page {...pageProps} footer={controls}>
-        <ScrollView contentContainerStyle={styles.content}>
-          {clock}
+        <ClockScrollView round={round} clock={clock} contentContainerStyle={styles.content}>
           {details}
-        </ScrollView>
+        </ClockScrollView>
       </Page>
     );
   }
