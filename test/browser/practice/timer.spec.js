@@ -70,60 +70,6 @@ test('time in the background and between launches counts, and replays no bell', 
   expect(await readSignals(page)).toEqual(NO_SIGNALS);
 });
 
-test('a round keeps running and ringing on another tab', async ({ page }) => {
-  await startRound(page);
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'More' }).click();
-  await advanceSeconds(page, 60);
-  await page
-    .getByRole('button', { name: /Round in progress: Prime Minister, POIs now open/ })
-    .click();
-  await expect(getClockCard(page).getByRole('timer')).toHaveText('6:00');
-  expect((await readSignals(page)).sounds).toEqual(['single']);
-});
-
-test('Back, Reset and Skip in the third speech lose no time', async ({ page }) => {
-  await startRound(page);
-  for (const seconds of [400, 410]) {
-    await advanceSeconds(page, seconds);
-    await getButton(page, 'Next').click();
-  }
-  await advanceSeconds(page, 250);
-  await getButton(page, 'Back').click();
-  await page.getByRole('button', { name: /Round in progress/ }).click();
-  await getButton(page, 'Reset').click();
-  await expect(getClock(page)).toHaveText('7:00');
-  for (const name of ['Skip', 'Undo skip', 'Undo reset']) await getButton(page, name).click();
-  await expect(getClock(page)).toHaveText('2:50');
-  await getButton(page, 'End round').click();
-  await expect(getSlotResults(page)).toContainText([
-    '6:40 of 7:00',
-    '6:50 of 7:00',
-    '4:10 of 7:00',
-    'Skipped',
-  ]);
-});
-
-test('"Keep going" counts overtime in the negative, and the summary records it', async ({
-  page,
-}) => {
-  await startRound(page);
-  await advanceSeconds(page, 418);
-  for (const expected of ['0:01', '0:00', '-0:01']) {
-    await advanceSeconds(page, 1);
-    await expect(getClock(page)).toHaveText(expected);
-  }
-  await getButton(page, 'Keep going').click();
-  await advanceSeconds(page, 19);
-  await expect(getClock(page)).toHaveText('-0:20');
-  await expect(getClockCard(page)).toContainText('Overtime');
-  await getButton(page, 'Next').click();
-  await getButton(page, 'End round').click();
-  await expect(getSlotResults(page).first()).toHaveAccessibleName(
-    'Prime Minister: 7:20 of 7:00 · 0:20 over',
-  );
-});
-
 test("changing the device's time zone or clock moves no time and rings no bell", async ({
   page,
   context,

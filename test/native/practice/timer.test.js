@@ -11,8 +11,10 @@ import {
   advanceSeconds,
   backgroundApp,
   countPlayedSounds,
+  enterText,
   listScheduledNotifications,
   mockAppState,
+  mockNativeAnimations,
   pressButton,
   relaunchApp,
   setAppState,
@@ -33,6 +35,7 @@ const getClock = () => screen.getByRole('timer');
 
 beforeEach(() => {
   mockAppState();
+  mockNativeAnimations();
   jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () =>
@@ -83,6 +86,39 @@ describe('bells in the foreground', () => {
     expect(screen.getByText('POIs now closed')).toBeOnTheScreen();
   });
 
+  test('a bell rings and shows on another tab', async () => {
+    await startRound();
+    await pressButton('Back');
+    fireEvent.press(screen.getByText('Saved'));
+    await advanceSeconds(60);
+    expect(countPlayedSounds()).toBe(1);
+    expect(
+      await screen.findByLabelText(/Round in progress: Prime Minister, POIs/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a bell shows while the clock is scrolled out of view', async () => {
+    await startRound();
+    const clockCard = screen.getByTestId('clock-card');
+    fireEvent(clockCard, 'layout', { nativeEvent: { layout: { height: 300 } } });
+    fireEvent.scroll(clockCard, { nativeEvent: { contentOffset: { y: 400 } } });
+    await advanceSeconds(60);
+    expect(screen.getByLabelText(/Round in progress.*POIs now open/)).toBeOnTheScreen();
+  });
+
+  // Android's timeouts follow monotonic time.
+  if (Platform.OS === 'ios') {
+    test('a bell is on time after a clock change delays the pending timeout', async () => {
+      await startRound();
+      const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout').mockReturnValue(0);
+      await advanceSeconds(1);
+      setTimeoutSpy.mockRestore();
+      await advanceSeconds(59);
+      expect(getClock()).toHaveTextContent('6:00');
+      expect(countPlayedSounds()).toBe(1);
+    });
+  }
+
   test('mute is remembered after a relaunch', async () => {
     await startRound();
     await pressButton('Mute bells');
@@ -107,6 +143,14 @@ describe('bells in the background', () => {
       [360, 'bell_single.wav', 'practice-single-bell'],
       [420, 'bell_double.wav', 'practice-double-bell'],
     ]);
+  });
+
+  test('bells are scheduled in the app switcher, and not rescheduled in the background', async () => {
+    await startRound({ isManual: true });
+    await setAppState('inactive');
+    expect(listScheduledNotifications()).toHaveLength(3);
+    await setAppState('background');
+    expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
   });
 
   test('unlocking at 6:30 cancels the scheduled bells and replays none', async () => {
@@ -156,6 +200,41 @@ test('Manual counts overtime until Next, and the summary records it', async () =
   expect(
     await screen.findByLabelText('Prime Minister: 7:20 of 7:00 · 0:20 over'),
   ).toBeOnTheScreen();
+});
+
+test('"Keep going" counts overtime in the negative, and the summary records it', async () => {
+  await startRound();
+  await backgroundApp(418);
+  for (const expected of ['0:01', '0:00', '-0:01']) {
+    await advanceSeconds(1);
+    expect(getClock()).toHaveTextContent(expected);
+  }
+  await pressButton('Keep going');
+  await advanceSeconds(19);
+  expect(screen.getByTestId('clock-card')).toHaveTextContent(/-0:20.*Overtime/);
+  await pressButton('Next');
+  await pressButton('End round');
+  expect(
+    await screen.findByLabelText('Prime Minister: 7:20 of 7:00 · 0:20 over'),
+  ).toBeOnTheScreen();
+});
+
+test('Back, Reset and Skip in the third speech lose no time', async () => {
+  await startRound();
+  for (const seconds of [400, 410]) {
+    await backgroundApp(seconds);
+    await pressButton('Next');
+  }
+  await backgroundApp(250);
+  for (const label of ['Back', /Round in progress/, 'Reset']) await pressButton(label);
+  expect(getClock()).toHaveTextContent('7:00');
+  for (const label of ['Skip', 'Undo skip', 'Undo reset']) await pressButton(label);
+  expect(getClock()).toHaveTextContent('2:50');
+  await pressButton('End round');
+  const slotResults = await screen.findAllByTestId('slot-result');
+  [/6:40 of 7:00/, /6:50 of 7:00/, /4:10 of 7:00/, /Skipped/].forEach((expected, index) =>
+    expect(slotResults[index]).toHaveTextContent(expected),
+  );
 });
 
 test('the screen stays awake only while the clock runs', async () => {
@@ -212,6 +291,14 @@ test('a round that finished while the app was killed is listed under Practice', 
   expect(await screen.findByText(/8 of 8 speeches/)).toBeOnTheScreen();
 });
 
+test('a round in which no time was used is not listed under Practice', async () => {
+  await startRound();
+  await pressButton('End round');
+  screen.unmount();
+  await renderApp({ path: 'practice' });
+  expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
+});
+
 test('a damaged stored round is ignored', async () => {
   await AsyncStorage.setItem('practice:currentRound', '{"formatVersion":1,"value":{"round":{}}}');
   await renderApp({ path: 'practice/timer' });
@@ -229,4 +316,63 @@ test('Setup draws from a cached page when offline', async () => {
   expect(await screen.findByTestId('practice-motion')).toHaveTextContent(
     /nuclear reactors|village shop/,
   );
+});
+
+test('a typed motion, prep and a drawn side reach the timer', async () => {
+  await renderApp({ path: 'practice' });
+  fireEvent.press(await screen.findByText('Type'));
+  await enterText('Your motion', 'THW give every village a library');
+  fireEvent.press(screen.getByText('Prep time'));
+  await screen.findByText('Prep length');
+  await pressButton('Draw a side');
+  await pressButton('Start');
+  expect(screen.getByTestId('clock-card')).toHaveTextContent(
+    /You are (Opening|Closing).*Prep time/,
+  );
+  expect(screen.getByTestId('practice-motion')).toHaveTextContent(
+    'THW give every village a library',
+  );
+});
+
+describe('format editor', () => {
+  async function submitFirstSpeechMinutes(minutes) {
+    fireEvent.press(await screen.findByText('Prime Minister'));
+    await enterText('Length, minutes', minutes);
+    await pressButton('Done');
+  }
+
+  test('the speech form renders no string outside a Text, which only the web allows', async () => {
+    await renderApp({ path: 'practice/formats/BP' });
+    await pressButton('Add a speech');
+    const stringParents = screen.root.findAll(({ children }) =>
+      children.some((child) => typeof child === 'string'),
+    );
+    expect(new Set(stringParents.map(({ type }) => type))).toEqual(new Set(['Text']));
+  });
+
+  test('a speech over 20 minutes is refused', async () => {
+    await renderApp({ path: 'practice/formats/BP' });
+    await submitFirstSpeechMinutes('21');
+    expect(await screen.findByText('A speech lasts from 0:30 to 20:00.')).toBeOnTheScreen();
+  });
+
+  test('lengthening a speech clears the error on its protected time', async () => {
+    await renderApp({ path: 'practice/formats/BP' });
+    await submitFirstSpeechMinutes('2');
+    await screen.findByText(/Protected time must leave/);
+    await enterText('Length, minutes', '3');
+    expect(screen.queryByText(/Protected time must leave/)).toBeNull();
+  });
+
+  test('Restore defaults reverts an edited format', async () => {
+    await renderApp({ path: 'practice/formats' });
+    await pressButton('Edit BP');
+    await submitFirstSpeechMinutes('9');
+    await pressButton('Save');
+    await screen.findByText(/1 × 9:00/);
+    await pressButton('Restore defaults');
+    await pressButton('Restore');
+    await advanceSeconds(0);
+    expect(screen.queryByText(/1 × 9:00/)).toBeNull();
+  });
 });

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { scheduleNotificationAsync } from 'expo-notifications';
-import { AppState } from 'react-native';
+import { AppState, NativeModules } from 'react-native';
 import { renderApp } from '../support/renderApp';
+
+const FRAME_MS = 1000 / 60;
 
 const appStateListeners = new Set();
 
@@ -13,6 +15,16 @@ export function mockAppState() {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+}
+
+/** Makes a native timing animation last for its frames, instead of the preset's fixed 16 ms. */
+export function mockNativeAnimations() {
+  // Captured, so that a spy on the global setTimeout does not affect native animations.
+  const setNativeTimeout = setTimeout;
+  NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+    (animationId, nodeTag, { frames = [] }, onEnd) =>
+      setNativeTimeout(() => onEnd({ finished: true }), frames.length * FRAME_MS),
+  );
 }
 
 export function setAppState(appState) {
@@ -46,6 +58,11 @@ export async function relaunchApp(seconds) {
 export async function pressButton(label) {
   const button = await screen.findByLabelText(label);
   await act(async () => fireEvent.press(button));
+}
+
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
 }
 
 /** Launches the app and starts the clock of a BP round without prep. */
