@@ -35,7 +35,7 @@ export const PRIVACY_POLICY = {
     {
       title: 'AI arguments and AutoMotion',
       paragraphs: [
-        'Our AI provider receives only motions, infoslides and your choices of topic, format and level. It is not told who you are.',
+        'Our AI provider receives only motions, infoslides, its own earlier arguments and your choices of topic, format and level. It is not told who you are.',
         'We store the motions you generate, the arguments written for you (for 30 days) and any report you make, which we read. To apply the daily limit we keep a record of each request under a hash for about a day, even if you delete your account.',
       ],
     },
