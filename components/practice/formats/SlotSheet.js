@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { slotSchema } from '../../../domain/schemas/practice.js';
 import { formatDuration } from '../../../domain/timer/durations.js';
-import { Button, ButtonRow, DiscardDialog, RowGroup, Sheet, SwitchRow } from '../../ui';
+import { Button, ButtonRow, InlineConfirmation, RowGroup, Sheet, SwitchRow } from '../../ui';
 import SlotFields from './SlotFields';
 
 /** Edits one `slot`. `matchingCount` slots, this one included, can take its new times at once. */
@@ -26,12 +26,20 @@ export default function SlotSheet({
       title={title}
       onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
       footer={
-        <ButtonRow>
-          {onRemove && (
-            <Button variant="danger" icon="trash-outline" label="Remove" onPress={onRemove} />
-          )}
-          <Button icon="checkmark" label="Done" onPress={submitSlot} />
-        </ButtonRow>
+        isConfirmingClose ? (
+          <InlineConfirmation
+            question="Discard your changes to this speech?"
+            onConfirm={onClose}
+            onCancel={() => setIsConfirmingClose(false)}
+          />
+        ) : (
+          <ButtonRow>
+            {onRemove && (
+              <Button variant="danger" icon="trash-outline" label="Remove" onPress={onRemove} />
+            )}
+            <Button icon="checkmark" label="Done" onPress={submitSlot} />
+          </ButtonRow>
+        )
       }
     >
       <SlotFields form={form} sides={sides}>
@@ -46,13 +54,6 @@ export default function SlotSheet({
           </RowGroup>
         )}
       </SlotFields>
-      {isConfirmingClose && (
-        <DiscardDialog
-          message="Your changes to this speech will be lost."
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
     </Sheet>
   );
 }

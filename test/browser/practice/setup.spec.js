@@ -31,18 +31,6 @@ test(
   },
 );
 
-test('a saved list supplies the motion', async ({ page }) => {
-  await page.goto('/motions/1');
-  const motionText = await page.getByTestId('motion-text').textContent();
-  await getButton(page, 'Save to list').first().click();
-  await getField(page, 'List name').fill('Week 1');
-  await getButton(page, 'Create and save').click();
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Practice' }).click();
-  await page.getByRole('radio', { name: 'My lists' }).click();
-  await expect(getMotion(page)).toHaveText(motionText);
-});
-
 test('a pause in one browser tab reaches another', async ({ page, context }) => {
   await page.goto('/practice');
   await getButton(page, 'Start').click();

@@ -334,6 +334,19 @@ test('a typed motion, prep and a drawn side reach the timer', async () => {
   );
 });
 
+test('a saved list supplies the motion', async () => {
+  await renderApp({ path: 'motions/2' });
+  await pressButton('Save to list');
+  await enterText('List name', 'Week 1');
+  await pressButton('Create and save');
+  await screen.findByText('Saved to Week 1');
+  screen.unmount();
+  await renderApp({ path: 'practice' });
+  fireEvent.press(await screen.findByText('My lists'));
+  await screen.findByLabelText('Saved list');
+  expect(screen.getByTestId('practice-motion')).toHaveTextContent(FIXED_MOTIONS[1].text);
+});
+
 describe('format editor', () => {
   async function submitFirstSpeechMinutes(minutes) {
     fireEvent.press(await screen.findByText('Prime Minister'));
@@ -362,6 +375,15 @@ describe('format editor', () => {
     await screen.findByText(/Protected time must leave/);
     await enterText('Length, minutes', '3');
     expect(screen.queryByText(/Protected time must leave/)).toBeNull();
+  });
+
+  test('closing an edited speech asks first, and "Keep editing" keeps the edit', async () => {
+    await renderApp({ path: 'practice/formats/BP' });
+    await pressButton('Add a speech');
+    await enterText('Speech name', 'Floor speech');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByDisplayValue('Floor speech')).toBeOnTheScreen();
   });
 
   test('Restore defaults reverts an edited format', async () => {
