@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Section } from '../../layout';
-import { Banner, Button, EmptyState } from '../../ui';
+import { Banner, Button, EmptyState, Typography } from '../../ui';
 import AiFailureBanner from '../AiFailureBanner';
 import WritingSkeleton from '../WritingSkeleton';
 import GeneratedMotionCard from './GeneratedMotionCard';
@@ -28,7 +28,13 @@ export default function GenerationResults({ generation }) {
           timeoutMessage="The AI is taking a long time. Its motions will be in your history when it finishes."
           onRetry={() => generation.mutate(request)}
         />
-        {error.code === 'timeout' && (
+        {/* iOS drops a request when the app is suspended, but the server still finishes it. */}
+        {error.code === 'offline' && (
+          <Typography variant="caption" color="secondary" align="center">
+            If the connection dropped while the AI was writing, its motions will be in your history.
+          </Typography>
+        )}
+        {error.isOffline && (
           <Button
             variant="secondary"
             label="Open history"
