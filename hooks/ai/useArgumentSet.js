@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import useExclusiveMutation from '../useExclusiveMutation';
 import useAiApi from './useAiApi';
 
 /** One side's arguments. They stay in `set` when a regeneration fails. */
@@ -13,7 +14,7 @@ export default function useArgumentSet(motionId, side) {
     // A background refetch could spend one of the user's requests.
     staleTime: Infinity,
   });
-  const regeneration = useMutation({
+  const regeneration = useExclusiveMutation({
     mutationFn: () => requestGeneration('/ai/arguments', { motionId, side, regenerate: true }),
     onSuccess: (set) => queryClient.setQueryData(queryKey, set),
   });

@@ -1,11 +1,12 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import useExclusiveMutation from '../useExclusiveMutation';
 import usePagedQuery from '../usePagedQuery';
 import useAiApi from './useAiApi';
 
 export function useMotionGeneration() {
   const { buildKey, requestGeneration } = useAiApi();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (request) => requestGeneration('/ai/motions', request),
     onSuccess() {
       queryClient.invalidateQueries({ queryKey: buildKey('history') });

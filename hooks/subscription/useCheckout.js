@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
+import useExclusiveMutation from '../useExclusiveMutation';
 import useEntitlement, { buildEntitlementKey } from './useEntitlement';
 
 // The server may ask two store hosts in turn.
@@ -56,7 +57,7 @@ export default function useCheckout() {
   const [selectedPlanId, selectPlan] = useState();
   const deferredOrderRef = useRef(null);
   const verification = useReceiptVerification();
-  const storeOrder = useMutation({
+  const storeOrder = useExclusiveMutation({
     mutationFn: ({ type, planId, accountId }) =>
       type === 'restore' ? billing.restore() : billing.purchase(planId, { accountId }),
     onMutate: () => verification.reset(),
