@@ -1,16 +1,20 @@
 import { View } from 'react-native';
 import useIsTablet from '../../hooks/useIsTablet';
+import usePaneFocus from '../../hooks/usePaneFocus';
 import createThemedStyles from '../../styles/createThemedStyles';
 
 /** Shows `list` alone on a phone, and beside `detail` on a tablet. */
 export default function SplitView({ list, detail }) {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const { listProps, detailProps } = usePaneFocus();
   return (
     <View style={styles.row}>
-      <View style={isTablet ? styles.listPane : styles.fill}>{list}</View>
+      <View style={isTablet ? styles.listPane : styles.fill} {...listProps}>
+        {list}
+      </View>
       {isTablet && (
-        <View role="region" aria-label="Details" style={styles.fill}>
+        <View role="region" aria-label="Details" style={styles.fill} {...detailProps}>
           {detail}
         </View>
       )}

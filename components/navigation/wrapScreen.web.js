@@ -1,12 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 // Inactive screens stay in the document, where the Tab key would still reach their controls.
-function InertWhenInactive({ children }) {
-  const isFocused = useIsFocused();
+function FocusScope({ children }) {
+  const isActive = useIsFocused();
+  const lastControlRef = useRef(null);
+
+  function rememberControl({ currentTarget, target }) {
+    // React also bubbles focus events out of a modal's portal.
+    if (!currentTarget.contains(target)) return;
+    // Refocusing a text field would open the on-screen keyboard.
+    lastControlRef.current = target.matches(':focus-visible:not(input, textarea)') ? target : null;
+  }
+
+  // Going back returns the focus to the control that opened the other screen.
+  useEffect(() => {
+    const isFocusLost = document.activeElement.matches('body, [inert] *');
+    if (isActive && isFocusLost) lastControlRef.current?.focus({ preventScroll: true });
+  }, [isActive]);
+
   return (
     <div
-      inert={!isFocused}
-      style={{ display: 'contents', visibility: isFocused ? undefined : 'hidden' }}
+      inert={!isActive}
+      onFocus={rememberControl}
+      style={{ display: 'contents', visibility: isActive ? undefined : 'hidden' }}
     >
       {children}
     </div>
@@ -14,5 +31,5 @@ function InertWhenInactive({ children }) {
 }
 
 export default function wrapScreen({ children }) {
-  return <InertWhenInactive>{children}</InertWhenInactive>;
+  return <FocusScope>{children}</FocusScope>;
 }

@@ -1,12 +1,12 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-const SPACE_KEY_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+// On the web, Pressable ignores Space unless the role is button, and Enter on a link without href.
+const UNHANDLED_KEYS_BY_ROLE = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 /** A Pressable with the app's pressed and disabled look. */
 export default function Touchable({ role = 'button', disabled, onPress, style, ...props }) {
-  // With a hardware keyboard on the web, Pressable handles Space only for the button role.
-  function pressOnSpaceKey(event) {
-    if (event.key !== ' ' || disabled) return;
+  function handleKeyDown(event) {
+    if (event.key !== UNHANDLED_KEYS_BY_ROLE[role] || disabled) return;
     event.preventDefault();
     onPress(event);
   }
@@ -15,7 +15,7 @@ export default function Touchable({ role = 'button', disabled, onPress, style, .
       role={role}
       disabled={disabled}
       onPress={onPress}
-      onKeyDown={SPACE_KEY_ROLES.includes(role) ? pressOnSpaceKey : undefined}
+      onKeyDown={handleKeyDown}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -17,16 +17,17 @@ export default function Overlay({ label, onClose, style, children }) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
         {children}
       </KeyboardAvoidingView>
+      {/* After the content, because the web focuses a modal's first focusable element. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <SnackbarHost />
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
+  scrim: { ...StyleSheet.absoluteFillObject, zIndex: -1, backgroundColor: colors.scrim },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
 }));
