@@ -33,3 +33,6 @@ export const TYPE_SCALE = {
   },
   tab: { fontFamily: TYPEFACES.bold, fontSize: 11, lineHeight: 15 },
 };
+
+// Large type grows less than body text, as the platforms' own does, so that a word fits its line.
+export const MAX_FONT_SCALES = { hero: 1.3, display: 1.5, motion: 1.5, title: 1.7 };

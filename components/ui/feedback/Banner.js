@@ -4,14 +4,17 @@ import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import Button from '../buttons/Button';
 import IconButton from '../buttons/IconButton';
+import ReflowRow from '../rows/ReflowRow';
 import Icon from '../text/Icon';
 import Typography from '../text/Typography';
+
+const MIN_MESSAGE_WIDTH = 110;
 
 /** An inline notice, with an optional `action` of { label, onPress }. */
 export default function Banner({
   message,
-  icon = 'information-circle-outline',
   tone = 'accent',
+  icon = tone === 'danger' ? 'alert-circle-outline' : 'information-circle-outline',
   action,
   onDismiss,
 }) {
@@ -23,10 +26,14 @@ export default function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size={20} color={foreground} />
-      <Typography variant="chip" style={styles.message}>
-        {message}
-      </Typography>
-      {action && <Button isCompact variant="plain" {...action} />}
+      <ReflowRow
+        minTextWidth={MIN_MESSAGE_WIDTH}
+        trailing={action && <Button isCompact variant="plain" {...action} />}
+      >
+        <Typography variant="chip" style={styles.message}>
+          {message}
+        </Typography>
+      </ReflowRow>
       {onDismiss && <IconButton icon="close" label="Dismiss" size={20} onPress={onDismiss} />}
     </View>
   );
@@ -41,5 +48,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     borderRadius: RADII.banner,
   },
-  message: { flex: 1, padding: 10 },
+  message: { padding: 10 },
 });

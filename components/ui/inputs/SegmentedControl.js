@@ -45,6 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

@@ -3,6 +3,9 @@ import { RADII } from '../../../styles/metrics';
 import Touchable from '../buttons/Touchable';
 import Icon from '../text/Icon';
 import Typography from '../text/Typography';
+import ReflowRow from './ReflowRow';
+
+const MIN_LABEL_WIDTH = 78;
 
 /** A row of a RowGroup: a statistic with `value`, a menu entry with `onPress`, or any `trailing`. */
 export default function Row({
@@ -16,11 +19,21 @@ export default function Row({
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
-  const chevron = props.onPress && <Icon name="chevron-forward" size={18} color="faint" />;
+  const hasChevron = Boolean(props.onPress) && trailing === undefined;
+  const valueAndControl = (
+    <>
+      {value !== undefined && (
+        <Typography variant="button" align="right" style={styles.value}>
+          {value}
+        </Typography>
+      )}
+      {trailing}
+    </>
+  );
   return (
     <Container style={styles.row} {...props}>
       {icon && <Icon name={icon} color={iconColor} />}
-      <View style={styles.text}>
+      <ReflowRow minTextWidth={MIN_LABEL_WIDTH} trailing={valueAndControl} style={styles.content}>
         <Typography variant="label" color={labelColor}>
           {label}
         </Typography>
@@ -29,13 +42,8 @@ export default function Row({
             {description}
           </Typography>
         )}
-      </View>
-      {value !== undefined && (
-        <Typography variant="button" align="right" style={styles.value}>
-          {value}
-        </Typography>
-      )}
-      {trailing ?? chevron}
+      </ReflowRow>
+      {hasChevron && <Icon name="chevron-forward" size={18} color="faint" />}
     </Container>
   );
 }
@@ -50,6 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: RADII.group,
   },
-  text: { flex: 1 },
+  content: { columnGap: 12, rowGap: 4 },
   value: { maxWidth: '50%' },
 });
