@@ -1,32 +1,11 @@
-import { useController } from 'react-hook-form';
 import { REPORT_REASON_LABELS } from '../../domain/ai/options.js';
 import useSendReport from '../../hooks/ai/useSendReport';
-import { Section, WrapRow } from '../layout';
-import { Banner, Button, Chip, FormField, Sheet, Typography } from '../ui';
+import { Banner, Button, ChoiceField, FormField, Sheet } from '../ui';
 
-function ReasonField({ control }) {
-  const { field, fieldState } = useController({ control, name: 'reason' });
-  return (
-    <Section title="What is wrong?">
-      <WrapRow role="radiogroup" aria-label="What is wrong?">
-        {Object.entries(REPORT_REASON_LABELS).map(([reason, label]) => (
-          <Chip
-            key={reason}
-            role="radio"
-            label={label}
-            isSelected={field.value === reason}
-            onPress={() => field.onChange(reason)}
-          />
-        ))}
-      </WrapRow>
-      {fieldState.error && (
-        <Typography role="alert" variant="caption" color="danger">
-          {fieldState.error.message}
-        </Typography>
-      )}
-    </Section>
-  );
-}
+const REASON_OPTIONS = Object.entries(REPORT_REASON_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 export default function ReportSheet({ title, outputId, form, onClose }) {
   const report = useSendReport();
@@ -44,10 +23,13 @@ export default function ReportSheet({ title, outputId, form, onClose }) {
       onClose={onClose}
       footer={<Button label="Send report" isLoading={report.isPending} onPress={submitReport} />}
     >
-      {report.isError && (
-        <Banner tone="danger" icon="alert-circle-outline" message={report.error.message} />
-      )}
-      <ReasonField control={form.control} />
+      {report.isError && <Banner tone="danger" message={report.error.message} />}
+      <ChoiceField
+        control={form.control}
+        name="reason"
+        label="What is wrong?"
+        options={REASON_OPTIONS}
+      />
       <FormField
         multiline
         control={form.control}

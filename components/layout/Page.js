@@ -3,9 +3,9 @@ import { use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import createThemedStyles from '../../styles/createThemedStyles';
-import { CONTENT_COLUMN } from '../../styles/metrics';
 import NewMotionsBanner from '../notifications/NewMotionsBanner';
 import RunningRoundBar from '../practice/RunningRoundBar';
+import ActionBar from './ActionBar';
 import TitleBar from './TitleBar';
 
 /** The frame of every screen: insets, title bar, keyboard avoidance and a pinned `footer`. */
@@ -25,11 +25,7 @@ export default function Page({ title, leading, actions, footer, children }) {
         <TitleBar title={title} isTab={isTab} leading={leading} actions={actions} />
         <NewMotionsBanner />
         <View style={styles.fill}>{children}</View>
-        {footer && (
-          <View style={styles.footer}>
-            <View style={styles.footerContent}>{footer}</View>
-          </View>
-        )}
+        {footer && <ActionBar>{footer}</ActionBar>}
         <RunningRoundBar />
       </KeyboardAvoidingView>
     </View>
@@ -39,6 +35,4 @@ export default function Page({ title, leading, actions, footer, children }) {
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  footer: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  footerContent: { ...CONTENT_COLUMN, gap: 8, paddingVertical: 10 },
 }));

@@ -1,24 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import { CARD_GAP } from '../../styles/metrics';
-import { Banner, QueryContent, Skeleton } from '../ui';
+import { QueryContent, RetryBanner, Skeleton } from '../ui';
 import CardList from './CardList';
 
 // The previous results stay up for this long, so that typing does not flash the skeleton.
 const PREVIOUS_RESULTS_TIMEOUT_MS = 400;
 
 function ListFooter({ query }) {
-  if (query.isFetchNextPageError) {
-    const action = { label: 'Retry', onPress: () => query.fetchNextPage() };
-    return (
-      <Banner
-        tone="gold"
-        icon="alert-circle-outline"
-        message={query.error.message}
-        action={action}
-      />
-    );
-  }
+  if (query.isFetchNextPageError)
+    return <RetryBanner error={query.error} onRetry={query.fetchNextPage} />;
   return query.hasNextPage ? <Skeleton cardCount={1} label="Loading more" /> : null;
 }
 

@@ -1,3 +1,4 @@
+export { default as ActionBar } from './ActionBar';
 export { default as CardList } from './CardList';
 export { default as Columns } from './Columns';
 export { default as Page } from './Page';

@@ -1,21 +1,16 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_GENERATED_MOTIONS } from '../../../domain/ai/options.js';
 import { formatCount } from '../../../domain/display.js';
 import { motionRequestSchema } from '../../../domain/schemas/ai.js';
 import useAiQuota from '../../../hooks/ai/useAiQuota';
-import createThemedStyles from '../../../styles/createThemedStyles';
-import { CONTENT_COLUMN } from '../../../styles/metrics';
-import { Banner, Button, ButtonRow, Stepper, Typography } from '../../ui';
+import { ActionBar } from '../../layout';
+import { Button, ButtonRow, RetryBanner, Stepper, Typography } from '../../ui';
 import QuotaStatus from '../QuotaStatus';
 
 function GenerationStatus({ validationMessage }) {
   const { error, refetch } = useAiQuota();
-  if (error?.isOffline) {
-    const action = { label: 'Retry', onPress: () => refetch() };
-    return (
-      <Banner tone="gold" icon="cloud-offline-outline" message="You're offline" action={action} />
-    );
-  }
+  if (error?.isOffline)
+    return <RetryBanner error={error} message="You're offline" onRetry={refetch} />;
   if (!validationMessage) return <QuotaStatus />;
   return (
     <Typography variant="caption" color="faint" align="center">
@@ -26,10 +21,9 @@ function GenerationStatus({ validationMessage }) {
 
 /** Stays under the scrolling form. `onChange` receives the fields of `request` that changed. */
 export default function GenerateBar({ request, isLoading, onChange, onGenerate }) {
-  const styles = useStyles();
   const validationMessage = motionRequestSchema.safeParse(request).error?.issues[0].message;
   return (
-    <View style={styles.bar}>
+    <ActionBar>
       <ButtonRow>
         <Stepper
           label="number of motions"
@@ -49,17 +43,8 @@ export default function GenerateBar({ request, isLoading, onChange, onGenerate }
         />
       </ButtonRow>
       <GenerationStatus validationMessage={validationMessage} />
-    </View>
+    </ActionBar>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    ...CONTENT_COLUMN,
-    gap: 8,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
-  button: { flexGrow: 1 },
-}));
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -2,7 +2,7 @@ import { GENERATION_FORMATS } from '../../../domain/ai/options.js';
 import { FORMAT_LABELS, LEVELS, TOPICS } from '../../../domain/facets.js';
 import { toggleValue } from '../../../domain/motionFilters.js';
 import { Section, WrapRow } from '../../layout';
-import { Chip, SegmentedControl } from '../../ui';
+import { Chip, RadioChips, SegmentedControl } from '../../ui';
 
 const FORMAT_OPTIONS = GENERATION_FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
 const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: value }));
@@ -25,7 +25,7 @@ export default function GenerationForm({ request, onChange }) {
         </WrapRow>
       </Section>
       <Section title="Format">
-        <SegmentedControl
+        <RadioChips
           label="Format"
           options={FORMAT_OPTIONS}
           value={request.format}

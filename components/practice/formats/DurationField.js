@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Typography } from '../../ui';
-import InputBox from '../../ui/inputs/InputBox';
+import { FieldLayout, InputBox, Typography } from '../../ui';
 
 const UNIT_LABELS = { minutes: 'min', seconds: 'sec' };
 
@@ -28,10 +27,7 @@ export default function DurationField({ control, name, rules, label, hint }) {
     onChange(parseDigits(nextTexts.minutes) * 60 + parseDigits(nextTexts.seconds));
   }
   return (
-    <View style={styles.field}>
-      <Typography aria-hidden variant="chip" color="secondary">
-        {label}
-      </Typography>
+    <FieldLayout label={label} hint={hint} error={error}>
       <View style={styles.inputs}>
         {Object.entries(UNIT_LABELS).map(([unit, unitLabel]) => (
           <View key={unit} style={styles.input}>
@@ -53,21 +49,11 @@ export default function DurationField({ control, name, rules, label, hint }) {
           </View>
         ))}
       </View>
-      {Boolean(error ?? hint) && (
-        <Typography
-          role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'danger' : 'faint'}
-        >
-          {error ?? hint}
-        </Typography>
-      )}
-    </View>
+    </FieldLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   inputs: { flexDirection: 'row', gap: 10 },
   input: { flex: 1 },
   unit: { paddingRight: 10 },

@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
-import { Section, WrapRow } from '../../layout';
-import { Chip, FormField, RowGroup, SwitchRow } from '../../ui';
+import { ChoiceField, FormField, RowGroup, SwitchRow } from '../../ui';
 import DurationField from './DurationField';
 
 const BELL_FIELD_NAMES = ['protectedStart', 'protectedEnd', 'warningSeconds'];
@@ -10,7 +9,7 @@ const BELL_DEPENDENCY_RULES = { deps: BELL_FIELD_NAMES };
 /** The fields of a slot `form`. `children` are placed after its times. */
 export default function SlotFields({ form, sides, children }) {
   const { control } = form;
-  const { field: sideField } = useController({ control, name: 'side' });
+  const sideOptions = sides.map((side) => ({ value: side, label: side }));
   const { field: poisField } = useController({ control, name: 'allowsPois' });
 
   function setAllowsPois(allowsPois) {
@@ -54,19 +53,7 @@ export default function SlotFields({ form, sides, children }) {
         />
       )}
       {children}
-      <Section title="Side">
-        <WrapRow role="radiogroup" aria-label="Side">
-          {sides.map((side) => (
-            <Chip
-              key={side}
-              role="radio"
-              label={side}
-              isSelected={side === sideField.value}
-              onPress={() => sideField.onChange(side)}
-            />
-          ))}
-        </WrapRow>
-      </Section>
+      <ChoiceField control={control} name="side" label="Side" options={sideOptions} />
     </>
   );
 }

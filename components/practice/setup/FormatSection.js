@@ -4,8 +4,8 @@ import { MAX_PREP_SECONDS } from '../../../domain/schemas/practice.js';
 import { describeSlotLengths, formatDuration } from '../../../domain/timer/durations.js';
 import { getFormatGroup } from '../../../domain/timer/formats/formatList.js';
 import useFormats from '../../../hooks/practice/useFormats';
-import { Section, WrapRow } from '../../layout';
-import { Button, Chip, IconButton, Row, RowGroup, Stepper, SwitchRow } from '../../ui';
+import { Section } from '../../layout';
+import { Button, Chip, IconButton, RadioChips, Row, RowGroup, Stepper, SwitchRow } from '../../ui';
 
 function SideRow({ side, drawSide, clearSide }) {
   if (side) {
@@ -37,22 +37,18 @@ export default function FormatSection({ options }) {
   const hasPrep = options.prepSeconds > 0;
   return (
     <Section title="Format">
-      <WrapRow role="radiogroup" aria-label="Timer format">
-        {shownFormats.map((format) => (
-          <Chip
-            key={format.id}
-            role="radio"
-            label={format.name}
-            isSelected={format === selectedFormat}
-            onPress={() => selectFormat(format.id)}
-          />
-        ))}
+      <RadioChips
+        label="Timer format"
+        options={shownFormats.map(({ id, name }) => ({ value: id, label: name }))}
+        value={selectedFormat.id}
+        onChange={selectFormat}
+      >
         <Chip
           label="More formats"
           trailingIcon="chevron-forward"
           onPress={() => navigation.navigate('PracticeFormats')}
         />
-      </WrapRow>
+      </RadioChips>
       <RowGroup>
         <Row
           icon="list-outline"

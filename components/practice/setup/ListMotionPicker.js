@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../../domain/display.js';
-import { WrapRow } from '../../layout';
-import { Banner, Chip } from '../../ui';
+import { Banner, RadioChips } from '../../ui';
 import DrawnMotion from './DrawnMotion';
 
 export default function ListMotionPicker({ draw }) {
@@ -15,20 +14,19 @@ export default function ListMotionPicker({ draw }) {
       />
     );
   }
+  const options = draw.lists.map(({ id, name, motions }) => ({
+    value: id,
+    label: name,
+    detail: formatCount(motions.length, 'motion'),
+  }));
   return (
     <>
-      <WrapRow role="radiogroup" aria-label="Saved list">
-        {draw.lists.map(({ id, name, motions }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            detail={formatCount(motions.length, 'motion')}
-            isSelected={id === draw.selectedList.id}
-            onPress={() => draw.selectList(id)}
-          />
-        ))}
-      </WrapRow>
+      <RadioChips
+        label="Saved list"
+        options={options}
+        value={draw.selectedList.id}
+        onChange={draw.selectList}
+      />
       <DrawnMotion draw={draw} />
     </>
   );

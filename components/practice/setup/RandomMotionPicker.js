@@ -1,7 +1,7 @@
 import { countActiveFilters } from '../../../domain/motionFilters.js';
 import FilterBar from '../../filters/FilterBar';
 import { WrapRow } from '../../layout';
-import { Banner, Chip, Skeleton } from '../../ui';
+import { Banner, Chip, RetryBanner, Skeleton } from '../../ui';
 import DrawnMotion from './DrawnMotion';
 
 function DrawResult({ draw }) {
@@ -11,11 +11,10 @@ function DrawResult({ draw }) {
   if (query.isError) {
     const reason = query.error.isOffline ? "You're offline" : 'Something went wrong';
     return (
-      <Banner
-        tone="gold"
-        icon="cloud-offline-outline"
+      <RetryBanner
+        error={query.error}
         message={`${reason}, so no motion was drawn. You can type one, or start without.`}
-        action={{ label: 'Retry', onPress: () => query.refetch() }}
+        onRetry={query.refetch}
       />
     );
   }

@@ -1,0 +1,13 @@
+import Banner from './Banner';
+
+/** Reports a failed request beside content that is still usable. */
+export default function RetryBanner({ error, message = error.message, onRetry }) {
+  return (
+    <Banner
+      tone="gold"
+      icon={error.isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      message={message}
+      action={{ label: 'Retry', onPress: () => onRetry() }}
+    />
+  );
+}
