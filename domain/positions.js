@@ -4,3 +4,5 @@ export const BP_POSITION_NAMES = {
   CG: 'Closing Government',
   CO: 'Closing Opposition',
 };
+
+export const BP_POSITIONS = Object.keys(BP_POSITION_NAMES);

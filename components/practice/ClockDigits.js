@@ -7,7 +7,7 @@ import { Typography } from '../ui';
 // DM Sans has no tabular figures, so each character gets a cell of fixed width, in em.
 const CELL_WIDTHS = { ':': 0.3, '-': 0.58 };
 const DIGIT_CELL_WIDTH = 0.71;
-const LINE_HEIGHT = 1.3;
+const DIGIT_LINE_RATIO = 1.3;
 
 function getCellWidth(character) {
   return CELL_WIDTHS[character] ?? DIGIT_CELL_WIDTH;
@@ -36,8 +36,8 @@ export default function ClockDigits({ slot, countsUp, maxFontSize, maxWidth = In
   const characterStyle = {
     flexShrink: 0,
     fontSize,
-    lineHeight: fontSize * LINE_HEIGHT,
-    marginVertical: (fontSize * (1 - LINE_HEIGHT)) / 2,
+    lineHeight: fontSize * DIGIT_LINE_RATIO,
+    marginVertical: (fontSize * (1 - DIGIT_LINE_RATIO)) / 2,
   };
   return (
     <View

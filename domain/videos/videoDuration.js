@@ -1,6 +1,7 @@
 import { formatDuration } from '../timer/durations.js';
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from '../timeUnits.js';
 
-const MAX_DURATION_SECONDS = 24 * 3600;
+const MAX_DURATION_SECONDS = DAY_SECONDS;
 
 // "3.725" is excluded, since it is 3,725 seconds in some locales.
 const SECONDS = /^(?!\d{1,2}\.\d{3}$)\d+(\.\d+)?$/;
@@ -13,7 +14,7 @@ function convertToSeconds(text) {
   const match = text.match(CLOCK) ?? text.match(UNITS);
   if (!match) return null;
   const [hours, minutes, seconds] = match.slice(1).map((digits) => Number(digits ?? 0));
-  return hours * 3600 + minutes * 60 + seconds;
+  return hours * HOUR_SECONDS + minutes * MINUTE_SECONDS + seconds;
 }
 
 /** Returns whole seconds, or null when `text` is not a duration of at most 24 hours. */
@@ -24,7 +25,7 @@ export function parseDuration(text) {
 
 /** formatVideoDuration(3725) is "1:02:05", and formatVideoDuration(125) is "2:05". */
 export function formatVideoDuration(seconds) {
-  const hours = Math.floor(seconds / 3600);
-  const remainder = formatDuration(seconds % 3600);
+  const hours = Math.floor(seconds / HOUR_SECONDS);
+  const remainder = formatDuration(seconds % HOUR_SECONDS);
   return hours > 0 ? `${hours}:${remainder.padStart(5, '0')}` : remainder;
 }

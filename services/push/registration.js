@@ -1,14 +1,10 @@
+import { createTaskQueue } from '../createTaskQueue';
 import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from '../deviceStorage';
 
 const REGISTRATION_KEY = 'push:registration';
 
 // Each update reads and then writes, so updates run one at a time.
-let lastUpdate = Promise.resolve();
-
-function enqueueUpdate(update) {
-  lastUpdate = lastUpdate.then(update, update);
-  return lastUpdate;
-}
+const enqueueUpdate = createTaskQueue();
 
 function isRegistration({ formats, cursor }) {
   return Array.isArray(formats) && Number.isInteger(cursor);

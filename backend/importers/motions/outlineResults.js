@@ -1,4 +1,5 @@
-const POSITIONS = ['OG', 'OO', 'CG', 'CO'];
+import { BP_POSITIONS } from '../../../domain/positions.js';
+
 const STATS_LINE = /\b(OG|OO|CG|CO|Balance|Veto) ?\$stats ?(\d{1,6}(?: ?, ?\d{1,6})+)$/i;
 
 export function isStatsLine(text) {
@@ -23,10 +24,11 @@ function sumCountsByLabel(lines) {
 function createPositionResults(totals) {
   const outcomeCount = totals.OG?.length;
   const kind = { 2: 'advancing', 4: 'ranks' }[outcomeCount];
-  if (!kind || POSITIONS.some((position) => totals[position]?.length !== outcomeCount)) return null;
+  if (!kind || BP_POSITIONS.some((position) => totals[position]?.length !== outcomeCount))
+    return null;
   return {
     kind,
-    positions: Object.fromEntries(POSITIONS.map((position) => [position, totals[position]])),
+    positions: Object.fromEntries(BP_POSITIONS.map((position) => [position, totals[position]])),
   };
 }
 

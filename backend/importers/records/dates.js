@@ -1,3 +1,5 @@
+import { DAY_MS } from '../../../domain/timeUnits.js';
+
 export const MIN_YEAR = 1900;
 // Later numbers in a name, as in "Cyberpunk 2077 Open", are not years.
 export const MAX_YEAR = new Date().getUTCFullYear() + 5;
@@ -9,7 +11,6 @@ const YEAR_LAST_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)(?!\d)/;
 const SPREADSHEET_SERIAL = /^[2-5]\d{4}(\.\d+)?$/;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const UNIX_TIMESTAMP = /^\d{10}(\d{3})?$/;
-const DAY_MS = 86_400_000;
 
 function isPlausibleYear(year) {
   return year >= MIN_YEAR && year <= MAX_YEAR;

@@ -1,3 +1,4 @@
+import { DAY_SECONDS } from '../../../domain/timeUnits.js';
 import { createNotFoundError } from '../../errors/apiError.js';
 import { findVisibleSet } from '../../models/ai/argumentSets.js';
 import { findGeneratedMotion } from '../../models/ai/generatedMotions.js';
@@ -7,7 +8,7 @@ import { consumeRateLimit } from '../rateLimits.js';
 const REPORT_LIMIT = {
   name: 'ai_report',
   points: 50,
-  durationSeconds: 24 * 60 * 60,
+  durationSeconds: DAY_SECONDS,
   message: "You've sent a lot of reports today. Please try again tomorrow.",
 };
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../domain/timeUnits.js';
 import { createNotConfiguredError } from '../../errors/apiError.js';
 import {
   markPurchaseReplaced,
@@ -7,7 +8,7 @@ import { enqueueJob } from '../../models/jobQueue.js';
 import { createHashKey } from '../hashKey.js';
 
 export const ACKNOWLEDGE_JOB_NAME = 'acknowledge_purchase';
-export const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+export const CHECK_INTERVAL_MS = DAY_MS;
 const OVERDUE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
 
 export function createPurchaseKey({ store, environment, purchaseId }) {

@@ -6,6 +6,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
+import { createTaskQueue } from '../../createTaskQueue';
 import { createNotificationChannels } from '../../notifications/channels';
 import { BELL_CHANNELS } from './bellChannels';
 
@@ -16,12 +17,10 @@ const IDENTIFIER_PREFIX = 'practice-bell:';
 const MAX_SCHEDULED_BELL_COUNT = 60;
 
 // Serialised, so that a quick return to the app cancels bells that are still being scheduled.
-let operationQueue = Promise.resolve();
+const enqueueTask = createTaskQueue();
 
 function enqueueOperation(operation) {
-  operationQueue = operationQueue
-    .then(operation)
-    .catch((error) => console.warn('Updating scheduled bells failed:', error));
+  enqueueTask(operation).catch((error) => console.warn('Updating scheduled bells failed:', error));
 }
 
 function listBellIdentifiers(requests) {

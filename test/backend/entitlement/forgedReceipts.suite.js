@@ -6,10 +6,11 @@ import {
   signPayload,
 } from '../../../dev/server/standIns/stores/certificateChain.js';
 import { verifySignedData } from '../../../backend/clients/stores/appleSignedData.js';
+import { DAY_MS } from '../../../domain/timeUnits.js';
 import { createSignedInUser } from '../../support/accounts.js';
 import { startServerWithStores } from '../../support/storeServer.js';
 
-const TWO_YEARS_MS = 2 * 365 * 24 * 60 * 60 * 1000;
+const TWO_YEARS_MS = 2 * 365 * DAY_MS;
 
 describe('forged receipts', async () => {
   const server = await startServerWithStores();

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, describe, test } from 'node:test';
 import { enqueueJob } from '../../../backend/models/jobQueue.js';
+import { HOUR_MS } from '../../../domain/timeUnits.js';
 import { createSignedInUser } from '../../support/accounts.js';
 import { createSubscriber } from '../../support/entitlements.js';
 import { runCli } from '../../support/processes.js';
 import { createFault, startServerWithStores } from '../../support/storeServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 describe('the subscription lifecycle', async () => {
   const server = await startServerWithStores();

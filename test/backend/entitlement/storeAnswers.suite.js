@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, describe, test } from 'node:test';
 import { MONTHLY_PRODUCT_ID } from '../../../dev/server/standIns/stores/products.js';
+import { DAY_MS } from '../../../domain/timeUnits.js';
 import { createSignedInUser } from '../../support/accounts.js';
 import { createFault, startServerWithStores } from '../../support/storeServer.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const YESTERDAY = Date.now() - DAY_MS;
 const TOMORROW = Date.now() + DAY_MS;
 

@@ -1,9 +1,10 @@
 import { createHash, webcrypto } from 'node:crypto';
 import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
 import { SignJWT } from 'jose';
+import { DAY_MS } from '../../../../domain/timeUnits.js';
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 const DER_NULL = new Uint8Array([0x05, 0x00]);
 
 async function issueCertificate({ subject, issuer, isCa, extensionOid }) {

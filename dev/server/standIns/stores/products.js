@@ -1,7 +1,8 @@
+import { DAY_MS } from '../../../../domain/timeUnits.js';
+
 export const APP_IDENTIFIER = 'test.crossbench.app';
 export const MONTHLY_PRODUCT_ID = 'stand_in.monthly';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS_BY_PRODUCT_ID = { [MONTHLY_PRODUCT_ID]: 30, 'stand_in.yearly': 365 };
 
 export const PRODUCT_IDS = Object.keys(PERIOD_DAYS_BY_PRODUCT_ID);
