@@ -1,5 +1,5 @@
+import { groupItems } from '../../domain/multimap.js';
 import { cleanLine } from '../importers/records/text.js';
-import { groupItems } from '../services/import/merge/multimap.js';
 
 const MAX_LISTED_ROWS_PER_REASON = 50;
 const PROGRESS_INTERVAL_MS = 2000;

@@ -1,8 +1,8 @@
+import { indexItems } from '../../../domain/multimap.js';
 import { isSameRound } from '../../../domain/rounds/roundLabel.js';
 import { createTextKey } from '../../../domain/text/terms.js';
 import { findLinkableMotions, findListedTournaments } from '../../models/videos/linkTargets.js';
 import { findRepeatedMotion } from '../import/merge/motionMatching.js';
-import { indexItems } from '../import/merge/multimap.js';
 
 // A wrong link is worse than none, so several candidates give no link.
 function getOnlyItem(items) {

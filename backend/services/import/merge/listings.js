@@ -1,6 +1,6 @@
+import { groupItems } from '../../../../domain/multimap.js';
 import { extractTerms } from '../../../../domain/text/terms.js';
 import { createRecordKey, createSignatures } from './fingerprints.js';
-import { groupItems } from './multimap.js';
 
 export function hasFirstRound(motions) {
   return motions.some(({ roundLabel }) => roundLabel === 'Round 1');

@@ -1,7 +1,7 @@
+import { appendValue } from '../../../../domain/multimap.js';
 import { isSameRound } from '../../../../domain/rounds/roundLabel.js';
 import { extractTerms } from '../../../../domain/text/terms.js';
 import { createSignatures } from './fingerprints.js';
-import { appendValue } from './multimap.js';
 
 // Unrelated tournaments often share a motion or two.
 export const MIN_MATCH_COUNT = 3;

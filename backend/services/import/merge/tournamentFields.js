@@ -1,7 +1,7 @@
 import { inferTournamentFacets } from '../../../../domain/classification/tournamentFacets.js';
+import { groupItems } from '../../../../domain/multimap.js';
 import { mapFormat, mapLevel, mapRegion } from '../../../importers/records/facetWords.js';
 import { cleanLine } from '../../../importers/records/text.js';
-import { groupItems } from './multimap.js';
 
 // A value gives way only to one of a later origin.
 const ORIGINS = ['inferred', 'source', 'operator'];

@@ -1,4 +1,4 @@
-import { appendValue } from './multimap.js';
+import { appendValue } from '../../../../domain/multimap.js';
 
 // One motion typed alike gives two signatures.
 export const MIN_SHARED_SIGNATURE_COUNT = 2;
