@@ -6,7 +6,7 @@ export const EMBED_ORIGINS = {
 };
 
 const YOUTUBE_HOST = /^((www|m|music)\.)?(youtube\.com|youtube-nocookie\.com|youtu\.be)$/;
-const YOUTUBE_PATH = /^\/(?:embed|live|shorts|v)\/([^/]+)/;
+const YOUTUBE_PATH = /^\/(?:embed|live|shorts|v|watch)\/([^/]+)/;
 // The two excluded names are pages of the embed player that happen to have eleven characters.
 const YOUTUBE_ID = /^(?!videoseries|live_stream)[\w-]{11}$/;
 const VIMEO_HOST = /^((www|player)\.)?vimeo\.com$/;

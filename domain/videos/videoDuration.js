@@ -5,7 +5,7 @@ const MAX_DURATION_SECONDS = DAY_SECONDS;
 
 // "3.725" is excluded, since it is 3,725 seconds in some locales.
 const SECONDS = /^(?!\d{1,2}\.\d{3}$)\d+(\.\d+)?$/;
-const CLOCK = /^(?:(\d+):(?=[0-5]?\d:))?(\d+):([0-5]\d)$/;
+const CLOCK = /^(?:(\d+):(?=[0-5]?\d:))?(\d+):([0-5]\d)(?:\.\d+)?$/;
 // As in "1h 2m 5s", "62 min" and ISO 8601's "PT1H2M5S".
 const UNITS = /^(?:PT)?(?=\d)(?:(\d+) ?h ?)?(?:(\d+) ?m(?:in)? ?)?(?:(\d+) ?s)?$/i;
 

@@ -18,6 +18,7 @@ const PLAYER_URLS = {
   [`http://m.youtube.com/watch?v=${YOUTUBE_ID}`]: YOUTUBE_PLAYER,
   [`youtu.be/${YOUTUBE_ID}?si=tracking`]: YOUTUBE_PLAYER,
   [`https://www.youtube.com/live/${YOUTUBE_ID}`]: YOUTUBE_PLAYER,
+  [`https://youtube.com/watch/${YOUTUBE_ID}`]: YOUTUBE_PLAYER,
   [`https://youtube.com/shorts/${YOUTUBE_ID}`]: YOUTUBE_PLAYER,
   [`https://www.youtube-nocookie.com/embed/${YOUTUBE_ID}`]: YOUTUBE_PLAYER,
   [`https://youtu.be/${YOUTUBE_ID}?t=1h2m5s`]: `${YOUTUBE_PLAYER}&start=3725`,
@@ -45,7 +46,15 @@ test('an address that is not http(s) has no player', () => {
 });
 
 test('reads the usual spellings of a duration', () => {
-  for (const text of ['3725', '3724.6', '1:02:05', '01:02:05', '62:05', '1h 2m 5s', 'PT1H2M5S']) {
+  for (const text of [
+    '3725',
+    '3724.6',
+    '1:02:05',
+    '01:02:05.48',
+    '62:05',
+    '1h 2m 5s',
+    'PT1H2M5S',
+  ]) {
     assert.equal(parseDuration(text), 3725, text);
   }
 });
