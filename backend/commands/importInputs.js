@@ -6,6 +6,7 @@ import { findKindByUrl } from '../importers/files/fileKinds.js';
 import { listFiles } from '../importers/files/listFiles.js';
 import { loadFile } from '../importers/files/loadFile.js';
 import { cleanLine } from '../importers/records/text.js';
+import { vacuumVideos } from '../models/videos/videos.js';
 import { importLibraryFile } from '../services/import/importFile.js';
 import {
   createProgressPrinter,
@@ -29,7 +30,7 @@ async function catchInputFailure(inputName, runImport) {
   }
 }
 
-async function importFile({ runTransaction }, file, options) {
+async function importFile({ pool, runTransaction }, file, options) {
   if (file.bytes.length > LARGE_FILE_BYTES) console.error(cleanLine(`Reading ${file.name}...`));
   const { tournament, year, format, level, region } = options;
   const { motions, videos } = await runTransaction((client) =>
@@ -51,6 +52,7 @@ async function importFile({ runTransaction }, file, options) {
   if (videos) {
     printVideoImportResult(file.name, videos);
     results.push(videos);
+    if (!options.dryRun) await vacuumVideos(pool);
   }
   return [sumImportResults(results)];
 }
@@ -86,7 +88,7 @@ function importInput(context, input, options) {
   return catchInputFailure(getUrlDisplayName(url), () => importUrl(context, url, options));
 }
 
-/** Imports each file, folder or URL through `context.runTransaction`. Returns a result for each file. */
+/** Imports each file, directory or URL through `context.runTransaction`. Returns a result for each file. */
 export async function importInputs(context, inputs, options) {
   const results = [];
   for (const input of inputs) results.push(...(await importInput(context, input, options)));

@@ -32,6 +32,7 @@ CREATE TABLE tournaments (
   -- Hashes by which an import finds the tournament under another name.
   motion_signatures integer[] NOT NULL DEFAULT '{}'
 );
+CREATE INDEX tournaments_format_year_index ON tournaments (format, year);
 
 -- Each name under which a source lists a tournament. A null source_id is an operator's correction.
 CREATE TABLE tournament_listings (
@@ -56,7 +57,7 @@ CREATE TABLE motions (
   results jsonb,
   added_version integer NOT NULL
 );
-CREATE INDEX motions_tournament_id_index ON motions (tournament_id);
+CREATE INDEX motions_tournament_id_index ON motions (tournament_id, added_version);
 
 CREATE TABLE motion_sources (
   motion_id bigint NOT NULL REFERENCES motions ON DELETE CASCADE,

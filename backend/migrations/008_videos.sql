@@ -25,6 +25,3 @@ CREATE INDEX videos_motion_id_index ON videos (motion_id);
 CREATE INDEX videos_unlinked_index ON videos (tournament_key) WHERE motion_id IS NULL;
 CREATE INDEX videos_newest_first_index ON videos (sort_year DESC NULLS LAST, id DESC);
 CREATE INDEX videos_search_index ON videos USING gin (search_terms);
-
--- Answers which motions have arrived since a library version.
-CREATE INDEX motions_added_version_index ON motions (added_version, tournament_id);

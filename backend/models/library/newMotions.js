@@ -1,9 +1,12 @@
-import { PAGE_SIZE } from '../../../domain/catalogue/limits.js';
-
-// An old or undated collection is not news, however recently it was imported.
+// An old or undated collection is not news, however recently it was imported. OFFSET 0 keeps the
+// subquery from becoming a join, which scans every motion of a large import.
 const FROM_NEW_MOTIONS = `
-  FROM motions JOIN tournaments ON tournaments.id = tournament_id
-  WHERE added_version > $1 AND format = ANY ($2) AND year >= extract(year FROM now())::integer - 1`;
+  FROM tournaments, LATERAL (
+    SELECT id, round_order, added_version FROM motions
+    WHERE tournament_id = tournaments.id AND added_version > $1 OFFSET 0
+  ) AS motions
+  WHERE $1 < (SELECT version FROM library_version)
+    AND format = ANY ($2) AND year >= extract(year FROM now())::integer - 1`;
 
 /**
  * Counts the motions added after the library version `after`; none when `after` is null.
@@ -24,17 +27,17 @@ export async function countNewMotions(database, { after, formats }) {
 }
 
 /** Returns { ids, total }: one page of the motions added after version `after`, up to `until`. */
-export async function findNewMotionIds(database, { after, until, formats, page }) {
+export async function findNewMotionIds(database, { after, until, formats }, { limit, offset }) {
   const { rows } = await database.query(
     `WITH new_motions AS (
-       SELECT motions.id, tournament_id, year, round_order
+       SELECT motions.id, tournaments.id AS tournament_id, year, round_order
        ${FROM_NEW_MOTIONS} AND added_version <= $3
      )
      SELECT (SELECT count(*)::integer FROM new_motions) AS total,
             ARRAY(SELECT id FROM new_motions
                   ORDER BY year DESC, tournament_id DESC, round_order, id
                   LIMIT $4 OFFSET $5) AS ids`,
-    [after, formats, until, PAGE_SIZE, (page - 1) * PAGE_SIZE],
+    [after, formats, until, limit, offset],
   );
   return rows[0];
 }

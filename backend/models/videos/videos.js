@@ -48,10 +48,12 @@ export async function saveVideos(database, videos) {
   );
 }
 
-/** Until autovacuum does this, searches scan the index's pending list and use stale statistics. */
-export async function optimizeVideoSearch(database) {
-  await database.query("SELECT gin_clean_pending_list('videos_search_index')");
-  await database.query('ANALYZE videos (search_terms, sort_year, motion_id)');
+/**
+ * Runs outside a transaction. Until autovacuum does the same, a late page sorts the whole table
+ * instead of reading only its index, and a search scans the text index's pending list.
+ */
+export async function vacuumVideos(database) {
+  await database.query('VACUUM (ANALYZE, SKIP_LOCKED) videos (search_terms, sort_year, motion_id)');
 }
 
 export async function listVideoSources(database) {

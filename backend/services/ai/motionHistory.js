@@ -1,11 +1,11 @@
 import { isGeneratedMotionId } from '../../../domain/ai/generatedMotions.js';
-import { PAGE_SIZE } from '../../../domain/catalogue/limits.js';
 import { createNotFoundError } from '../../errors/apiError.js';
 import {
   countGeneratedMotions,
   findGeneratedMotion,
   listGeneratedMotions,
 } from '../../models/ai/generatedMotions.js';
+import { loadPage } from '../loadPage.js';
 
 /** Gives each of `motions` a `closeMatch`: the library motion that it resembles, or null. */
 export async function addCloseMatches({ library }, motions) {
@@ -16,12 +16,14 @@ export async function addCloseMatches({ library }, motions) {
   });
 }
 
-export async function getHistoryPage(pool, userId, page = 1) {
-  const [items, total] = await Promise.all([
-    listGeneratedMotions(pool, userId, { limit: PAGE_SIZE, offset: (page - 1) * PAGE_SIZE }),
-    countGeneratedMotions(pool, userId),
-  ]);
-  return { items, total, page, size: PAGE_SIZE };
+export function getHistoryPage(pool, userId, page = 1) {
+  return loadPage(page, async (range) => {
+    const [items, total] = await Promise.all([
+      listGeneratedMotions(pool, userId, range),
+      countGeneratedMotions(pool, userId),
+    ]);
+    return { items, total };
+  });
 }
 
 export async function getGeneratedMotion(dependencies, userId, motionId) {

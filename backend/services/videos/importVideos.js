@@ -1,7 +1,7 @@
 import { cleanLine } from '../../importers/records/text.js';
 import { normalizeVideoRecords } from '../../importers/videos/normalizeVideos.js';
 import { incrementLibraryVersion, lockLibrary } from '../../models/library/libraryVersion.js';
-import { findVideosByStreamKeys, optimizeVideoSearch } from '../../models/videos/videos.js';
+import { findVideosByStreamKeys } from '../../models/videos/videos.js';
 import { hasVideoChanged, linkVideos, saveLinkedVideos } from './linkVideos.js';
 
 const DEFAULT_TITLE = 'Recorded round';
@@ -42,7 +42,6 @@ export async function importVideos(client, { sourceName, records, defaults = {} 
   if (changedVideos.length > 0) {
     await incrementLibraryVersion(client);
     await saveLinkedVideos(client, changedVideos);
-    await optimizeVideoSearch(client);
   }
 
   const addedCount = videos.length - storedVideos.length;

@@ -1,6 +1,6 @@
-import { PAGE_SIZE } from '../../../domain/catalogue/limits.js';
 import { convertToTerm, extractWords } from '../../../domain/text/terms.js';
 import { countMatchingVideos, findMatchingVideos } from '../../models/videos/videoSearch.js';
+import { loadPage } from '../loadPage.js';
 
 // PostgreSQL rejects a lexeme of 2 kB or more.
 const MAX_WORD_LENGTH = 100;
@@ -19,12 +19,14 @@ export function buildSearchTerms(texts) {
   return [...new Set(listWordForms([...new Set(texts)].join('\n')).flat())];
 }
 
-export async function searchVideos(pool, { q = '', page = 1 }) {
+export function searchVideos(pool, { q = '', page = 1 }) {
   const prefixGroups = listWordForms(q).map((forms) => [...new Set(forms)]);
-  if (q && prefixGroups.length === 0) return { items: [], total: 0, page, size: PAGE_SIZE };
-  const [items, total] = await Promise.all([
-    findMatchingVideos(pool, prefixGroups, { limit: PAGE_SIZE, offset: (page - 1) * PAGE_SIZE }),
-    countMatchingVideos(pool, prefixGroups),
-  ]);
-  return { items, total, page, size: PAGE_SIZE };
+  return loadPage(page, async (range) => {
+    if (q && prefixGroups.length === 0) return { items: [], total: 0 };
+    const [items, total] = await Promise.all([
+      findMatchingVideos(pool, prefixGroups, range),
+      countMatchingVideos(pool, prefixGroups),
+    ]);
+    return { items, total };
+  });
 }
