@@ -1,3 +1,5 @@
+import { CODE_LIFETIME_MINUTES } from '../../../domain/schemas/accounts.js';
+
 // Describes backend/migrations/, backend/clients/ and the device's storage. Change it with them.
 export const PRIVACY_POLICY = {
   summary:
@@ -21,15 +23,16 @@ export const PRIVACY_POLICY = {
       title: 'Your account',
       paragraphs: [
         'We store your email address, a hash of your password, when you joined and whether you are a moderator. For each signed-in device we store a hash of its token and when it was last used. It expires after 90 days without use.',
-        'We email you only the codes you ask for, through our mail provider. A code lasts 15 minutes.',
-        'Your lists are stored so that they reach your other devices. If you share one, anyone with the link can read it, without seeing who you are, until you stop sharing.',
+        'Each sign-in sends a random identifier that the app keeps on your device, so that other people’s wrong passwords do not lock you out. We store it only inside the hashes that count those attempts.',
+        `We email you only the codes you ask for, through our mail provider. A code lasts ${CODE_LIFETIME_MINUTES} minutes. We keep its hash with the address it was sent to, and delete both within an hour of its expiry.`,
+        'Your lists are stored so that they reach your other devices. If you share one, anyone with the link can read it, without seeing who you are, until you stop sharing. A deleted list’s name, and which motions you removed, are kept so that your other devices learn of the change.',
         'When you contribute a tab, we store its address, the tournament name and note you give, and the outcome. Moderators review them, and our server reads the tab’s public pages.',
       ],
     },
     {
       title: 'Subscriptions',
       paragraphs: [
-        'Apple or Google takes the payment, and we never see your card. We store the purchase’s identifier, whether it is active and when it ends, and send that identifier to the store to check it.',
+        'Apple or Google takes the payment, and we never see your card. We store which store it was, the purchase’s identifier, whether it is active and when it ends, and send that identifier to the store to check it.',
       ],
     },
     {
@@ -56,7 +59,7 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         'From tournaments’ public tab pages we store each speaker’s name, team, institution, rank, and round-by-round positions, results and scores, and each judge’s name, institution, rounds and panel roles. We do not store speakers at school tournaments, or people whom the tab has redacted.',
         'Subscribers can look up these records to follow competitive results. They are never sent to the AI provider or included in the library download. We keep them until the person asks us not to, we find that the tab has redacted them, or the tournament is removed.',
-        'Anyone can ask for a correction or removal, free and without an account. Only moderators see the request, and it is deleted once settled. After a removal we keep hashes of the name and institutions, and which tournaments they came from, so that later imports leave that person out.',
+        'Anyone can ask for a correction or removal, free and without an account. The request holds the name, details and any email address you give. Only moderators see it, and it is deleted once settled. After a removal we keep hashes of the name and institutions, and which tournaments they came from, so that later imports leave that person out.',
       ],
       link: {
         routeName: 'RecordRequest',
