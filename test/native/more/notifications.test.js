@@ -3,7 +3,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
-import { mockAppState, setAppState } from '../practice/timerApp';
+import { mockAppState, setAppState } from '../support/appState';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
 

@@ -5,6 +5,7 @@ import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
 import { Platform, Vibration } from 'react-native';
+import { mockAppState, setAppState } from '../support/appState';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
 import {
@@ -13,11 +14,9 @@ import {
   countPlayedSounds,
   enterText,
   listScheduledNotifications,
-  mockAppState,
   mockNativeAnimations,
   pressButton,
   relaunchApp,
-  setAppState,
   shiftWallTime,
   startRound,
 } from './timerApp';

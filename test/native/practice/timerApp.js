@@ -1,21 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { scheduleNotificationAsync } from 'expo-notifications';
-import { AppState, NativeModules } from 'react-native';
+import { NativeModules } from 'react-native';
+import { setAppState } from '../support/appState';
 import { renderApp } from '../support/renderApp';
 
 const FRAME_MS = 1000 / 60;
-
-const appStateListeners = new Set();
-
-/** Makes `setAppState` reach the app's listeners. Call it before each test. */
-export function mockAppState() {
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockImplementation((type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-}
 
 /** Makes a native timing animation last for its frames, instead of the preset's fixed 16 ms. */
 export function mockNativeAnimations() {
@@ -25,11 +15,6 @@ export function mockNativeAnimations() {
     (animationId, nodeTag, { frames = [] }, onEnd) =>
       setNativeTimeout(() => onEnd({ finished: true }), frames.length * FRAME_MS),
   );
-}
-
-export function setAppState(appState) {
-  AppState.currentState = appState;
-  return act(async () => appStateListeners.forEach((listener) => listener(appState)));
 }
 
 export function advanceSeconds(seconds) {
