@@ -11,9 +11,12 @@ const STATUS_LABELS = {
 };
 
 function describeQuery({ data, error }) {
-  if (data)
-    return { label: STATUS_LABELS[data.entitlement], description: describeEntitlement(data) };
-  return { label: 'Subscription', description: error ? error.message : 'Checking…' };
+  if (!data) return { label: 'Subscription', description: error ? error.message : 'Checking…' };
+  return {
+    label: STATUS_LABELS[data.entitlement],
+    description: describeEntitlement(data),
+    value: data.entitlement === 'Active' ? 'Manage' : undefined,
+  };
 }
 
 export default function SubscriptionSection() {
