@@ -3,17 +3,18 @@ import useIsTablet from '../../hooks/useIsTablet';
 import usePaneFocus from '../../hooks/usePaneFocus';
 import createThemedStyles from '../../styles/createThemedStyles';
 
-/** Shows `list` alone on a phone, and beside `detail` on a tablet. */
-export default function SplitView({ list, detail }) {
+/** Shows `list` beside `detail` on a tablet. A phone shows `list`, or `detail` with `keepsDetail`. */
+export default function SplitView({ list, detail, keepsDetail }) {
   const styles = useStyles();
   const isTablet = useIsTablet();
   const { listProps, detailProps } = usePaneFocus();
+  const phoneListStyle = keepsDetail ? styles.hidden : styles.fill;
   return (
     <View style={styles.row}>
-      <View style={isTablet ? styles.listPane : styles.fill} {...listProps}>
+      <View style={isTablet ? styles.listPane : phoneListStyle} {...listProps}>
         {list}
       </View>
-      {isTablet && (
+      {(isTablet || keepsDetail) && (
         <View role="region" aria-label="Details" style={styles.fill} {...detailProps}>
           {detail}
         </View>
@@ -25,5 +26,6 @@ export default function SplitView({ list, detail }) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   listPane: { width: '46%', maxWidth: 520, borderRightWidth: 1, borderRightColor: colors.hairline },
 }));

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Button } from '../ui';
 
 export default function WatchRoundButton({ videoId, ...buttonProps }) {
@@ -9,7 +9,7 @@ export default function WatchRoundButton({ videoId, ...buttonProps }) {
       variant="outline"
       icon="play-circle-outline"
       label="Watch this round"
-      onPress={() => navigation.dispatch(StackActions.push('VideoPlayer', { videoId }))}
+      onPress={() => navigation.navigate('VideoPlayer', { videoId })}
       {...buttonProps}
     />
   );

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { Page, ScrollContent, SplitView } from '../../components/layout';
-import { EmptyState } from '../../components/ui';
+import { EmptyState, IconButton } from '../../components/ui';
 import VideoDetail from '../../components/videos/VideoDetail';
 import VideoList from '../../components/videos/VideoList';
 import useIsTablet from '../../hooks/useIsTablet';
@@ -14,7 +14,7 @@ export default function VideosScreen({ navigation, route }) {
     (videoId) =>
       isTablet
         ? navigation.setParams({ selectedId: videoId })
-        : navigation.push('VideoPlayer', { videoId }),
+        : navigation.navigate('VideoPlayer', { videoId }),
     [isTablet, navigation],
   );
 
@@ -29,9 +29,18 @@ export default function VideosScreen({ navigation, route }) {
       />
     </ScrollContent>
   );
+  const listButton = !isTablet && Boolean(selectedId) && (
+    <IconButton
+      icon="list"
+      label="All videos"
+      onPress={() => navigation.setParams({ selectedId: undefined })}
+    />
+  );
   return (
-    <Page title="Videos">
+    <Page title="Videos" actions={listButton}>
+      {/* A video goes on playing when a rotation leaves room for only one pane. */}
       <SplitView
+        keepsDetail={Boolean(selectedId)}
         list={<VideoList selectedId={isTablet ? selectedId : undefined} onSelect={selectVideo} />}
         detail={detail}
       />

@@ -1,5 +1,5 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
 import WebVideoSurface from '../../../components/videos/VideoSurface.web';
 import { PLAYBACK_ERROR_MESSAGE } from '../../../domain/videos/playerPage.js';
 import { parseVideoAddress } from '../../../domain/videos/videoAddress.js';
@@ -10,10 +10,18 @@ const [MOTION] = FIXED_MOTIONS;
 const FILE_URL = 'https://media.example/round.mp4';
 const YOUTUBE_URL = 'https://youtu.be/aB3_dE6-gH9';
 const EMBED_URL = 'https://www.youtube-nocookie.com/embed/aB3_dE6-gH9';
+const VIDEO = { ...MOTION, id: '7', title: 'Top room', streamUrl: FILE_URL, motionId: MOTION.id };
+const PHONE_WINDOW = Dimensions.get('window');
+
+afterEach(() => resizeWindow(PHONE_WINDOW.width));
+
+function resizeWindow(width) {
+  act(() => Dimensions.set({ window: { ...PHONE_WINDOW, width } }));
+}
 
 /** Opens the player from its motion, and returns the WebView. */
 async function openPlayer(streamUrl) {
-  const video = { ...MOTION, id: '7', title: 'Top room', streamUrl, motionId: MOTION.id };
+  const video = { ...VIDEO, streamUrl };
   const routes = {
     'GET /motions/1': () => ({ ...MOTION, videoId: video.id }),
     'GET /videos/7': () => video,
@@ -44,6 +52,27 @@ test('the player stops when another screen covers it', async () => {
   await waitFor(() =>
     expect(screen.queryByTestId('video-surface', { includeHiddenElements: true })).toBeNull(),
   );
+});
+
+test('a second tap on Watch this round opens no second player', async () => {
+  await openPlayer(FILE_URL);
+  await act(async () => screen.UNSAFE_getByProps({ label: 'Watch this round' }).props.onPress());
+  expect(screen.getAllByText(VIDEO.title, { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('a video beside the list stays mounted when the window narrows to one pane', async () => {
+  resizeWindow(900);
+  await renderApp({ path: 'videos?selectedId=7', routes: { 'GET /videos/7': () => VIDEO } });
+  const webView = await screen.findByTestId('video-surface');
+  resizeWindow(400);
+  expect(webView).toBeOnTheScreen();
+});
+
+test('All videos leaves a video that fills the only pane', async () => {
+  await renderApp({ path: 'videos?selectedId=7', routes: { 'GET /videos/7': () => VIDEO } });
+  await screen.findByTestId('video-surface');
+  fireEvent.press(screen.getByLabelText('All videos'));
+  expect(await screen.findByLabelText('Search videos')).toBeVisible();
 });
 
 test('a file that fails to play offers its source', async () => {
