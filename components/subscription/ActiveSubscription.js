@@ -1,8 +1,7 @@
-import { Linking } from 'react-native';
-import { useShowSnackbar } from '../../context/SnackbarContext';
 import useCheckout from '../../hooks/subscription/useCheckout';
 import useEntitlement from '../../hooks/subscription/useEntitlement';
 import usePlans from '../../hooks/subscription/usePlans';
+import useOpenUrl from '../../hooks/useOpenUrl';
 import { Columns, ScrollContent } from '../layout';
 import { Banner, Button, Card, Icon, Typography } from '../ui';
 import describeEntitlement from './describeEntitlement';
@@ -16,19 +15,14 @@ const STORES = {
 };
 
 function ManageButton({ store }) {
-  const showSnackbar = useShowSnackbar();
-  function openStore() {
-    Linking.openURL(store.url).catch(() =>
-      showSnackbar({ tone: 'error', message: `Couldn't open ${store.name}.` }),
-    );
-  }
+  const openUrl = useOpenUrl();
   return (
     <Button
       role="link"
       variant="secondary"
       icon="open-outline"
       label="Manage or cancel"
-      onPress={openStore}
+      onPress={() => openUrl(store.url, store.name)}
     />
   );
 }

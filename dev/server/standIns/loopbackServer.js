@@ -12,3 +12,10 @@ export async function startLoopbackServer(...handlers) {
   }
   return { url: `http://127.0.0.1:${server.address().port}`, close };
 }
+
+/** Resolves to a loopback port that was free a moment ago, for a process that cannot use port 0. */
+export async function findFreePort() {
+  const { url, close } = await startLoopbackServer(express.Router());
+  await close();
+  return Number(new URL(url).port);
+}

@@ -1,25 +1,25 @@
-const MINUTE = 60;
+import { MINUTE_SECONDS } from '../../timeUnits.js';
 
 /** A speech that takes points of information outside its protected start and end, in seconds. */
 export function createOpenSlot(name, side, minutes, protectedTime) {
   return {
     name,
     side,
-    seconds: minutes * MINUTE,
+    seconds: minutes * MINUTE_SECONDS,
     allowsPois: true,
-    protectedStart: MINUTE,
-    protectedEnd: MINUTE,
+    protectedStart: MINUTE_SECONDS,
+    protectedEnd: MINUTE_SECONDS,
     warningSeconds: 0,
     ...protectedTime,
   };
 }
 
 /** A slot without points of information. Its single bell rings `warningSeconds` before the end. */
-export function createClosedSlot(name, side, minutes, warningSeconds = MINUTE) {
+export function createClosedSlot(name, side, minutes, warningSeconds = MINUTE_SECONDS) {
   return {
     name,
     side,
-    seconds: minutes * MINUTE,
+    seconds: minutes * MINUTE_SECONDS,
     allowsPois: false,
     protectedStart: 0,
     protectedEnd: 0,

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { after, describe, test } from 'node:test';
 import { startJobRunner } from '../../../backend/jobs/jobRunner.js';
+import { findFreePort } from '../../../dev/server/standIns/loopbackServer.js';
 import { createSignedInUser, generateEmail } from '../../support/accounts.js';
 import { addMotions } from '../../support/library.js';
 import { buildList, getMotionIds, requestSync, syncLists } from '../../support/lists.js';
@@ -14,14 +13,6 @@ import { lockTable } from './support/tableLock.js';
 
 // The primary, one API process and the job process.
 const PROCESS_COUNT = 3;
-
-async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
 
 const mail = await startSilentMailStandIn();
 const secondServer = await startTestServer({ environment: mail.environment });
@@ -77,9 +68,9 @@ async function readLibraryState() {
 describe('two servers on one database', () => {
   test('serve the same library', async () => {
     await addMotions(secondServer, [{ text: 'THW tax kites', tournament: 'Harbour Open 2024' }]);
-    const search = async ({ request }) => (await request('GET', '/motions?q=kites')).body;
-    await waitUntil(async () => (await search(server)).total > 0);
-    assert.deepEqual(await search(server), await search(secondServer));
+    const searchMotions = async ({ request }) => (await request('GET', '/motions?q=kites')).body;
+    await waitUntil(async () => (await searchMotions(server)).total > 0);
+    assert.deepEqual(await searchMotions(server), await searchMotions(secondServer));
   });
 
   test('run each job once', async (context) => {

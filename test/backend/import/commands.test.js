@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, truncate, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { loadFile } from '../../../backend/importers/files/loadFile.js';
+import { startLoopbackServer } from '../../../dev/server/standIns/loopbackServer.js';
 import { importRecords } from '../../support/library.js';
 import { runScript } from '../../support/processes.js';
 import { setUpLibraryDatabase } from './fixtures/libraryDatabase.js';
@@ -69,14 +68,13 @@ test('a dry run counts overlapping files and changes nothing', async () => {
 /** Serves CSV at every path with "motions" in it, and records the paths requested. */
 async function startFileServer(context) {
   const requestedPaths = [];
-  const server = createServer((request, response) => {
+  const server = await startLoopbackServer((request, response) => {
     requestedPaths.push(request.url);
     const status = request.url.includes('motions') ? 200 : 404;
     response.writeHead(status, { 'Content-Type': 'text/csv' }).end(CSV);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  context.after(() => server.close());
-  return { host: `127.0.0.1:${server.address().port}`, requestedPaths };
+  context.after(server.close);
+  return { host: new URL(server.url).host, requestedPaths };
 }
 
 test('downloads a URL that is no tab, unless it holds a private key', async (context) => {

@@ -8,11 +8,11 @@ import { isClockRunning } from '../../../domain/timer/round.js';
 import { createRoundClock } from '../../../domain/timer/roundClock.js';
 import { calculateTotals, createRoundSummary } from '../../../domain/timer/summary.js';
 import { advanceRound, getNextTickDelayMs } from '../../../domain/timer/timeline.js';
+import { HOUR_MS } from '../../../domain/timeUnits.js';
 import { assertProperty } from '../../support/properties.js';
 import { createReferenceTimer } from './fixtures/referenceTimer.js';
 import { createTestRound } from './fixtures/rounds.js';
 
-const HOUR_MS = 3_600_000;
 const ACTIONS = [
   'pause',
   'resume',
