@@ -35,6 +35,6 @@ export default function ArgumentCard({ argument, number, color }) {
 
 const styles = StyleSheet.create({
   claim: { flexDirection: 'row', gap: 10 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   part: { gap: 2 },
 });

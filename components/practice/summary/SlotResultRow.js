@@ -7,7 +7,7 @@ import {
 } from '../../../domain/timer/summary.js';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { WrapRow } from '../../layout';
-import { Badge, Typography } from '../../ui';
+import { Badge, ReflowRow, Typography } from '../../ui';
 
 /** One slot's time as a bar against its limit. `scaleSeconds` is the full width of every bar. */
 export default function SlotResultRow({ result, scaleSeconds, isOwnSide }) {
@@ -21,6 +21,12 @@ export default function SlotResultRow({ result, scaleSeconds, isOwnSide }) {
     outcome in OUTCOME_LABELS && { label: OUTCOME_LABELS[outcome] },
     isOwnSide && { tone: 'accent', label: 'Your side' },
   ].filter(Boolean);
+  const times = (
+    <Typography variant="button" color={isSkipped ? 'secondary' : 'text'}>
+      {formatDuration(usedSeconds)}
+      <Typography variant="caption" color="faint">{` of ${formatDuration(seconds)}`}</Typography>
+    </Typography>
+  );
   return (
     <View
       accessible
@@ -29,18 +35,11 @@ export default function SlotResultRow({ result, scaleSeconds, isOwnSide }) {
       aria-label={describeSlotResult(result)}
       style={styles.row}
     >
-      <View style={styles.heading}>
-        <Typography variant="label" color={isSkipped ? 'secondary' : 'text'} style={styles.name}>
+      <ReflowRow trailing={times}>
+        <Typography variant="label" color={isSkipped ? 'secondary' : 'text'}>
           {name}
         </Typography>
-        <Typography variant="button" color={isSkipped ? 'secondary' : 'text'}>
-          {formatDuration(usedSeconds)}
-          <Typography
-            variant="caption"
-            color="faint"
-          >{` of ${formatDuration(seconds)}`}</Typography>
-        </Typography>
-      </View>
+      </ReflowRow>
       <View style={styles.chart}>
         <View style={[styles.bar, styles.track, { width: toPercent(seconds) }]} />
         <View
@@ -72,8 +71,6 @@ export default function SlotResultRow({ result, scaleSeconds, isOwnSide }) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { gap: 6, paddingVertical: 12, paddingHorizontal: 16 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  name: { flex: 1 },
   chart: { height: 16 },
   bar: { position: 'absolute', top: 4, left: 0, height: 8, borderRadius: 2 },
   track: { backgroundColor: colors.track },

@@ -29,6 +29,7 @@ export default function Banner({
       <ReflowRow
         minTextWidth={MIN_MESSAGE_WIDTH}
         trailing={action && <Button isCompact variant="plain" {...action} />}
+        style={styles.content}
       >
         <Typography variant="chip" style={styles.message}>
           {message}
@@ -48,5 +49,6 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     borderRadius: RADII.banner,
   },
+  content: { flex: 1, columnGap: 0, rowGap: 0 },
   message: { padding: 10 },
 });

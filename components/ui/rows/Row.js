@@ -5,8 +5,6 @@ import Icon from '../text/Icon';
 import Typography from '../text/Typography';
 import ReflowRow from './ReflowRow';
 
-const MIN_LABEL_WIDTH = 78;
-
 /** A row of a RowGroup: a statistic with `value`, a menu entry with `onPress`, or any `trailing`. */
 export default function Row({
   icon,
@@ -33,7 +31,7 @@ export default function Row({
   return (
     <Container style={styles.row} {...props}>
       {icon && <Icon name={icon} color={iconColor} />}
-      <ReflowRow minTextWidth={MIN_LABEL_WIDTH} trailing={valueAndControl} style={styles.content}>
+      <ReflowRow trailing={valueAndControl} style={styles.content}>
         <Typography variant="label" color={labelColor}>
           {label}
         </Typography>
@@ -58,6 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: RADII.group,
   },
-  content: { columnGap: 12, rowGap: 4 },
+  content: { flex: 1 },
   value: { maxWidth: '50%' },
 });

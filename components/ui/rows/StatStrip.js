@@ -1,14 +1,12 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import useHasLargeText from '../../../hooks/useHasLargeText';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import Typography from '../text/Typography';
 
-// Past this, a label no longer fits an equal column, so the columns take their own width and wrap.
-const MAX_EQUAL_COLUMN_FONT_SCALE = 1.15;
-
-/** Equal columns of `stats`, each { label, value }, split by thin rules. */
+/** Equal columns of `stats`, each { label, value }, split by thin rules. Large text wraps them. */
 export default function StatStrip({ stats }) {
   const styles = useStyles();
-  const hasEqualColumns = useWindowDimensions().fontScale <= MAX_EQUAL_COLUMN_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.strip}>
       {stats.map(({ label, value }, index) => (
@@ -16,7 +14,7 @@ export default function StatStrip({ stats }) {
           key={label}
           accessible
           style={
-            hasEqualColumns ? [styles.column, index > 0 && styles.divided] : styles.wrappingColumn
+            hasLargeText ? styles.wrappingColumn : [styles.column, index > 0 && styles.divided]
           }
         >
           <Typography variant="title" align="center">
