@@ -16,7 +16,7 @@ export const PRIVACY_POLICY = {
       title: 'When you browse',
       paragraphs: [
         'Searches, filters and the drafts you check go to our server to be answered, and are not stored. With the library downloaded, drafts never leave your device.',
-        'Our request log holds the kind of request, its outcome and how long it took, without your search or IP address. To limit abuse we count some requests, such as sign-ins, under a hash of your IP address, email address or account, for about a day at most.',
+        'Our request log holds the kind of request, its outcome and how long it took, without your search or IP address. To limit abuse we count some requests, such as sign-ins, under a hash of your IP address, email address, account or a random number that the app keeps on your device, for about a day at most.',
       ],
     },
     {
