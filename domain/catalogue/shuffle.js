@@ -5,14 +5,26 @@ function hashText(text) {
   return hash;
 }
 
+// SplitMix32's output function, scaled to [0, 1).
+function mixBits(state) {
+  let bits = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
+  bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35);
+  return ((bits ^ (bits >>> 16)) >>> 0) / 2 ** 32;
+}
+
+/** Returns a function from an integer `position` to that number of the sequence of `seed`. */
+export function createRandomRanker(seed) {
+  const initialState = hashText(String(seed));
+  return (position) => mixBits((initialState + Math.imul(position, 0x9e3779b9)) | 0);
+}
+
 /** Returns a SplitMix32 generator of numbers in [0, 1), the same for `seed` on every engine. */
 export function createRandomGenerator(seed) {
-  let state = hashText(String(seed));
+  const getRank = createRandomRanker(seed);
+  let position = 0;
   return () => {
-    state = (state + 0x9e3779b9) | 0;
-    let bits = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
-    bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35);
-    return ((bits ^ (bits >>> 16)) >>> 0) / 2 ** 32;
+    position += 1;
+    return getRank(position);
   };
 }
 
@@ -20,10 +32,7 @@ export function createSeed() {
   return String(Math.floor(Math.random() * 2 ** 31));
 }
 
-/**
- * Returns a copy of `values` after the first `count` steps of a Fisher-Yates shuffle. A larger
- * `count` extends the same order, so pages never overlap.
- */
+/** Returns a copy of `values` after the first `count` steps of a Fisher-Yates shuffle. */
 export function shuffleFirst(values, count, seed) {
   const getRandomNumber = createRandomGenerator(seed);
   const shuffled = values.slice();

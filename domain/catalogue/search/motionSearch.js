@@ -1,8 +1,8 @@
 import { PAGE_SIZE } from '../limits.js';
 import { createPage } from '../pages.js';
-import { createSeed, shuffleFirst } from '../shuffle.js';
 import { matchSearch } from './matchSearch.js';
 import { parseSearch } from './parseSearch.js';
+import { createRandomOrder } from './randomOrder.js';
 import { subtractIndexes } from './sortedIndexes.js';
 import { findCorrectedSearch, findRelatedForms } from './suggestions.js';
 
@@ -15,6 +15,7 @@ export function createMotionSearch({
   tournamentIndex,
 }) {
   const unrestrictedMatch = { indexes: motions.map((motion, index) => index), highlight: null };
+  const randomOrder = createRandomOrder(motions);
 
   /** Returns a function from a `q` to its match, before filters. */
   async function createMatcher(searchIn) {
@@ -41,10 +42,16 @@ export function createMotionSearch({
   }
 
   async function sampleMotions(query = {}) {
-    const { page = 1, seed = createSeed() } = query;
+    const { page = 1, seed = randomOrder.createFeedSeed() } = query;
     const { indexes, highlight } = await findMotions(query);
-    const shuffledIndexes = shuffleFirst(indexes, page * PAGE_SIZE, seed);
-    return { ...createPage(motions, shuffledIndexes, page), highlight, seed: String(seed) };
+    const feedIndexes = randomOrder.excludeLaterMotions(indexes, seed);
+    const leadingIndexes = randomOrder.selectFirst(feedIndexes, page * PAGE_SIZE, seed);
+    return {
+      ...createPage(motions, leadingIndexes, page),
+      total: feedIndexes.length,
+      highlight,
+      seed: String(seed),
+    };
   }
 
   async function countFacets(query = {}) {
