@@ -31,7 +31,7 @@ function CopyRow({ copy: { motionCount, byteCount, updatedAt }, onRemove }) {
           label="Library downloaded"
           description={joinDetails([
             `${formatCount(motionCount, 'motion')} as of ${formatDate(updatedAt)}`,
-            `${formatMegabytes(byteCount)} unpacked`,
+            `${formatMegabytes(byteCount)} on this device`,
           ])}
           trailing={
             <Button

@@ -6,6 +6,7 @@ import { Banner, Card, ProgressBar, Typography } from '../ui';
 const FAILURE_MESSAGES = {
   open: "This device's copy of the library is damaged. Download it again.",
   download: "The library didn't finish downloading. Check your connection.",
+  versionCheck: 'Update Crossbench to download the latest library.',
   store: "There isn't enough space on this device for the latest library.",
 };
 

@@ -3,7 +3,7 @@ import { createTextKey } from '../text/terms.js';
 import { buildFacetIndex } from './facetIndex.js';
 import { buildMotionTable } from './motionTable.js';
 import { createMotionSearch } from './search/motionSearch.js';
-import { buildTermIndex } from './search/termIndex.js';
+import { buildTermIndex, importTermIndex } from './search/termIndex.js';
 import { checkDraft, findSimilarMotions } from './similarity/draftCheck.js';
 import { buildSimilarityIndex } from './similarity/similarityIndex.js';
 import { createTimeSlicer } from './timeSlices.js';
@@ -13,15 +13,18 @@ import { buildTournamentIndex } from './tournamentIndex.js';
  * Builds the read-only catalogue of `snapshot`, whose rows are already in result order.
  * It resolves once motion texts can be searched. The infoslide and similarity indexes are built
  * afterwards, and the methods that need them wait, so no result depends on when it was asked for.
+ * `textIndexParts` is what exportTextIndex gave for the same snapshot, and saves most of the time.
  */
-export async function buildCatalogue(snapshot, { sliceDurationMs } = {}) {
+export async function buildCatalogue(snapshot, { sliceDurationMs, textIndexParts } = {}) {
   const slicer = createTimeSlicer(sliceDurationMs);
-  const table = await buildMotionTable(snapshot, slicer);
-  const { rows, motions, textIndex, indexesById, indexesByTextKey } = table;
-  const facetIndex = await buildFacetIndex(table, slicer);
+  const { rows, motions, indexesById } = await buildMotionTable(snapshot, slicer);
+  const textIndex = textIndexParts
+    ? await importTermIndex(textIndexParts, slicer)
+    : await buildTermIndex(rows, (row) => row.text, slicer);
+  const facetIndex = await buildFacetIndex({ rows, motions, textIndex }, slicer);
   const tournamentIndex = await buildTournamentIndex({ snapshot, motions }, slicer);
 
-  const similarityIndexPromise = buildSimilarityIndex(table, slicer);
+  const similarityIndexPromise = buildSimilarityIndex({ motions, textIndex }, slicer);
   const infoslideIndexPromise = similarityIndexPromise.then(() =>
     buildTermIndex(rows, (row) => row.infoslide, slicer),
   );
@@ -30,11 +33,11 @@ export async function buildCatalogue(snapshot, { sliceDurationMs } = {}) {
     const index = indexesById.get(id);
     if (index === undefined) return null;
     const textKey = createTextKey(motions[index].text);
-    const otherIndexes = indexesByTextKey.get(textKey).filter((other) => other !== index);
+    const similarityIndex = await similarityIndexPromise;
     return {
       ...motions[index],
-      alsoSetAt: otherIndexes.map((otherIndex) => motions[otherIndex]),
-      similar: findSimilarMotions(textKey, table, await similarityIndexPromise),
+      alsoSetAt: similarityIndex.findMotionsByTextKey(textKey).filter((other) => other.id !== id),
+      similar: findSimilarMotions(textKey, similarityIndex),
       balance: assessBalance(rows[index].results),
       videoId: rows[index].videoId,
     };
@@ -42,11 +45,18 @@ export async function buildCatalogue(snapshot, { sliceDurationMs } = {}) {
 
   async function checkDrafts(texts) {
     const similarityIndex = await similarityIndexPromise;
+    const checkSlicer = createTimeSlicer(sliceDurationMs);
     const items = [];
-    await createTimeSlicer(sliceDurationMs).forEach(texts, (text) => {
-      items.push(checkDraft(text.trim(), table, similarityIndex));
-    });
+    for (const text of texts) {
+      items.push(checkDraft(text.trim(), similarityIndex));
+      await checkSlicer.yieldIfDue();
+    }
     return { items, motionCount: motions.length, updatedAt: snapshot.updatedAt };
+  }
+
+  async function hasMotionText(text) {
+    const similarityIndex = await similarityIndexPromise;
+    return similarityIndex.findMotionsByTextKey(createTextKey(text)).length > 0;
   }
 
   function getSummary() {
@@ -74,8 +84,9 @@ export async function buildCatalogue(snapshot, { sliceDurationMs } = {}) {
     searchTournaments: tournamentIndex.searchTournaments,
     listRounds: tournamentIndex.listRounds,
     getMotion: (id) => motions[indexesById.get(id)] ?? null,
-    hasMotionText: (text) => indexesByTextKey.has(createTextKey(text)),
     getSnapshot: () => snapshot,
+    exportTextIndex: () => textIndex.exportParts(slicer),
+    hasMotionText,
     getMotionDetail,
     checkDrafts,
     getSummary,

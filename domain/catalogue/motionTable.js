@@ -1,7 +1,3 @@
-import { createTextKey } from '../text/terms.js';
-import { addToMultimap } from './multimap.js';
-import { buildTermIndex } from './search/termIndex.js';
-
 function createMotion(row, tournament) {
   return {
     id: row.id,
@@ -24,16 +20,12 @@ function createMotion(row, tournament) {
 export async function buildMotionTable({ tournaments, motions: rows }, slicer) {
   const tournamentsById = new Map();
   await slicer.forEach(tournaments, (tournament) => tournamentsById.set(tournament.id, tournament));
-  const textIndex = await buildTermIndex(rows, (row) => row.text, slicer);
 
   const motions = [];
   const indexesById = new Map();
-  const indexesByTextKey = new Map();
   await slicer.forEach(rows, (row, index) => {
     motions.push(createMotion(row, tournamentsById.get(row.tournamentId)));
     indexesById.set(row.id, index);
-    // A text's key is its joined terms unless it has none, so it need not be extracted again.
-    addToMultimap(indexesByTextKey, textIndex.termTexts[index] || createTextKey(row.text), index);
   });
-  return { rows, motions, textIndex, indexesById, indexesByTextKey };
+  return { rows, motions, indexesById };
 }

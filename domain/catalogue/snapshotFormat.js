@@ -93,10 +93,11 @@ export async function parseSnapshot(chunks) {
   for await (const chunk of chunks) {
     const lines = (partialLine + chunk).split('\n');
     partialLine = lines.pop();
-    await slicer.forEach(lines, (line) => {
+    for (const line of lines) {
       if (header) appendBatch(rowsByTable, parseLine(line));
       else header = parseHeader(line);
-    });
+      await slicer.yieldIfDue();
+    }
   }
 
   for (const table of TABLES) {

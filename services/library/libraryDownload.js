@@ -1,9 +1,26 @@
 import { downloadSnapshot } from './downloadSnapshot';
-import { readManifest, readSnapshotChunks, removeSnapshot, storeSnapshot } from './snapshotStorage';
+import {
+  hasCurrentIndex,
+  readManifest,
+  readSnapshot,
+  removeSnapshot,
+  storeSnapshot,
+} from './snapshotStorage';
 
 // Imported on demand, which keeps the search engine out of the web entry bundle.
-async function openCatalogue(chunks) {
-  return (await import('./openCatalogue')).default(chunks);
+async function openCatalogue(contents) {
+  return (await import('./openCatalogue')).default(contents);
+}
+
+/** Stores the text index with the download, so that a launch does not have to build it again. */
+async function storeCopy({ text, etag, byteCount }, catalogue) {
+  const { motionCount, updatedAt } = catalogue.getSummary();
+  const textIndexParts = await catalogue.exportTextIndex();
+  const indexLength = textIndexParts.reduce((length, { json }) => length + json.length, 0);
+  return storeSnapshot(
+    { text, textIndexParts },
+    { etag, byteCount: byteCount + indexLength, motionCount, updatedAt },
+  );
 }
 
 /**
@@ -23,7 +40,7 @@ export function createLibraryDownload(api) {
     const copy = await readManifest();
     setState({ copy });
     try {
-      if (copy) setState({ catalogue: await openCatalogue(await readSnapshotChunks(copy)) });
+      if (copy) setState({ catalogue: await openCatalogue(await readSnapshot()) });
     } catch {
       setState({ failedStep: 'open' });
     }
@@ -33,23 +50,19 @@ export function createLibraryDownload(api) {
   async function replaceCopy() {
     let step = 'download';
     try {
-      const etag = state.catalogue ? state.copy.etag : null;
+      const etag = state.catalogue && hasCurrentIndex(state.copy) ? state.copy.etag : null;
       const reply = await downloadSnapshot(api, {
         etag,
         onProgress: (progress) => setState({ progress }),
       });
       if (reply) {
-        const { text, ...replyDetails } = reply;
-        const catalogue = await openCatalogue([text]);
-        const { motionCount, updatedAt } = catalogue.getSummary();
+        const catalogue = await openCatalogue({ chunks: [reply.text] });
         step = 'store';
-        setState({
-          copy: await storeSnapshot(text, { ...replyDetails, motionCount, updatedAt }),
-          catalogue,
-        });
+        setState({ copy: await storeCopy(reply, catalogue), catalogue });
       }
       setState({ progress: null, failedStep: null });
-    } catch {
+    } catch (error) {
+      if (error.code === 'unsupported_version') step = 'versionCheck';
       // A refresh that cannot reach the server is ordinary offline use, not a failure to show.
       setState({ progress: null, failedStep: state.progress === null ? state.failedStep : step });
     }
@@ -58,6 +71,13 @@ export function createLibraryDownload(api) {
   async function removeCopy() {
     setState({ copy: null, catalogue: null, failedStep: null });
     await removeSnapshot();
+  }
+
+  async function refreshCopy() {
+    if (!state.copy) return;
+    // Another browser tab may have removed the copy.
+    if (await readManifest()) await replaceCopy();
+    else await removeCopy();
   }
 
   const opening = openStoredCopy();
@@ -79,7 +99,7 @@ export function createLibraryDownload(api) {
       setState({ progress: 0, failedStep: null });
       return enqueueOperation(replaceCopy);
     },
-    refreshCopy: () => enqueueOperation(() => state.copy && replaceCopy()),
+    refreshCopy: () => enqueueOperation(refreshCopy),
     removeCopy: () => enqueueOperation(removeCopy),
   };
 }

@@ -1,5 +1,7 @@
+import { TEXT_INDEX_VERSION } from '../../domain/catalogue/textIndexVersion.js';
 import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from '../deviceStorage';
 import { createFileStore } from '../fileStore';
+import { runWithStorageLock } from './storageLock';
 
 const MANIFEST_KEY = 'library:manifest';
 // About half a megabyte a file, so that no single read or write blocks the screen.
@@ -7,46 +9,77 @@ const LINES_PER_FILE = 6;
 
 const fileStore = createFileStore('library');
 
-/** Resolves to { fileNames, etag, byteCount, motionCount, updatedAt }, or null without a copy. */
+/** Resolves to the copy's file names and the `details` that it was stored with, or to null. */
 export function readManifest() {
   return readStoredValueOrDefault(MANIFEST_KEY, null, (manifest) =>
-    Array.isArray(manifest.fileNames),
+    [manifest.fileNames, manifest.indexFiles].every(Array.isArray),
   );
 }
 
-export async function readSnapshotChunks({ fileNames }) {
-  return Promise.all(fileNames.map((fileName) => fileStore.readText(fileName)));
+export function hasCurrentIndex(manifest) {
+  return manifest.indexVersion === TEXT_INDEX_VERSION;
+}
+
+async function readIndexPart({ key, fileName }) {
+  return { key, json: await fileStore.readText(fileName) };
+}
+
+/** Resolves to `{ chunks, textIndexParts }`. The latter is null if another release stored it. */
+export function readSnapshot() {
+  return runWithStorageLock(async () => {
+    const manifest = await readManifest();
+    const [chunks, textIndexParts] = await Promise.all([
+      Promise.all(manifest.fileNames.map((fileName) => fileStore.readText(fileName))),
+      hasCurrentIndex(manifest) ? Promise.all(manifest.indexFiles.map(readIndexPart)) : null,
+    ]);
+    return { chunks, textIndexParts };
+  });
 }
 
 async function deleteUnlistedFiles() {
-  const listedNames = (await readManifest())?.fileNames ?? [];
+  const { fileNames = [], indexFiles = [] } = (await readManifest()) ?? {};
+  const listedNames = [...fileNames, ...indexFiles.map(({ fileName }) => fileName)];
   for (const fileName of await fileStore.listFileNames()) {
     if (!listedNames.includes(fileName)) await fileStore.deleteFile(fileName);
   }
 }
 
-/** Writes new files, then points the manifest at them, so a failure leaves the old copy whole. */
-export async function storeSnapshot(text, details) {
-  const copyId = Math.random().toString(36).slice(2);
-  const lines = text.trimEnd().split('\n');
-  const manifest = { ...details, fileNames: [] };
-  try {
-    for (let start = 0; start < lines.length; start += LINES_PER_FILE) {
-      const fileName = `${copyId}-${start}.ndjson`;
-      await fileStore.writeText(
-        fileName,
-        `${lines.slice(start, start + LINES_PER_FILE).join('\n')}\n`,
-      );
-      manifest.fileNames.push(fileName);
-    }
-    await writeStoredValue(MANIFEST_KEY, manifest);
-    return manifest;
-  } finally {
-    await deleteUnlistedFiles();
-  }
+async function writeNewFile(text) {
+  const fileName = `${Math.random().toString(36).slice(2)}.ndjson`;
+  await fileStore.writeText(fileName, text);
+  return fileName;
 }
 
-export async function removeSnapshot() {
-  await removeStoredValues([MANIFEST_KEY]);
-  await deleteUnlistedFiles();
+async function writeFiles({ text, textIndexParts }) {
+  const lines = text.trimEnd().split('\n');
+  const fileNames = [];
+  for (let start = 0; start < lines.length; start += LINES_PER_FILE) {
+    const fileLines = lines.slice(start, start + LINES_PER_FILE);
+    fileNames.push(await writeNewFile(`${fileLines.join('\n')}\n`));
+  }
+  const indexFiles = [];
+  for (const { key, json } of textIndexParts) {
+    indexFiles.push({ key, fileName: await writeNewFile(json) });
+  }
+  return { fileNames, indexFiles, indexVersion: TEXT_INDEX_VERSION };
+}
+
+/** Writes new files, then points the manifest at them, so a failure leaves the old copy whole. */
+export function storeSnapshot(contents, details) {
+  return runWithStorageLock(async () => {
+    try {
+      const manifest = { ...details, ...(await writeFiles(contents)) };
+      await writeStoredValue(MANIFEST_KEY, manifest);
+      return manifest;
+    } finally {
+      await deleteUnlistedFiles();
+    }
+  });
+}
+
+export function removeSnapshot() {
+  return runWithStorageLock(async () => {
+    await removeStoredValues([MANIFEST_KEY]);
+    await deleteUnlistedFiles();
+  });
 }

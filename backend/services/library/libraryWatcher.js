@@ -4,7 +4,7 @@ import { readLibraryVersion, readSnapshot } from '../../models/library/snapshot.
 
 const POLL_INTERVAL_MS = 250;
 const RETRY_INTERVAL_MS = 2000;
-const SLICE_DURATION_MS = 5;
+const SLICE_DURATION_MS = 10;
 
 /**
  * Keeps this process's catalogue at the library's version. When PostgreSQL is unreachable or a

@@ -19,16 +19,17 @@ export function createVocabulary() {
   const entriesByWord = new Map();
   const entriesByInitial = new Map();
 
+  function addEntry(entry) {
+    entriesByWord.set(entry.word, entry);
+    addToMultimap(entriesByInitial, entry.word[0], entry);
+    if (entry.term[0] !== entry.word[0]) addToMultimap(entriesByInitial, entry.term[0], entry);
+    return entry;
+  }
+
   /** Counts one occurrence of `word` and returns its term. */
   function addWord(word) {
-    let entry = entriesByWord.get(word);
-    if (!entry) {
-      entry = { word, term: convertToTerm(word), count: 0 };
-      entriesByWord.set(word, entry);
-      for (const initial of new Set([word[0], entry.term[0]])) {
-        addToMultimap(entriesByInitial, initial, entry);
-      }
-    }
+    const entry =
+      entriesByWord.get(word) ?? addEntry({ word, term: convertToTerm(word), count: 0 });
     entry.count += 1;
     return entry.term;
   }
@@ -54,9 +55,9 @@ export function createVocabulary() {
       .map((correction) => correction.word);
   }
 
-  function listTerms() {
-    return new Set(Array.from(entriesByWord.values(), ({ term }) => term));
+  function listEntries() {
+    return [...entriesByWord.values()];
   }
 
-  return { addWord, listTerms, findByPrefix, findCorrections };
+  return { addEntry, addWord, listEntries, findByPrefix, findCorrections };
 }

@@ -32,13 +32,13 @@ function findListedTexts(textKey, similarityIndex) {
 }
 
 /** Returns `{ text, verdict, matches }`, with the nearest motion first. */
-export function checkDraft(text, { motions, indexesByTextKey }, similarityIndex) {
+export function checkDraft(text, similarityIndex) {
   const draftKey = createTextKey(text);
   const matches = findListedTexts(draftKey, similarityIndex)
     .flatMap((nearText) => {
       const verdict = getVerdict(draftKey, nearText);
-      const indexes = indexesByTextKey.get(nearText.textKey).slice(0, MAX_MATCHES);
-      return indexes.map((index, occurrence) => ({ ...nearText, verdict, index, occurrence }));
+      const motions = similarityIndex.findMotionsByTextKey(nearText.textKey).slice(0, MAX_MATCHES);
+      return motions.map((motion, occurrence) => ({ ...nearText, verdict, motion, occurrence }));
     })
     // Within a verdict, each wording is listed once before any is listed twice.
     .sort((left, right) => compareByVerdict(left, right) || left.occurrence - right.occurrence)
@@ -47,14 +47,14 @@ export function checkDraft(text, { motions, indexesByTextKey }, similarityIndex)
   return {
     text,
     verdict: matches[0]?.verdict ?? 'new',
-    matches: matches.map(({ index }) => motions[index]),
+    matches: matches.map(({ motion }) => motion),
   };
 }
 
 /** Returns the newest motion of each of the nearest texts other than `textKey` itself. */
-export function findSimilarMotions(textKey, { motions, indexesByTextKey }, similarityIndex) {
+export function findSimilarMotions(textKey, similarityIndex) {
   return findListedTexts(textKey, similarityIndex)
     .filter((nearText) => nearText.textKey !== textKey)
     .slice(0, MAX_MATCHES)
-    .map((nearText) => motions[indexesByTextKey.get(nearText.textKey)[0]]);
+    .map((nearText) => similarityIndex.findMotionsByTextKey(nearText.textKey)[0]);
 }

@@ -1,3 +1,5 @@
+import { createTextKey } from '../../text/terms.js';
+import { addToMultimap } from '../multimap.js';
 import { convertToConcept, isFramingTerm } from './concepts.js';
 
 const CANDIDATE_COUNT = 40;
@@ -36,7 +38,7 @@ function selectCandidates(indexes, sharedWeights, totalWeights) {
   return candidates.map(({ index }) => index);
 }
 
-export async function buildSimilarityIndex({ motions, textIndex, indexesByTextKey }, slicer) {
+export async function buildSimilarityIndex({ motions, textIndex }, slicer) {
   /** Inverse document frequency, as an integer because Math.log's last digit differs by engine. */
   function computeWeight(term) {
     const scale = isFramingTerm(term) ? FRAMING_TERM_SCALE : CONTENT_TERM_SCALE;
@@ -50,11 +52,25 @@ export async function buildSimilarityIndex({ motions, textIndex, indexesByTextKe
   }
 
   const totalWeights = new Int32Array(motions.length);
-  await slicer.forEach(textIndex.vocabulary.listTerms(), (term) => {
-    addTermWeight(totalWeights, term);
+  const weightedTerms = new Set();
+  await slicer.forEach(textIndex.vocabulary.listEntries(), ({ term }) => {
+    if (!weightedTerms.has(term)) addTermWeight(totalWeights, term);
+    weightedTerms.add(term);
   });
+
+  const indexesByTextKey = new Map();
   const distinctTextIndexes = [];
-  await slicer.forEach(indexesByTextKey.values(), ([index]) => distinctTextIndexes.push(index));
+  await slicer.forEach(motions, ({ text }, index) => {
+    // A text's key is its joined terms unless it has none, so it need not be extracted again.
+    const textKey = textIndex.termTexts[index] || createTextKey(text);
+    if (!indexesByTextKey.has(textKey)) distinctTextIndexes.push(index);
+    addToMultimap(indexesByTextKey, textKey, index);
+  });
+
+  /** Returns the motions whose text has `textKey`, newest first. */
+  function findMotionsByTextKey(textKey) {
+    return (indexesByTextKey.get(textKey) ?? []).map((index) => motions[index]);
+  }
 
   // Only the library's own terms are kept, which bounds the cache and keeps drafts out of it.
   const featuresByTerm = new Map();
@@ -83,5 +99,5 @@ export async function buildSimilarityIndex({ motions, textIndex, indexesByTextKe
       .sort((left, right) => right.similarity - left.similarity);
   }
 
-  return { findNearestTexts };
+  return { findNearestTexts, findMotionsByTextKey };
 }

@@ -43,3 +43,29 @@ test('removing the copy returns searches to the server', async ({ page }) => {
   await page.getByRole('searchbox').fill('feminism');
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
 });
+
+test('two tabs that refresh at once leave a whole copy', async ({ page, context, backend }) => {
+  const body = await (await fetch(`${backend.url}/api/library`)).text();
+  const heldRoutes = [];
+  await context.route('**/api/library', (route) =>
+    route.request().method() === 'GET' ? heldRoutes.push(route) : route.continue(),
+  );
+  const otherPage = await context.newPage();
+  await Promise.all([page.reload(), otherPage.goto('/')]);
+  await expect.poll(() => heldRoutes.length).toBe(2);
+  await Promise.all(heldRoutes.map((route) => route.fulfill({ body, headers: { ETag: 'newer' } })));
+  const isRefreshComplete = async () =>
+    localStorage.getItem('library:manifest').includes('newer') &&
+    (await navigator.locks.query()).held.every(({ name }) => name !== 'crossbench-library');
+  await expect.poll(() => page.evaluate(isRefreshComplete)).toBe(true);
+
+  await page.route(LIBRARY_ROUTES, (route) => route.abort());
+  await page.goto('/?q=feminism');
+  await expect(page.getByTestId('marked-text').first()).toHaveText(/^feminism$/i);
+});
+
+test('Practice draws a motion from the copy', async ({ page }) => {
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/practice');
+  await expect(page.getByText(/^(This House|TH[A-Z]*|That)\b/).first()).toBeVisible();
+});

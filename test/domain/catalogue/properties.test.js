@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
 import { parseSnapshot, serializeSnapshot } from '../../../domain/catalogue/snapshotFormat.js';
+import { TEXT_INDEX_VERSION } from '../../../domain/catalogue/textIndexVersion.js';
 import { assertProperty } from '../../support/properties.js';
 import { createCatalogue, createSnapshot } from './fixtures/catalogues.js';
 import { entriesArbitrary, queryArbitrary, scanEntries } from './fixtures/plainScan.js';
@@ -59,6 +63,61 @@ test('another seed gives another random order', async () => {
     [1, 2].map((seed) => catalogue.sampleMotions({ seed })),
   );
   assert.notDeepEqual(first.items, second.items);
+});
+
+/** Returns a catalogue of 70 motions, and the same after an import of 40 newer ones. */
+async function createCataloguesAroundImport() {
+  const laterSnapshot = createSnapshot(Array(110).fill('THW fly'));
+  laterSnapshot.motions.reverse();
+  return [await createCatalogue(Array(70).fill('THW fly')), await buildCatalogue(laterSnapshot)];
+}
+
+test('an import does not change the pages of a seed that the random feed gave', async () => {
+  const [earlier, later] = await createCataloguesAroundImport();
+  const { seed } = await earlier.sampleMotions();
+  const query = { seed, page: 2 };
+  assert.deepEqual(await later.sampleMotions(query), await earlier.sampleMotions(query));
+});
+
+test('an import keeps the order of earlier motions under any seed', async () => {
+  const [earlierIds, laterIds] = await Promise.all(
+    (await createCataloguesAroundImport()).map((catalogue) =>
+      collectIds((page) => catalogue.sampleMotions({ page, seed: 'a' })),
+    ),
+  );
+  assert.deepEqual(
+    laterIds.filter((id) => earlierIds.includes(id)),
+    earlierIds,
+  );
+});
+
+test('a catalogue opened from an exported text index gives the same replies', () =>
+  assertForAnyQuery(async (catalogue, entries, query) => {
+    const textIndexParts = await catalogue.exportTextIndex();
+    const reopened = await buildCatalogue(catalogue.getSnapshot(), { textIndexParts });
+    for (const [method, argument] of [
+      ['searchMotions', query],
+      ['suggestSearches', query],
+      ['countFacets', query],
+      ['getMotionDetail', '1'],
+    ]) {
+      assert.deepEqual(await reopened[method](argument), await catalogue[method](argument));
+    }
+  }));
+
+test('TEXT_INDEX_VERSION is the hash of the code that builds a text index', async () => {
+  const sourcePaths = [
+    ...['terms', 'houseForms', 'plurals', 'spellings', 'wordPatterns'].map(
+      (name) => `domain/text/${name}.js`,
+    ),
+    'domain/catalogue/search/termIndex.js',
+    'domain/catalogue/search/vocabulary.js',
+  ];
+  const readProjectFile = (path) => readFile(new URL(`../../../${path}`, import.meta.url), 'utf8');
+  const { packages } = JSON.parse(await readProjectFile('package-lock.json'));
+  const hash = createHash('sha256').update(packages['node_modules/flexsearch'].version);
+  for (const path of sourcePaths) hash.update((await readProjectFile(path)).replaceAll('\r', ''));
+  assert.equal(TEXT_INDEX_VERSION, hash.digest('hex').slice(0, 12));
 });
 
 const writeSnapshot = (snapshot) => [...serializeSnapshot(snapshot)].join('');

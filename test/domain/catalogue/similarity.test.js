@@ -75,7 +75,7 @@ describe('a motion’s detail', () => {
   });
 });
 
-test('hasMotionText accepts another form of a whole motion, and not a part of one', () => {
-  assert.equal(catalogue.hasMotionText('This House supports a four day school week.'), true);
-  assert.equal(catalogue.hasMotionText('THS a four-day school'), false);
+test('hasMotionText accepts another form of a whole motion, and not a part of one', async () => {
+  assert.equal(await catalogue.hasMotionText('This House supports a four day school week.'), true);
+  assert.equal(await catalogue.hasMotionText('THS a four-day school'), false);
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { writeStoredValue } from '../../../services/deviceStorage';
 import {
   CACHE_BUDGET_BYTES,
   readCachedPage,
@@ -6,7 +7,7 @@ import {
 } from '../../../services/library/pageCache';
 import {
   readManifest,
-  readSnapshotChunks,
+  readSnapshot,
   removeSnapshot,
   storeSnapshot,
 } from '../../../services/library/snapshotStorage';
@@ -57,12 +58,25 @@ describe('the page cache', () => {
 
 describe('the stored library copy', () => {
   const OLD_TEXT = 'old line\n'.repeat(20);
-  const readStoredText = async () => (await readSnapshotChunks(await readManifest())).join('');
+  const INDEX_PARTS = [{ key: 'words', json: '[]' }];
+  const readStoredText = async () => (await readSnapshot()).chunks.join('');
+  const storeText = (text, textIndexParts = []) => storeSnapshot({ text, textIndexParts }, {});
 
-  beforeEach(() => storeSnapshot(OLD_TEXT, { etag: 'old' }));
+  beforeEach(() => storeText(OLD_TEXT));
+
+  test('gives back its text index', async () => {
+    await storeText(OLD_TEXT, INDEX_PARTS);
+    expect((await readSnapshot()).textIndexParts).toEqual(INDEX_PARTS);
+  });
+
+  test('ignores a text index that another release stored', async () => {
+    const manifest = await storeText(OLD_TEXT, INDEX_PARTS);
+    await writeStoredValue('library:manifest', { ...manifest, indexVersion: 'earlier' });
+    expect((await readSnapshot()).textIndexParts).toBeNull();
+  });
 
   test('is replaced without leaving its old files', async () => {
-    await storeSnapshot('new line\n', { etag: 'new' });
+    await storeText('new line\n');
     expect([...storedFiles.values()]).toEqual(['new line\n']);
   });
 
@@ -72,9 +86,7 @@ describe('the stored library copy', () => {
       .mockImplementationOnce(() => {
         throw new Error('No space left on device');
       });
-    await expect(storeSnapshot('new line\n'.repeat(20), { etag: 'new' })).rejects.toThrow(
-      'No space',
-    );
+    await expect(storeText('new line\n'.repeat(20))).rejects.toThrow('No space');
     expect(await readStoredText()).toBe(OLD_TEXT);
     expect([...storedFiles.values()].join('')).toBe(OLD_TEXT);
   });
