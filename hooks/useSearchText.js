@@ -15,17 +15,20 @@ export default function useSearchText() {
   const addressText = String(useRoute().params?.q ?? '');
   const [text, setText] = useState(addressText);
   const [syncedText, setSyncedText] = useState(addressText);
+  const [writtenText, setWrittenText] = useState(null);
   if (addressText !== syncedText) {
     setSyncedText(addressText);
-    setText(addressText);
+    setWrittenText(null);
+    // This hook's own write can arrive after further keystrokes, and must not undo them.
+    if (addressText !== writtenText) setText(addressText);
   }
 
   useEffect(() => {
     if (text === addressText) return undefined;
-    const timeout = setTimeout(
-      () => navigation.setParams({ q: text || undefined }),
-      ADDRESS_UPDATE_DELAY_MS,
-    );
+    const timeout = setTimeout(() => {
+      setWrittenText(text);
+      navigation.setParams({ q: text || undefined });
+    }, ADDRESS_UPDATE_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [navigation, text, addressText]);
 

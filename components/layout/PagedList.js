@@ -14,7 +14,7 @@ function ListFooter({ query }) {
 }
 
 /** A CardList over a usePagedQuery result, with its loading, error and `empty` states. */
-export default function PagedList({ query, empty, ...props }) {
+export default function PagedList({ query, empty, onRefresh = query.refetch, ...props }) {
   const isSlow =
     useDebouncedValue(query.isPlaceholderData, PREVIOUS_RESULTS_TIMEOUT_MS) &&
     query.isPlaceholderData;
@@ -23,12 +23,16 @@ export default function PagedList({ query, empty, ...props }) {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
       query.fetchNextPage();
   }
+  function refreshFirstPage() {
+    query.dropLaterPages();
+    return onRefresh();
+  }
   return (
     <CardList
       data={isSlow ? [] : query.items}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      onRefresh={query.refetch}
+      onRefresh={refreshFirstPage}
       ListEmptyComponent={
         isSlow ? <Skeleton /> : <QueryContent query={query}>{() => empty}</QueryContent>
       }

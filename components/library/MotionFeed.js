@@ -1,20 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
-import { countActiveFilters } from '../../domain/motionFilters.js';
-import FilterBar from '../filters/FilterBar';
-import { PagedList, SearchBar } from '../layout';
-import DownloadOffer from '../libraryDownload/DownloadOffer';
+import useMotionFeed from '../../hooks/library/useMotionFeed';
+import { useOpenMotion } from '../../hooks/library/useOpenMotion';
+import useIsTablet from '../../hooks/useIsTablet';
+import { PagedList, SearchBar, SplitView } from '../layout';
 import MotionCard from '../motions/MotionCard';
-import LibraryShortcuts from './LibraryShortcuts';
+import MotionDetail from '../motions/MotionDetail';
+import FeedHeader from './FeedHeader';
 import NoMotions from './NoMotions';
-import OfflineBanner from './OfflineBanner';
-import ResultSummary from './ResultSummary';
-import SearchSuggestions from './SearchSuggestions';
 
-/** The Motions tab's search field, filters and list of results. */
-export default function MotionFeed({ search, feed, selectedMotionId, onSelectMotion }) {
-  const queryClient = useQueryClient();
+/** The Motions tab's search field, filters and results, and on a tablet the selected motion. */
+export default function MotionFeed({ search }) {
+  const isTablet = useIsTablet();
+  const feed = useMotionFeed(search.motionQuery);
+  const openMotion = useOpenMotion();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -25,47 +24,50 @@ export default function MotionFeed({ search, feed, selectedMotionId, onSelectMot
 
   const { highlight } = feed;
   const isInfoslideSearch = Boolean(search.motionQuery.searchIn);
+  const selectedId = isTablet ? (search.selectedId ?? feed.items[0]?.id) : undefined;
+  const showMotion = isTablet ? search.selectMotion : openMotion;
   const renderMotion = useCallback(
     ({ item }) => (
       <MotionCard
         motion={item}
         highlight={highlight}
         showsInfoslideExcerpt={isInfoslideSearch}
-        isSelected={item.id === selectedMotionId}
-        onPress={onSelectMotion}
+        isSelected={item.id === selectedId}
+        onPress={showMotion}
       />
     ),
-    [highlight, isInfoslideSearch, selectedMotionId, onSelectMotion],
+    [highlight, isInfoslideSearch, selectedId, showMotion],
   );
 
-  const refetchLibrary = () => queryClient.invalidateQueries({ queryKey: ['library'] });
-  const isBrowsing = !search.motionQuery.q && countActiveFilters(search.filters) === 0;
-  const header = (
-    <>
-      <FilterBar
-        motionQuery={search.motionQuery}
-        filters={search.filters}
-        onChange={search.setFilters}
-      />
-      {isBrowsing && <LibraryShortcuts />}
-      {isBrowsing && feed.total > 0 && !feed.isCached && <DownloadOffer />}
-      {feed.isCached && <OfflineBanner onRetry={refetchLibrary} />}
-      <ResultSummary search={search} total={feed.total} />
-      <SearchSuggestions search={search} suggestions={feed.suggestions} />
-    </>
-  );
-  return (
+  const list = (
     <>
       <SearchBar label="Search motions" value={search.text} onChangeText={search.changeText} />
       <PagedList
         ref={listRef}
         testID="motion-feed"
         query={feed}
-        header={header}
+        header={
+          <FeedHeader
+            search={search}
+            total={feed.total}
+            suggestions={feed.suggestions}
+            isCached={feed.isCached}
+            onRetry={feed.refetchLibrary}
+          />
+        }
         renderItem={renderMotion}
         empty={<NoMotions search={search} />}
-        onRefresh={search.motionQuery.seed ? search.shuffleFeed : refetchLibrary}
+        onRefresh={search.motionQuery.seed ? search.shuffleFeed : feed.refetchLibrary}
       />
     </>
   );
+  const detail = selectedId && (
+    <MotionDetail
+      key={selectedId}
+      motionId={selectedId}
+      preview={feed.items.find(({ id }) => id === selectedId)}
+      highlight={highlight}
+    />
+  );
+  return <SplitView list={list} detail={detail} />;
 }

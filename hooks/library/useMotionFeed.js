@@ -1,4 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useLibrary } from '../../context/LibraryContext';
 import usePagedQuery from '../usePagedQuery';
 import { buildLibraryQueryOptions } from './libraryQueryOptions';
@@ -17,10 +18,17 @@ export default function useMotionFeed(motionQuery) {
     placeholderData: keepPreviousData,
   });
 
+  const queryClient = useQueryClient();
+  const refetchLibrary = useCallback(
+    () => queryClient.invalidateQueries({ queryKey: ['library'] }),
+    [queryClient],
+  );
+
   const pages = query.data?.pages ?? [];
   return {
     ...query,
     suggestions,
+    refetchLibrary,
     highlight: pages[0]?.highlight,
     isCached: pages.some((page) => page.isCached),
   };

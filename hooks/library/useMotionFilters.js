@@ -10,7 +10,7 @@ export default function useMotionFilters() {
 
   function setFilters(nextFilters) {
     navigation.dispatch({
-      ...CommonActions.setParams(buildFilterParams(nextFilters)),
+      ...CommonActions.setParams({ ...buildFilterParams(nextFilters), selectedId: undefined }),
       source: route.key,
     });
   }

@@ -1,39 +1,38 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { createSeed } from '../../domain/catalogue/shuffle.js';
 import useSearchText from '../useSearchText';
 import useMotionFilters from './useMotionFilters';
-
-const MAX_SEED = 2 ** 30;
 
 /** Everything the Motions tab's controls set, and the `motionQuery` that results. */
 export default function useMotionSearch() {
   const navigation = useNavigation();
-  const { seed, searchIn } = useRoute().params ?? {};
+  const { seed, searchIn, selectedId } = useRoute().params ?? {};
   const { text, setText, searchText, isTooShort } = useSearchText();
   const { filters, setFilters } = useMotionFilters();
 
-  const setSearchIn = (nextSearchIn) => navigation.setParams({ searchIn: nextSearchIn });
-  const shuffleFeed = () =>
-    navigation.setParams({ seed: String(Math.ceil(Math.random() * MAX_SEED)) });
+  const selectMotion = useCallback(
+    (motion) => navigation.setParams({ selectedId: motion.id }),
+    [navigation],
+  );
+  const changeQuery = (params) => navigation.setParams({ ...params, selectedId: undefined });
 
   function changeText(nextText) {
     setText(nextText);
-    if (searchIn) setSearchIn(undefined);
-  }
-  function toggleRandomFeed() {
-    if (seed) navigation.setParams({ seed: undefined });
-    else shuffleFeed();
+    if (searchIn || selectedId) changeQuery({ searchIn: undefined });
   }
 
-  const motionQuery = { ...filters, seed, ...(searchText && { q: searchText, searchIn }) };
   return {
-    motionQuery,
+    motionQuery: { ...filters, seed, ...(searchText && { q: searchText, searchIn }) },
     text,
     changeText,
     isTooShort,
     filters,
     setFilters,
-    setSearchIn,
-    shuffleFeed,
-    toggleRandomFeed,
+    selectedId: selectedId || undefined,
+    selectMotion,
+    setSearchIn: (nextSearchIn) => changeQuery({ searchIn: nextSearchIn }),
+    shuffleFeed: () => changeQuery({ seed: createSeed() }),
+    toggleRandomFeed: () => changeQuery({ seed: seed ? undefined : createSeed() }),
   };
 }

@@ -13,8 +13,12 @@ export default function TournamentsScreen({ navigation, route }) {
   const isTablet = useIsTablet();
   const { text, setText, searchText } = useSearchText();
   const query = useTournamentSearch(searchText);
-  const selected = query.items.find(({ id }) => id === route.params?.selectedId) ?? query.items[0];
+  const selectedId = route.params?.selectedId || query.items[0]?.id;
 
+  function changeText(nextText) {
+    setText(nextText);
+    if (route.params?.selectedId) navigation.setParams({ selectedId: undefined });
+  }
   const selectTournament = useCallback(
     (tournamentId) =>
       isTablet
@@ -36,7 +40,7 @@ export default function TournamentsScreen({ navigation, route }) {
       icon="trophy-outline"
       title="No tournaments match"
       message="Try part of the name, or a year."
-      action={{ label: 'Show all tournaments', onPress: () => setText('') }}
+      action={{ label: 'Show all tournaments', onPress: () => changeText('') }}
     />
   ) : (
     <EmptyState
@@ -51,7 +55,7 @@ export default function TournamentsScreen({ navigation, route }) {
         label="Search tournaments"
         placeholder="Search by name or year"
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
       />
       <PagedList
         query={query}
@@ -60,7 +64,7 @@ export default function TournamentsScreen({ navigation, route }) {
         renderItem={({ item }) => (
           <TournamentCard
             tournament={item}
-            isSelected={isTablet && item === selected}
+            isSelected={isTablet && item.id === selectedId}
             onPress={selectTournament}
           />
         )}
@@ -71,7 +75,7 @@ export default function TournamentsScreen({ navigation, route }) {
     <Page title="Tournaments">
       <SplitView
         list={list}
-        detail={selected && <TournamentRounds key={selected.id} tournamentId={selected.id} />}
+        detail={selectedId && <TournamentRounds key={selectedId} tournamentId={selectedId} />}
       />
     </Page>
   );

@@ -91,3 +91,25 @@ test('a reload keeps the search', async ({ page, backend }) => {
   await page.reload();
   await expectResultCount(page, total);
 });
+
+test('a reload keeps the selected motion', { tag: '@tablet' }, async ({ page, backend }) => {
+  const { body } = await backend.request('GET', '/motions');
+  await page.getByTestId('motion-feed').getByTestId('motion-card').nth(1).click();
+  await expect(page).toHaveURL(/selectedId=/);
+  await page.reload();
+  await expect(page.getByTestId('motion-text')).toHaveText(body.items[1].text);
+});
+
+test('returning to the app does not fetch the scrolled pages again', async ({ page }) => {
+  await collectCardTexts(page, 35);
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  // The download's size is refetched on every return, in the same pass as the pages would be.
+  await Promise.all([
+    page.waitForResponse('**/api/library'),
+    page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+  ]);
+  expect(requestedUrls.filter((url) => url.endsWith('/api/motions?page=1'))).toEqual([]);
+});

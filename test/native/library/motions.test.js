@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
@@ -36,6 +36,22 @@ test('the Filter sheet sends the chosen facet to the server', async () => {
     expect.stringContaining('/motions?format=CP'),
     expect.anything(),
   );
+});
+
+test('a keystroke that coincides with an update of the address is kept', async () => {
+  await renderApp();
+  const typeSearch = (text) => fireEvent.changeText(screen.getByLabelText('Search motions'), text);
+  jest.useFakeTimers();
+  try {
+    typeSearch('nuc');
+    await act(async () => {
+      jest.advanceTimersByTime(500);
+      typeSearch('nucl');
+    });
+  } finally {
+    jest.useRealTimers();
+  }
+  expect(screen.getByLabelText('Search motions')).toHaveDisplayValue('nucl');
 });
 
 test('a launch without a network shows the cached page and the offline banner', async () => {
