@@ -37,8 +37,12 @@ export async function buildTournamentIndex({ snapshot, motions }, slicer) {
   }
 
   /** A search names tournaments when it matches no smaller a share of them than of the motions. */
-  function suggestTournaments(search, matchingMotionCount) {
-    const { indexes } = matchSearch(search, [nameIndex]);
+  function suggestTournaments(search, motionMatch) {
+    const { indexes, highlight } = matchSearch(search, [nameIndex]);
+    const matchingMotionCount = motionMatch.indexes.length;
+    const isWholeWordMatch = matchingMotionCount > 0 && motionMatch.highlight.prefix === null;
+    // "UN" finds motions as a whole word, so it is not the start of "UNSW".
+    if (isWholeWordMatch && highlight.prefix !== null) return [];
     if (indexes.length / tournaments.length < matchingMotionCount / motions.length) return [];
     return indexes
       .map((index) => tournaments[index])

@@ -72,7 +72,7 @@ export function createMotionSearch({
       relatedForms: findRelatedForms(query.q, context),
       infoslideCount: infoslideMatch.indexes.length,
       didYouMean: countResults(query.q) === 0 ? findCorrectedSearch(query.q, context) : null,
-      tournaments: tournamentIndex.suggestTournaments(search, textMatch.indexes.length),
+      tournaments: tournamentIndex.suggestTournaments(search, textMatch),
     };
   }
 

@@ -9,11 +9,15 @@ const VERDICTS = ['same', 'close', 'new'];
 const OPENING = new RegExp(
   `^(?:${HOUSE_TERM} (?:would |believe that )?|that )(?:we (?:should )?)?`,
 );
+// The terms of a slate's numbering and round labels, such as "1.", "R2:" and "Grand Final -".
+const LABEL_TERM =
+  'r?\\d+[a-c]?|round|motion|grand|open|novice|e[sf]l|[oqsg]f|(?:octo|quarter|semi|final)+';
+const LABEL = new RegExp(`^(?:(?:${LABEL_TERM}) )+(?=${HOUSE_TERM} |that )`);
 const ARTICLES = /\b(?:a|an|the) /g;
 
 /** "THW ban the zoos" and "That we should ban zoos" are the same motion. */
 function removeFraming(textKey) {
-  return textKey.replace(OPENING, '').replace(ARTICLES, '');
+  return textKey.replace(LABEL, '').replace(OPENING, '').replace(ARTICLES, '');
 }
 
 function getVerdict(draftKey, { textKey, similarity }) {
@@ -33,7 +37,7 @@ function findListedTexts(textKey, similarityIndex) {
 
 /** Returns `{ text, verdict, matches }`, with the nearest motion first. */
 export function checkDraft(text, similarityIndex) {
-  const draftKey = createTextKey(text);
+  const draftKey = createTextKey(text).replace(LABEL, '');
   const matches = findListedTexts(draftKey, similarityIndex)
     .flatMap((nearText) => {
       const verdict = getVerdict(draftKey, nearText);

@@ -75,6 +75,11 @@ describe('the wording filter', () => {
 });
 
 describe('suggestions', () => {
+  test('leave out a tournament whose name only starts with a word of the motions', async () => {
+    const library = await createCatalogue([{ text: 'THW abolish the UN', name: 'Union Cup' }]);
+    assert.deepEqual((await library.suggestSearches({ q: 'UN' })).tournaments, []);
+  });
+
   test('offer related forms, counted under the filters', async () => {
     const entries = [
       { text: 'THR liberal feminism', format: 'BP' },

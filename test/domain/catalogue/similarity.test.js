@@ -31,6 +31,8 @@ describe('a draft', () => {
       'THBT advertisements for sugary drinks aimed at kids should be prohibited',
       'close',
     ],
+    ['numbered', `2. ${ORIGINAL}`, 'same'],
+    ['labelled with its round', `Open Semi-final: ${ORIGINAL}`, 'same'],
     ['negated', 'THW not ban the advertising of sugary drinks to children', 'close'],
     [
       'sharing a stock phrase',
