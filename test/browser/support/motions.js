@@ -13,20 +13,19 @@ export async function searchMotions(page, server, q) {
   return body;
 }
 
+// Runs in the page as one task, so that the list cannot unmount a card before it is read.
+function readCardsAndScroll(feed) {
+  const cards = [...feed.querySelectorAll('[data-testid=motion-card]')];
+  cards.at(-1)?.scrollIntoView();
+  return cards.map((card) => card.innerText);
+}
+
 /** Scrolls through the virtualised feed and returns the text of each of its `count` cards. */
 export async function collectCardTexts(page, count) {
   const texts = new Set();
   async function collectAndScroll() {
-    for (const text of await page
-      .getByTestId('motion-feed')
-      .getByTestId('motion-card')
-      .allInnerTexts())
-      texts.add(text);
-    await page
-      .getByTestId('motion-feed')
-      .getByTestId('motion-card')
-      .last()
-      .evaluate((card) => card.scrollIntoView());
+    const visibleTexts = await page.getByTestId('motion-feed').evaluate(readCardsAndScroll);
+    for (const text of visibleTexts) texts.add(text);
     return texts.size;
   }
   await expect.poll(collectAndScroll, { intervals: [50] }).toBeGreaterThanOrEqual(count);
