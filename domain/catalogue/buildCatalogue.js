@@ -3,7 +3,8 @@ import { createTextKey } from '../text/terms.js';
 import { buildFacetIndex } from './facetIndex.js';
 import { buildMotionTable } from './motionTable.js';
 import { createMotionSearch } from './search/motionSearch.js';
-import { buildTermIndex, importTermIndex } from './search/termIndex.js';
+import { buildTermIndex } from './search/termIndex.js';
+import { exportTermIndex, importTermIndex } from './search/termIndexParts.js';
 import { checkDraft, findSimilarMotions } from './similarity/draftCheck.js';
 import { buildSimilarityIndex } from './similarity/similarityIndex.js';
 import { createTimeSlicer } from './timeSlices.js';
@@ -85,7 +86,7 @@ export async function buildCatalogue(snapshot, { sliceDurationMs, textIndexParts
     listRounds: tournamentIndex.listRounds,
     getMotion: (id) => motions[indexesById.get(id)] ?? null,
     getSnapshot: () => snapshot,
-    exportTextIndex: () => textIndex.exportParts(slicer),
+    exportTextIndex: () => exportTermIndex(textIndex, slicer),
     hasMotionText,
     getMotionDetail,
     checkDrafts,

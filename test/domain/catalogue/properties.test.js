@@ -111,11 +111,11 @@ test('TEXT_INDEX_VERSION is the hash of the code that builds a text index', asyn
       (name) => `domain/text/${name}.js`,
     ),
     'domain/catalogue/search/termIndex.js',
+    'domain/catalogue/search/termIndexParts.js',
     'domain/catalogue/search/vocabulary.js',
   ];
   const readProjectFile = (path) => readFile(new URL(`../../../${path}`, import.meta.url), 'utf8');
-  const { packages } = JSON.parse(await readProjectFile('package-lock.json'));
-  const hash = createHash('sha256').update(packages['node_modules/flexsearch'].version);
+  const hash = createHash('sha256');
   for (const path of sourcePaths) hash.update((await readProjectFile(path)).replaceAll('\r', ''));
   assert.equal(TEXT_INDEX_VERSION, hash.digest('hex').slice(0, 12));
 });

@@ -1,0 +1,47 @@
+import { createTermIndex } from './termIndex.js';
+import { createVocabulary } from './vocabulary.js';
+
+// FlexSearch's own export is one string of megabytes, and parsing that would block the screen.
+const PART_LENGTH = 500_000;
+
+async function serializeInParts(key, values, slicer) {
+  const batches = [[]];
+  let batchLength = 0;
+  await slicer.forEach(values, (value) => {
+    if (batchLength > PART_LENGTH) {
+      batches.push([]);
+      batchLength = 0;
+    }
+    const json = JSON.stringify(value);
+    batches.at(-1).push(json);
+    batchLength += json.length;
+  });
+  return batches.map((batch) => ({ key, json: `[${batch.join()}]` }));
+}
+
+/** Resolves to a term index as [{ key, json }], which importTermIndex reads without tokenizing. */
+export async function exportTermIndex({ termTexts, vocabulary, findTerm }, slicer) {
+  const words = vocabulary.listEntries();
+  const rowIndexesByTerm = new Map();
+  await slicer.forEach(words, ({ term }) => rowIndexesByTerm.set(term, findTerm(term)));
+  return [
+    ...(await serializeInParts('termTexts', termTexts, slicer)),
+    ...(await serializeInParts('words', words, slicer)),
+    ...(await serializeInParts('postings', [...rowIndexesByTerm], slicer)),
+  ];
+}
+
+export async function importTermIndex(parts, slicer) {
+  const termTexts = [];
+  const vocabulary = createVocabulary();
+  const rowIndexesByTerm = new Map();
+  const readersByKey = {
+    termTexts: (termText) => termTexts.push(termText),
+    words: vocabulary.addEntry,
+    postings: ([term, rowIndexes]) => rowIndexesByTerm.set(term, rowIndexes),
+  };
+  for (const { key, json } of parts) await slicer.forEach(JSON.parse(json), readersByKey[key]);
+
+  const findTerm = (term) => rowIndexesByTerm.get(term) ?? [];
+  return createTermIndex({ termTexts, vocabulary, findTerm });
+}
