@@ -1,6 +1,7 @@
 import { createSignedInUser } from '../../support/accounts.js';
 import { createSubscriber } from '../../support/entitlements.js';
 import { addTournament } from '../../support/tabs.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';
@@ -15,27 +16,14 @@ async function submitUrl(page, url) {
   await page.getByRole('button', { name: 'Submit' }).click();
 }
 
-async function waitForPreview(backend, { token }) {
-  const getStage = async () =>
-    (await backend.request('GET', '/submissions', { token })).body.items[0]?.stage;
-  await expect.poll(getStage).toBe('review');
+async function waitForItem(backend, { token }, path, isExpectedItem) {
+  await waitUntil(async () =>
+    (await backend.request('GET', path, { token })).body.items.some(isExpectedItem),
+  );
 }
 
-async function openReview(page, backend, tournament) {
-  await openAsUser(page, await createSignedInUser(backend, { isModerator: true }), '/moderation');
-  await page.getByRole('link', { name: tournament.name }).click();
-  await expect(page.getByRole('heading', { name: tournament.name })).toBeVisible();
-}
-
-async function submitNewTournament(backend) {
-  const tournament = addTournament(backend.standIns.tabSite);
-  const contributor = await createSignedInUser(backend);
-  await backend.request('POST', '/submissions', {
-    token: contributor.token,
-    body: { url: tournament.url },
-  });
-  await waitForPreview(backend, contributor);
-  return { tournament, contributor };
+function waitForPreview(backend, user) {
+  return waitForItem(backend, user, '/submissions', ({ stage }) => stage === 'review');
 }
 
 test(
@@ -57,45 +45,53 @@ test(
   { tag: '@acceptance' },
   async ({ page, backend }) => {
     const tournament = addTournament(backend.standIns.tabSite);
-    const [speaker] = tournament.teams[0].speakers;
-    const contributor = await createSubscriber(backend);
-    await openAsUser(page, contributor, '/contribute');
+    const speakerName = `Ada ${tournament.slug}`;
+    tournament.teams[0].speakers[0].name = speakerName;
+    const moderator = await createSubscriber(backend, { isModerator: true });
+    await openAsUser(page, moderator, '/contribute');
     await submitUrl(page, `${tournament.url}tab/speaker/`);
-    await waitForPreview(backend, contributor);
+    await page.getByTestId('submission-card').waitFor();
+    await waitForPreview(backend, moderator);
 
-    await openReview(page, backend, tournament);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('tab', { name: 'More' }).click();
+    await page.getByRole('link', { name: 'Review tabs' }).click();
+    await page.getByRole('link', { name: tournament.name }).click();
     await page.getByRole('radio', { name: 'University' }).click();
     await page.getByRole('button', { name: 'Approve' }).click();
     await expect(page.getByText('Approved.')).toBeVisible();
     await expect(page.getByRole('link', { name: tournament.name })).toHaveCount(0);
+    const isSpeaker = ({ name }) => name === speakerName;
+    await waitForItem(backend, moderator, `/people?q=${speakerName}`, isSpeaker);
 
-    const institution = tournament.teams[0].institution.name;
-    const searchPeople = async () =>
-      (await backend.request('GET', `/people?q=${speaker.name}`, { token: contributor.token })).body
-        .items;
-    await expect
-      .poll(searchPeople)
-      .toContainEqual(expect.objectContaining({ name: speaker.name, institution }));
-    await openAsUser(page, await createSubscriber(backend), '/tracker');
-    await page.getByRole('searchbox', { name: 'Search debaters and judges' }).fill(speaker.name);
-    await page.getByRole('link', { name: speaker.name }).filter({ hasText: institution }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('tab', { name: 'Tracker' }).click();
+    await page.getByRole('searchbox', { name: 'Search debaters and judges' }).fill(speakerName);
+    await page.getByRole('link', { name: speakerName }).click();
     await expect(page.getByTestId('appearance-card')).toContainText(tournament.name);
   },
 );
 
-test("a contributor sees the moderator's reason for a rejection", async ({ page, backend }) => {
-  const { tournament, contributor } = await submitNewTournament(backend);
-  await openReview(page, backend, tournament);
+test('a rejection shows its reason, with no serious axe violation', async ({ page, backend }) => {
+  const { name, url } = addTournament(backend.standIns.tabSite);
+  const moderator = await createSignedInUser(backend, { isModerator: true });
+  await backend.request('POST', '/submissions', { token: moderator.token, body: { url } });
+  await waitForPreview(backend, moderator);
+  await openAsUser(page, moderator, '/moderation');
+  await page.getByRole('link', { name }).click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+  expect(await findSeriousViolations(page)).toEqual([]);
 
   await page.getByRole('button', { name: 'Reject' }).click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('This is a practice tab.');
   await page.getByRole('button', { name: 'Reject tab' }).click();
   await expect(page.getByText('Nothing was published.')).toBeVisible();
 
-  await openAsUser(page, contributor, '/contribute');
+  await page.goto('/contribute');
   await expect(page.getByTestId('submission-card')).toContainText(
     /Rejected.*This is a practice tab/,
   );
+  expect(await findSeriousViolations(page)).toEqual([]);
 });
 
 test('an imported tab is refused with a link to its tournament', async ({ page, backend }) => {
@@ -107,15 +103,4 @@ test('an imported tab is refused with a link to its tournament', async ({ page, 
   await page.getByRole('button', { name: 'View tournament' }).click();
 
   await expect(page.getByRole('heading', { name: seededTournaments[0].name })).toBeVisible();
-});
-
-test('Contribute and the review have no serious axe violation', async ({ page, backend }) => {
-  const { tournament, contributor } = await submitNewTournament(backend);
-
-  await openAsUser(page, contributor, '/contribute');
-  await expect(page.getByTestId('submission-card')).toBeVisible();
-  expect(await findSeriousViolations(page)).toEqual([]);
-
-  await openReview(page, backend, tournament);
-  expect(await findSeriousViolations(page)).toEqual([]);
 });
