@@ -36,9 +36,19 @@ export function buildTopicBreakdown(entries) {
   );
 }
 
-/** One bad round is weak evidence, so topics with several rounds are compared when there are two. */
+function calculateOverallRate(topics) {
+  const roundCount = topics.reduce((total, { rounds }) => total + rounds, 0);
+  return (
+    topics.reduce((total, topic) => total + getSuccessRate(topic) * topic.rounds, 0) / roundCount
+  );
+}
+
+/** One bad round is weak evidence, so a below-average topic with several rounds takes priority. */
 export function findWeakestTopic(topicBreakdown) {
-  const reliableTopics = topicBreakdown.filter(({ rounds }) => rounds >= MIN_RELIABLE_ROUND_COUNT);
-  const topics = reliableTopics.length > 1 ? reliableTopics : topicBreakdown;
-  return topics.length > 1 ? topics.at(-1).name : null;
+  if (topicBreakdown.length < 2) return null;
+  const overallRate = calculateOverallRate(topicBreakdown);
+  const reliablyWeakTopics = topicBreakdown.filter(
+    (topic) => topic.rounds >= MIN_RELIABLE_ROUND_COUNT && getSuccessRate(topic) < overallRate,
+  );
+  return (reliablyWeakTopics.at(-1) ?? topicBreakdown.at(-1)).name;
 }

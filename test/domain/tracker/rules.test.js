@@ -78,6 +78,15 @@ test('one bad round does not make a topic the weakest', () => {
   assert.equal(findWeakestTopic(topics), 'Economics');
 });
 
+test('an above-average topic is never the weakest', () => {
+  const topics = buildTopicBreakdown([
+    ...createEntries(['1st', '1st', '1st'], { topics: ['Media'] }),
+    ...createEntries(['1st', '1st', '2nd'], { topics: ['Economics'] }),
+    ...createEntries(['4th', '4th'], { topics: ['Sport'] }),
+  ]);
+  assert.equal(findWeakestTopic(topics), 'Sport');
+});
+
 test('a comparison shows one decimal and marks the higher average', () => {
   assert.deepEqual(compareSpeaks([75, 76, 78], [77]), [['76.3', '77.0'], 1]);
 });
