@@ -10,7 +10,7 @@ import RefusalOptions from './RefusalOptions';
 
 export default function SubmissionForm() {
   const showSnackbar = useShowSnackbar();
-  const submission = useSubmitTab();
+  const submission = useSubmitTab({ onSuccess: handleSuccess, onError: handleError });
   const { control, formState, handleSubmit, reset, setError, setFocus, setValue } = useForm({
     resolver: zodResolver(submissionSchema),
     defaultValues: { url: '', tournamentName: '', note: '' },
@@ -26,10 +26,7 @@ export default function SubmissionForm() {
     if (details?.field) setError(details.field, { message });
   }
 
-  const submitForm = handleSubmit(
-    (values) => submission.mutate(values, { onSuccess: handleSuccess, onError: handleError }),
-    submission.reset,
-  );
+  const submitForm = handleSubmit(submission.mutate, submission.reset);
 
   function submitChosenUrl(url) {
     setValue('url', url, { shouldDirty: true });

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
+import useExclusiveMutation from '../useExclusiveMutation';
 import usePagedQuery from '../usePagedQuery';
 
 const READING_POLL_INTERVAL_MS = 3000;
@@ -28,12 +29,16 @@ export function useSubmissions() {
   });
 }
 
-export function useSubmitTab() {
+export function useSubmitTab({ onSuccess, onError }) {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const queryKey = useSubmissionsKey();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (body) => api.request('POST', '/submissions', { body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+    onSuccess: async () => {
+      await queryClient.invalidateQueries({ queryKey });
+      onSuccess();
+    },
+    onError,
   });
 }

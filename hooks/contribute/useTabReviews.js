@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
+import useExclusiveMutation from '../useExclusiveMutation';
 import usePagedQuery from '../usePagedQuery';
 
 const CONFIRMATIONS = {
@@ -39,7 +40,7 @@ export function useReviewDecision(reviewId) {
   const queryClient = useQueryClient();
   const showSnackbar = useShowSnackbar();
   const queryKey = useQueueKey();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: ({ action, body }) =>
       api.request('POST', `/tab-reviews/${reviewId}/${action}`, { body }),
     onSuccess: async (_, { action }) => {

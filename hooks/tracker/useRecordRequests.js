@@ -1,12 +1,15 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { isSearchable } from '../../domain/catalogue/limits.js';
+import useExclusiveMutation from '../useExclusiveMutation';
 import usePagedQuery from '../usePagedQuery';
 import { useTrackerKey } from './usePeopleQueries';
 
 export function useSubmitRecordRequest() {
   const { api } = useServices();
-  return useMutation({ mutationFn: (body) => api.request('POST', '/record-requests', { body }) });
+  return useExclusiveMutation({
+    mutationFn: (body) => api.request('POST', '/record-requests', { body }),
+  });
 }
 
 export function useRecordRequests() {

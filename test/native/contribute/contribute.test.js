@@ -62,6 +62,16 @@ test('a private key never leaves the device', async () => {
   expect(submissions[0].url).toBe(TAB_URL);
 });
 
+test('a double tap on Submit sends the tab once', async () => {
+  const { routes, submissions } = createSubmissionRoutes();
+
+  await submitUrl(TAB_URL, routes);
+  fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+
+  await screen.findAllByText('Pending');
+  expect(submissions).toHaveLength(1);
+});
+
 test("choosing one of a site's tournaments submits it", async () => {
   await submitUrl('tab.example', createSubmissionRoutes().routes);
 
