@@ -1,8 +1,9 @@
-import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { createRateLimitError } from '../errors/apiError.js';
+import { createHashKey } from './hashKey.js';
 
 // A `limit` is { name, points, durationSeconds, message }: `points` uses of a key in a fixed window.
+// Keys are hashed, which bounds their length and keeps email and IP addresses out of the table.
 
 function createLimiter(pool, { name, points, durationSeconds }) {
   return new RateLimiterPostgres({
@@ -17,15 +18,10 @@ function createLimiter(pool, { name, points, durationSeconds }) {
   });
 }
 
-// Bounds the key's length, and keeps email and IP addresses out of the table.
-function hashKey(key) {
-  return createHash('sha256').update(key).digest('base64url');
-}
-
 /** Counts one use of `limit` by `key`. Returns { isAllowed }, with `resetAt` past the limit. */
 export async function tryConsumeRateLimit(pool, limit, key) {
   try {
-    await createLimiter(pool, limit).consume(hashKey(key));
+    await createLimiter(pool, limit).consume(createHashKey(key));
     return { isAllowed: true };
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
@@ -40,9 +36,9 @@ export async function consumeRateLimit(pool, limit, key) {
 }
 
 export async function refundRateLimit(pool, limit, key) {
-  await createLimiter(pool, limit).reward(hashKey(key));
+  await createLimiter(pool, limit).reward(createHashKey(key));
 }
 
 export async function resetRateLimit(pool, limit, key) {
-  await createLimiter(pool, limit).delete(hashKey(key));
+  await createLimiter(pool, limit).delete(createHashKey(key));
 }

@@ -1,9 +1,9 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { subscribeToExternalWrites } from '../../services/practice/externalWrites';
 import { CURRENT_ROUND_KEY } from '../../services/practice/roundStorage';
 import { clearScheduledBells, scheduleBells } from '../../services/practice/bells/scheduledBells';
 import { blockUpdateReload } from '../../services/serviceWorker';
+import { subscribeToStorageKey } from '../../services/storageEvents';
 import usePracticeSettings from './usePracticeSettings';
 
 // An iOS app that is closed from the app switcher may run no code after the "inactive" event.
@@ -20,7 +20,7 @@ export default function useRoundLifecycle(store, isActive) {
     store.loadRound();
     return store.stopTicking;
   }, [store]);
-  useEffect(() => subscribeToExternalWrites(CURRENT_ROUND_KEY, store.loadRound), [store]);
+  useEffect(() => subscribeToStorageKey(CURRENT_ROUND_KEY, store.loadRound), [store]);
   useEffect(() => (isActive ? blockUpdateReload() : undefined), [isActive]);
 
   useEffect(() => {

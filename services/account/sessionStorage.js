@@ -1,5 +1,5 @@
 import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from '../deviceStorage';
-import { subscribeToStorageKey } from './storageEvents';
+import { subscribeToStorageKey } from '../storageEvents';
 
 const SESSION_KEY = 'session';
 

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../createTaskQueue';
 import { clearPageCache } from '../library/pageCache';
 import {
   buildDamagedKey,
@@ -13,13 +14,11 @@ import {
  */
 export function createEntryStore(files, onChange) {
   const entries = new Map();
-  let taskQueue = Promise.resolve();
+  const runInSequence = createTaskQueue();
 
   // Tasks run in sequence, so that a slow read cannot replace the result of a later write.
   function enqueueTask(task) {
-    const result = taskQueue.then(task).finally(onChange);
-    taskQueue = result.catch(() => {});
-    return result;
+    return runInSequence(task).finally(onChange);
   }
 
   function cacheValue(key, value) {

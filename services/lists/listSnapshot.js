@@ -1,13 +1,7 @@
 import { compareValues, getListMotions } from '../../domain/lists/items.js';
 import { mergeLists } from '../../domain/lists/merge.js';
+import { groupItems } from '../../domain/multimap.js';
 import { GUEST_ID } from './entryFormat';
-
-function groupEntriesByList(entries) {
-  const groups = new Map();
-  for (const entry of entries)
-    groups.set(entry.listId, [...(groups.get(entry.listId) ?? []), entry]);
-  return [...groups.values()];
-}
 
 function buildList(entries) {
   const list = entries.map((entry) => entry.value).reduce(mergeLists);
@@ -25,7 +19,8 @@ function hasSameEntries(list, entries) {
 /** Merges `entries` into lists, newest first. An unchanged list keeps its identity. */
 function buildLists(entries, previousLists = []) {
   const previousListsById = new Map(previousLists.map((list) => [list.id, list]));
-  return groupEntriesByList(entries.filter((entry) => entry.value))
+  const readableEntries = entries.filter((entry) => entry.value);
+  return groupItems(readableEntries, (entry) => entry.listId)
     .map((group) => {
       const previousList = previousListsById.get(group[0].listId);
       return hasSameEntries(previousList, group) ? previousList : buildList(group);

@@ -2,22 +2,17 @@ import { mapTopicLabels } from '../../../domain/classification/topicLabels.js';
 import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { detectDateOrder, findYear, parseDate } from './dates.js';
 import {
+  cleanField,
   cleanInfoslide,
   cleanLine,
   cleanMotionText,
   isFragment,
-  isMissingValue,
   isPlaceholder,
 } from './text.js';
 import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from './tournamentNames.js';
 
 const MAX_MOTION_LENGTH = 2000;
 const MAX_INFOSLIDE_LENGTH = 20_000;
-
-function cleanField(value) {
-  const text = cleanLine(value);
-  return isMissingValue(text) ? '' : text;
-}
 
 // Names, dates and labels repeat on thousands of rows.
 function memoize(parse) {

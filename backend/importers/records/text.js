@@ -79,3 +79,9 @@ export function isFragment(text) {
 export function hasMotionOpening(text) {
   return MOTION_OPENING.test(text);
 }
+
+/** As cleanLine, but a word for a missing value, such as "none", becomes empty. */
+export function cleanField(value) {
+  const text = cleanLine(value);
+  return isMissingValue(text) ? '' : text;
+}

@@ -3,7 +3,7 @@ import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { parseVideoAddress } from '../../../domain/videos/videoAddress.js';
 import { parseDuration } from '../../../domain/videos/videoDuration.js';
 import { findYear } from '../records/dates.js';
-import { cleanLine, cleanMotionText, isMissingValue, isPlaceholder } from '../records/text.js';
+import { cleanField, cleanMotionText, isPlaceholder } from '../records/text.js';
 import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from '../records/tournamentNames.js';
 
 const MAX_LENGTHS = Object.entries({
@@ -18,21 +18,16 @@ export function createStreamKey(playerUrl) {
   return hash('sha256', playerUrl, 'base64url');
 }
 
-function cleanCell(value) {
-  const text = cleanLine(value);
-  return isMissingValue(text) ? '' : text;
-}
-
 function cleanRecord(record, defaults) {
   const motion = cleanMotionText(record.motion);
   return {
-    address: cleanCell(record.address),
-    title: cleanCell(record.title),
-    tournament: cleanCell(record.tournament) || cleanCell(defaults.tournament),
-    year: cleanCell(record.year) || cleanCell(defaults.year),
-    round: cleanCell(record.round),
+    address: cleanField(record.address),
+    title: cleanField(record.title),
+    tournament: cleanField(record.tournament) || cleanField(defaults.tournament),
+    year: cleanField(record.year) || cleanField(defaults.year),
+    round: cleanField(record.round),
     motion: isPlaceholder(motion) ? '' : motion,
-    duration: cleanCell(record.duration),
+    duration: cleanField(record.duration),
   };
 }
 

@@ -1,24 +1,22 @@
 import { CODE_LIFETIME_MINUTES } from '../../../domain/schemas/accounts.js';
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from '../../../domain/timeUnits.js';
 import { createRateLimitError } from '../../errors/apiError.js';
 import { refundRateLimit, tryConsumeRateLimit } from '../rateLimits.js';
 
-const MINUTE = 60;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
 // A whole class can share one IP address.
 const USERS_PER_NETWORK = 40;
 
 export const SIGN_INS_PER_NETWORK = {
   name: 'sign-ins',
   points: 15 * USERS_PER_NETWORK,
-  durationSeconds: 15 * MINUTE,
+  durationSeconds: 15 * MINUTE_SECONDS,
   message: 'Too many sign-in attempts have come from this network. Try again in 15 minutes.',
 };
 
 export const PASSWORD_GUESSES_PER_DEVICE = {
   name: 'device-password-guesses',
   points: 10,
-  durationSeconds: 15 * MINUTE,
+  durationSeconds: 15 * MINUTE_SECONDS,
   message: 'Too many wrong passwords. Try again in 15 minutes, or reset your password now.',
 };
 
@@ -32,32 +30,32 @@ export const PASSWORD_GUESSES_PER_NETWORK = {
 export const CODES_PER_NETWORK = {
   name: 'network-codes',
   points: 4 * USERS_PER_NETWORK,
-  durationSeconds: HOUR,
+  durationSeconds: HOUR_SECONDS,
 };
 
 export const CODES_PER_EMAIL = {
   name: 'email-codes',
   points: 20,
-  durationSeconds: DAY,
+  durationSeconds: DAY_SECONDS,
 };
 
 export const UNUSED_CODES_PER_EMAIL = {
   name: 'unused-codes',
   points: 5,
-  durationSeconds: CODE_LIFETIME_MINUTES * MINUTE,
+  durationSeconds: CODE_LIFETIME_MINUTES * MINUTE_SECONDS,
 };
 
 export const CODE_GUESSES_PER_NETWORK = {
   name: 'network-code-guesses',
   points: 10 * USERS_PER_NETWORK,
-  durationSeconds: HOUR,
+  durationSeconds: HOUR_SECONDS,
   message: 'Too many codes have been tried from this network. Try again in an hour.',
 };
 
 export const CODE_GUESSES_PER_EMAIL = {
   name: 'email-code-guesses',
   points: 20,
-  durationSeconds: DAY,
+  durationSeconds: DAY_SECONDS,
   message: 'Too many wrong codes have been tried for that address. Try again tomorrow.',
 };
 

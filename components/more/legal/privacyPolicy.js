@@ -23,7 +23,6 @@ export const PRIVACY_POLICY = {
       title: 'Your account',
       paragraphs: [
         'We store your email address, a hash of your password, when you joined and whether you are a moderator. For each signed-in device we store a hash of its token and when it was last used. It expires after 90 days without use.',
-        'Each sign-in sends a random identifier that the app keeps on your device, so that other people’s wrong passwords do not lock you out. We store it only inside the hashes that count those attempts.',
         `We email you only the codes you ask for, through our mail provider. A code lasts ${CODE_LIFETIME_MINUTES} minutes. We keep its hash with the address it was sent to, and delete both within an hour of its expiry.`,
         'Your lists are stored so that they reach your other devices. If you share one, anyone with the link can read it, without seeing who you are, until you stop sharing. A deleted list’s name, and which motions you removed, are kept so that your other devices learn of the change.',
         'When you contribute a tab, we store its address, the tournament name and note you give, and the outcome. Moderators review them, and our server reads the tab’s public pages.',

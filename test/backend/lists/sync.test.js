@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import * as edits from '../../../domain/lists/edits.js';
 import { mergeLists } from '../../../domain/lists/merge.js';
+import { DAY_MS, MINUTE_MS } from '../../../domain/timeUnits.js';
 import { createSignedInUser } from '../../support/accounts.js';
 import {
   buildList,
@@ -14,8 +15,7 @@ import {
 } from '../../support/lists.js';
 import { startTestServer } from '../../support/server.js';
 
-const MINUTE_MS = 60_000;
-const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
+const YEAR_MS = 365 * DAY_MS;
 
 let server;
 let user;

@@ -1,14 +1,11 @@
 import { createSignedInUser, generateEmail } from '../../support/accounts.js';
 import { receiveCode } from '../../support/mail.js';
-import { getButton, getListCard, signInWithList } from '../lists/listPages.js';
+import { getListCard, signInWithList } from '../lists/listPages.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
+import { getButton, getField } from '../support/locators.js';
 
 const NEW_PASSWORD = 'point of information';
-
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 async function getTokenStatus(backend, { token }) {
   return (await backend.request('GET', '/me', { token })).status;

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import { waitForServiceWorker } from '../support/productionFixtures.js';
 import {
   createList,
   expectListedMotions,
   fetchServerMotionIds,
-  getButton,
   getListCard,
   openTab,
   saveFeedMotion,

@@ -1,11 +1,8 @@
 import { createSignedInUser } from '../../support/accounts.js';
 import { buildList, buildMotion, getMotionIds, syncLists } from '../../support/lists.js';
 import { expect } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import { signInPage } from '../support/session.js';
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 export function getListCard(page, name) {
   return page.getByRole('link', { name }).and(page.getByTestId('list-card'));

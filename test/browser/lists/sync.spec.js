@@ -1,10 +1,10 @@
 import { expect, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import { signInPage } from '../support/session.js';
 import {
   createList,
   expectListedMotions,
   fetchServerMotionIds,
-  getButton,
   getListCard,
   openTab,
   saveFeedMotion,

@@ -1,8 +1,7 @@
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
-import { getButton, getClockCard, getHeading, getMotion } from './timerPage.js';
-
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { getButton, getField } from '../support/locators.js';
+import { getClockCard, getHeading, getMotion } from './timerPage.js';
 
 test('the topic parameter draws a motion of that topic, and Another replaces it', async ({
   page,

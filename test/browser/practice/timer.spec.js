@@ -1,9 +1,9 @@
 import { expect, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import {
   advanceSeconds,
   backgroundApp,
   flushTimersUntilVisible,
-  getButton,
   getClock,
   getClockCard,
   getHeading,

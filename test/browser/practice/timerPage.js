@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const getClock = (page) => page.getByRole('timer');
 export const getClockCard = (page) => page.getByTestId('clock-card');

@@ -4,9 +4,9 @@ import { APP_STAND_IN_MARKERS } from '../../support/standInMarkers.js';
 import { DEV_WEB_DIRECTORY } from '../../support/webBuilds.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 import { signInPage } from '../support/session.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getArguments = (page, side) =>
   page.getByRole('region', { name: side }).getByTestId('argument');
 
