@@ -1,25 +1,22 @@
+import { formatNumber } from '../../domain/display.js';
 import { groupItems } from '../../domain/multimap.js';
 import { cleanLine } from '../importers/records/text.js';
 
 const MAX_LISTED_ROWS_PER_REASON = 50;
 const PROGRESS_INTERVAL_MS = 2000;
 
-export function formatCount(count) {
-  return count.toLocaleString('en');
-}
-
 function formatCounts({ addedCount, existingCount, skipped }) {
   return [
-    `${formatCount(addedCount)} added`,
-    `${formatCount(existingCount)} already there`,
-    `${formatCount(skipped.length)} skipped`,
+    `${formatNumber(addedCount)} added`,
+    `${formatNumber(existingCount)} already there`,
+    `${formatNumber(skipped.length)} skipped`,
   ].join(', ');
 }
 
 function formatRows(rows) {
   const listedRows = rows.slice(0, MAX_LISTED_ROWS_PER_REASON).join(', ');
   const unlistedCount = rows.length - MAX_LISTED_ROWS_PER_REASON;
-  const suffix = unlistedCount > 0 ? ` and ${formatCount(unlistedCount)} more` : '';
+  const suffix = unlistedCount > 0 ? ` and ${formatNumber(unlistedCount)} more` : '';
   return `${rows.length === 1 ? 'row' : 'rows'} ${listedRows}${suffix}`;
 }
 
@@ -34,7 +31,7 @@ export function printImportResult(inputName, result) {
 
 export function printVideoImportResult(inputName, result) {
   printImportResult(`${inputName} (videos)`, result);
-  console.log(`  ${formatCount(result.linkedCount)} linked to a motion in the library`);
+  console.log(`  ${formatNumber(result.linkedCount)} linked to a motion in the library`);
 }
 
 export function sumImportResults(results) {
@@ -48,7 +45,7 @@ export function sumImportResults(results) {
 
 export function printImportTotal(results) {
   const total = sumImportResults(results);
-  console.log(`Total for ${formatCount(results.length)} files: ${formatCounts(total)}`);
+  console.log(`Total for ${formatNumber(results.length)} files: ${formatCounts(total)}`);
 }
 
 export function printImportFailure(inputName, error) {
@@ -63,7 +60,7 @@ export function createProgressPrinter(inputName) {
     lastPrintTime = performance.now();
     console.error(
       cleanLine(
-        `${inputName}: ${formatCount(savedCount)} of ${formatCount(totalCount)} motions...`,
+        `${inputName}: ${formatNumber(savedCount)} of ${formatNumber(totalCount)} motions...`,
       ),
     );
   };

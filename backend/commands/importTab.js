@@ -1,3 +1,4 @@
+import { formatNumber } from '../../domain/display.js';
 import { parseTabAddress, removePrivateKeys } from '../../domain/tabs/tabAddress.js';
 import { createGuardedHttpClient } from '../clients/guardedHttp.js';
 import { OperatorError } from '../errors/operatorError.js';
@@ -5,7 +6,7 @@ import { listFailedPages } from '../importers/tabbycat/pageReports.js';
 import { readTab } from '../importers/tabbycat/readTab.js';
 import { TabReadError } from '../importers/tabbycat/tabReadError.js';
 import { getConfirmedLevel, importTab } from '../services/tabs/importTab.js';
-import { formatCount, printImportResult } from './importReport.js';
+import { printImportResult } from './importReport.js';
 
 async function readOperatorTab(settings, url) {
   const httpClient = createGuardedHttpClient(settings, { isTrustedOrigin: () => true });
@@ -30,7 +31,7 @@ function describeSpeakerPolicy(confirmedLevel) {
 function printTabResult(tab, result) {
   const failedPages = listFailedPages(tab);
   const notes = [
-    `${formatCount(result.speakerCount)} speakers and ${formatCount(result.judgeCount)} judges stored.`,
+    `${formatNumber(result.speakerCount)} speakers and ${formatNumber(result.judgeCount)} judges stored.`,
     tab.speakers.length > 0 && describeSpeakerPolicy(getConfirmedLevel(result.tournament)),
     failedPages.length > 0 &&
       `These pages failed, so import again later: ${failedPages.join(', ')}.`,

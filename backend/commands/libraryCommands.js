@@ -1,4 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander';
+import { formatNumber } from '../../domain/display.js';
 import { OperatorError } from '../errors/operatorError.js';
 import { runInTransaction } from '../models/database.js';
 import { runWithRollback } from '../models/library/dryRun.js';
@@ -7,7 +8,6 @@ import { findTournamentsByName } from '../models/library/tournaments.js';
 import { correctTournament } from '../services/import/correctTournament.js';
 import { removeSource } from '../services/import/removeSource.js';
 import { createCommandAction } from './commandAction.js';
-import { formatCount } from './importReport.js';
 import { addTournamentOptions, parseNameOption } from './tournamentOptions.js';
 
 const MAX_LISTED_TOURNAMENTS = 100;
@@ -27,7 +27,7 @@ function formatTournament({ id, name, year, format, level, region }) {
 async function printSources({ pool }) {
   console.log('  Motions  Only here  Source');
   for (const { name, credit, motionCount, exclusiveCount } of await listSources(pool)) {
-    const counts = [motionCount, exclusiveCount].map((count) => formatCount(count).padStart(9));
+    const counts = [motionCount, exclusiveCount].map((count) => formatNumber(count).padStart(9));
     console.log([...counts, credit ? `${name} (credit: ${credit})` : name].join('  '));
   }
 }
@@ -37,7 +37,7 @@ async function runRemoveSource({ pool }, sourceName, { dryRun }) {
   const { motionCount, tournamentCount } = await runTransaction(pool, (client) =>
     removeSource(client, sourceName),
   );
-  const counts = `motions: ${formatCount(motionCount)}, tournaments: ${formatCount(tournamentCount)}`;
+  const counts = `motions: ${formatNumber(motionCount)}, tournaments: ${formatNumber(tournamentCount)}`;
   console.log(
     `${dryRun ? 'Would remove' : 'Removed'} "${sourceName}" and what only it supplied (${counts}).`,
   );

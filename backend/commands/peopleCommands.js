@@ -1,5 +1,6 @@
 import { InvalidArgumentError } from 'commander';
 import { formatTournamentTitle } from '../../domain/motionText.js';
+import { NUMERIC_ID } from '../../domain/numbers.js';
 import { cleanLine } from '../importers/records/text.js';
 import { runInTransaction } from '../models/database.js';
 import { mergePeople, splitPerson } from '../services/people/editPeople.js';
@@ -7,7 +8,7 @@ import { getPersonStats, searchPeople } from '../services/people/readPeople.js';
 import { createCommandAction } from './commandAction.js';
 
 function parseId(text) {
-  if (!/^[1-9]\d{0,17}$/.test(text)) {
+  if (!NUMERIC_ID.test(text)) {
     throw new InvalidArgumentError('Find the id with: npm run admin -- people <name>');
   }
   return text;

@@ -1,10 +1,10 @@
 import { InvalidArgumentError } from 'commander';
+import { formatNumber } from '../../domain/display.js';
 import { completeVideoAddress, parseVideoAddress } from '../../domain/videos/videoAddress.js';
 import { createStreamKey } from '../importers/videos/normalizeVideos.js';
 import { listVideoSources } from '../models/videos/videos.js';
 import { removeVideos } from '../services/videos/removeVideos.js';
 import { createCommandAction } from './commandAction.js';
-import { formatCount } from './importReport.js';
 
 function parseVideoSelector(text) {
   if (/^\d{1,18}$/.test(text)) return { videoId: text };
@@ -16,13 +16,13 @@ function parseVideoSelector(text) {
 async function printVideoSources({ pool }) {
   console.log('   Videos     Linked  Source');
   for (const { name, videoCount, linkedCount } of await listVideoSources(pool)) {
-    const counts = [videoCount, linkedCount].map((count) => formatCount(count).padStart(9));
+    const counts = [videoCount, linkedCount].map((count) => formatNumber(count).padStart(9));
     console.log([...counts, name].join('  '));
   }
 }
 
 async function runRemoveVideos({ pool }, selector) {
-  console.log(`Videos removed: ${formatCount(await removeVideos(pool, selector))}`);
+  console.log(`Videos removed: ${formatNumber(await removeVideos(pool, selector))}`);
 }
 
 export function registerVideoCommands(adminCommand) {

@@ -1,9 +1,9 @@
 import express from 'express';
+import { NUMERIC_ID } from '../../domain/numbers.js';
 import { createInvalidInputError, createNotFoundError } from '../errors/apiError.js';
 import { assertWithinJsonLimits } from './jsonLimits.js';
 
 const UNSTORABLE_TEXT_MESSAGE = 'The text contains a character that cannot be stored.';
-const NUMERIC_ID = /^[1-9]\d{0,17}$/;
 
 // PostgreSQL rejects NUL in text, and lone surrogates in jsonb.
 function rejectUnstorableText(key, value) {

@@ -1,7 +1,6 @@
 import { useSubmissions } from '../../hooks/contribute/useSubmissions';
 import { Section } from '../layout';
-import { Button, EmptyState, QueryContent } from '../ui';
-import RefreshFailureBanner from './RefreshFailureBanner';
+import { Button, EmptyState, QueryContent, RefreshFailureBanner } from '../ui';
 import SubmissionCard from './SubmissionCard';
 
 export default function SubmissionList() {

@@ -8,6 +8,7 @@ export { default as EmptyState } from './feedback/EmptyState';
 export { default as ErrorState } from './feedback/ErrorState';
 export { default as ProgressBar } from './feedback/ProgressBar';
 export { default as QueryContent } from './feedback/QueryContent';
+export { default as RefreshFailureBanner } from './feedback/RefreshFailureBanner';
 export { default as RetryBanner } from './feedback/RetryBanner';
 export { default as Skeleton } from './feedback/Skeleton';
 export { default as ChoiceField } from './inputs/ChoiceField';

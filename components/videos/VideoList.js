@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../domain/display.js';
 import useSearchText from '../../hooks/useSearchText';
 import { useVideoSearch } from '../../hooks/videos/useVideos';
-import RefreshFailureBanner from '../contribute/RefreshFailureBanner';
 import { PagedList, SearchBar } from '../layout';
-import { EmptyState, Typography } from '../ui';
+import { EmptyState, RefreshFailureBanner, Typography } from '../ui';
 import VideoCard from './VideoCard';
 
 function NoVideos({ isSearch, onClearSearch }) {

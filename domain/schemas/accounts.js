@@ -4,7 +4,7 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 15;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
-const MAX_EMAIL_LENGTH = 254;
+export const MAX_EMAIL_LENGTH = 254;
 
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;

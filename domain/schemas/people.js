@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { isSearchable, MIN_SEARCH_LENGTH } from '../catalogue/limits.js';
+import { NUMERIC_ID } from '../numbers.js';
+import { MAX_EMAIL_LENGTH } from './accounts.js';
 import { tournamentQuerySchema } from './library.js';
 
 const MAX_NAME_LENGTH = 150;
 const MAX_DETAILS_LENGTH = 2000;
-const MAX_EMAIL_LENGTH = 254;
 const MAX_RECORD_COUNT = 100;
 const SHORT_SEARCH_MESSAGE = `Type at least ${MIN_SEARCH_LENGTH} characters.`;
 const INVALID_EMAIL_MESSAGE = 'Enter a valid email address, or leave this empty.';
@@ -16,7 +17,7 @@ function createTextSchema(maxLength) {
     .max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
-const personIdSchema = z.string({ error: 'That is not a record.' }).regex(/^[1-9]\d{0,17}$/);
+const personIdSchema = z.string({ error: 'That is not a record.' }).regex(NUMERIC_ID);
 
 export const peopleQuerySchema = tournamentQuerySchema
   .extend({ role: z.enum(['Debater', 'Judge'], 'Choose Debater or Judge.').optional() })

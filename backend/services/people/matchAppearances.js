@@ -1,8 +1,8 @@
+import { groupItems } from '../../../domain/multimap.js';
 import { matchNamesakes } from '../../../domain/tracker/identity.js';
 import { createInstitutionKeys } from '../../../domain/tracker/names.js';
 import { reserveIds } from '../../models/library/ids.js';
 import { findCandidatePeople } from '../../models/people/people.js';
-import { groupItems } from '../import/merge/multimap.js';
 import { excludeRemovedPeople } from './removals.js';
 
 function indexUniqueItems(items, getKey) {

@@ -1,3 +1,4 @@
+import { DAY_SECONDS } from '../../../domain/timeUnits.js';
 import { createNotFoundError } from '../../errors/apiError.js';
 import { cleanLine } from '../../importers/records/text.js';
 import { runInTransaction } from '../../models/database.js';
@@ -17,7 +18,7 @@ import { removePerson } from './removals.js';
 const RECORD_REQUEST_LIMIT = {
   name: 'record-request',
   points: 20,
-  durationSeconds: 24 * 60 * 60,
+  durationSeconds: DAY_SECONDS,
   message: 'A lot of requests have come from your network today. Please try again tomorrow.',
 };
 

@@ -1,8 +1,8 @@
+import { groupItems } from '../../../domain/multimap.js';
 import { createInstitutionKeys, createNameKey } from '../../../domain/tracker/names.js';
 import { buildSearchFields } from '../../../domain/tracker/nameSearch.js';
 import { findPeopleAppearances } from '../../models/people/appearances.js';
 import { deletePeople, findCorrections, savePeople } from '../../models/people/people.js';
-import { groupItems } from '../import/merge/multimap.js';
 
 function derivePerson(appearances, corrections) {
   const [{ personId, name: latestName }] = appearances;

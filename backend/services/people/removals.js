@@ -1,20 +1,16 @@
-import { createHash } from 'node:crypto';
 import { hasInstitutionConflict } from '../../../domain/tracker/identity.js';
 import { createInstitutionKeys, createNameKey } from '../../../domain/tracker/names.js';
 import { findPeopleAppearances } from '../../models/people/appearances.js';
 import { deletePeople, findCorrections } from '../../models/people/people.js';
 import { findRemovals, insertRemoval } from '../../models/people/removals.js';
-
-function hashKey(key) {
-  return createHash('sha256').update(key).digest('base64url');
-}
+import { createHashKey } from '../hashKey.js';
 
 function hashName({ name }) {
-  return hashKey(createNameKey(name));
+  return createHashKey(createNameKey(name));
 }
 
 function hashInstitution(listing) {
-  return createInstitutionKeys(listing).map(hashKey);
+  return createInstitutionKeys(listing).map((key) => createHashKey(key));
 }
 
 /** Deletes a person, and keeps them out of later imports. The caller holds the library lock. */

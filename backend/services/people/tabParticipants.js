@@ -1,7 +1,7 @@
+import { groupItems } from '../../../domain/multimap.js';
 import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { createNameKey } from '../../../domain/tracker/names.js';
 import { isFinal, RESULTS } from '../../../domain/tracker/results.js';
-import { groupItems } from '../import/merge/multimap.js';
 
 function countAdvancingTeams({ teams }, roundSequence) {
   const isAdvance = ({ sequence, result }) => sequence === roundSequence && result === 'advanced';

@@ -1,4 +1,5 @@
 import { parseTabAddress } from '../../../domain/tabs/tabAddress.js';
+import { DAY_SECONDS } from '../../../domain/timeUnits.js';
 import {
   createAlreadyImportedError,
   createAlreadySubmittedError,
@@ -12,7 +13,6 @@ import { upsertTab } from '../../models/tabs/tabs.js';
 import { consumeRateLimit, refundRateLimit, tryConsumeRateLimit } from '../rateLimits.js';
 import { requestTabRead } from './readQueue.js';
 
-const DAY_SECONDS = 86_400;
 const SITE_LOOKUP_TIMEOUT_MS = 5000;
 const SITE_LOOKUP_MAX_BYTES = 200_000;
 

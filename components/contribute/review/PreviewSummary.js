@@ -1,19 +1,15 @@
-import { Linking, StyleSheet, View } from 'react-native';
-import { useShowSnackbar } from '../../../context/SnackbarContext';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../domain/display.js';
 import { formatTabUrl } from '../../../domain/tabs/tabAddress.js';
+import useOpenUrl from '../../../hooks/useOpenUrl';
 import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { Section } from '../../layout';
 import { Banner, Card, Icon, Row, RowGroup, StatStrip, Touchable, Typography } from '../../ui';
 
 function TabLink({ url }) {
-  const showSnackbar = useShowSnackbar();
-  const openTab = () =>
-    Linking.openURL(url).catch(() =>
-      showSnackbar({ tone: 'error', message: 'The link could not be opened.' }),
-    );
+  const openUrl = useOpenUrl();
   return (
-    <Touchable role="link" onPress={openTab} style={styles.link}>
+    <Touchable role="link" onPress={() => openUrl(url, 'the tab')} style={styles.link}>
       <Typography variant="chip" color="accentText" style={styles.linkText}>
         {formatTabUrl(url)}
       </Typography>

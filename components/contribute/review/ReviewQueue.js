@@ -4,8 +4,7 @@ import { formatCount } from '../../../domain/display.js';
 import { useReviewQueue } from '../../../hooks/contribute/useTabReviews';
 import useIsTablet from '../../../hooks/useIsTablet';
 import { PagedList, SplitView } from '../../layout';
-import { ConfirmDialog, EmptyState, Typography } from '../../ui';
-import RefreshFailureBanner from '../RefreshFailureBanner';
+import { ConfirmDialog, EmptyState, RefreshFailureBanner, Typography } from '../../ui';
 import ReviewQueueCard from './ReviewQueueCard';
 import TabReview from './TabReview';
 

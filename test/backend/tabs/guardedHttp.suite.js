@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { createGuardedHttpClient } from '../../../backend/clients/guardedHttp.js';
 import { isPublicAddress, isRequestableUrl } from '../../../backend/clients/httpGuard.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { startLoopbackServer } from './support/loopbackServer.js';
+import { startRecordingServer } from './support/recordingServer.js';
 
 const answerOk = (request, response) => response.end('ok');
 const createRedirect = (location) => (request, response) =>
@@ -15,7 +15,7 @@ function createClient(trustedOrigin) {
 }
 
 async function startTrustedServer(testContext, handleRequest, limits) {
-  const server = await startLoopbackServer(testContext, handleRequest);
+  const server = await startRecordingServer(testContext, handleRequest);
   const session = createClient(server.origin).startSession(limits);
   return { ...server, fetchRoot: () => session.fetchText(server.origin) };
 }
@@ -45,7 +45,7 @@ describe('the guard as pure functions', () => {
 describe('the guarded client', () => {
   for (const hostname of ['127.0.0.1', 'localhost', '2130706433', '[::ffff:127.0.0.1]']) {
     test(`refuses a loopback server addressed as ${hostname}`, async (testContext) => {
-      const server = await startLoopbackServer(testContext, answerOk);
+      const server = await startRecordingServer(testContext, answerOk);
       const session = createClient().startSession();
 
       for (const scheme of ['http', 'https']) {
@@ -57,7 +57,7 @@ describe('the guarded client', () => {
   }
 
   test('checks the target of a redirect', async (testContext) => {
-    const privateServer = await startLoopbackServer(testContext, answerOk);
+    const privateServer = await startRecordingServer(testContext, answerOk);
     const server = await startTrustedServer(testContext, createRedirect(privateServer.origin));
 
     await assert.rejects(server.fetchRoot(), { reason: 'blocked' });
@@ -112,7 +112,7 @@ describe('the guarded client', () => {
   test('sends a host two requests at a time, across sessions', async (testContext) => {
     const openResponses = [];
     let maxOpenCount = 0;
-    const server = await startLoopbackServer(testContext, (request, response) => {
+    const server = await startRecordingServer(testContext, (request, response) => {
       maxOpenCount = Math.max(maxOpenCount, openResponses.push(response));
     });
     const client = createClient(server.origin);

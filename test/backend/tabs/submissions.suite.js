@@ -7,7 +7,7 @@ import { createSignedInUser } from '../../support/accounts.js';
 import { addTournament, importLoopbackTab, withholdRound } from '../../support/tabs.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { findStoredTexts } from './support/findStoredTexts.js';
-import { startLoopbackServer } from './support/loopbackServer.js';
+import { startRecordingServer } from './support/recordingServer.js';
 import { startSubmissionServer } from './support/submissionServer.js';
 
 let site;
@@ -98,7 +98,9 @@ describe('submitting a tab', () => {
   });
 
   test('allows twenty accepted submissions a day', async (testContext) => {
-    const emptySite = await startLoopbackServer(testContext, (request, response) => response.end());
+    const emptySite = await startRecordingServer(testContext, (request, response) =>
+      response.end(),
+    );
     const sender = await createSignedInUser(server);
     const statuses = [];
 
@@ -118,7 +120,7 @@ describe('the job that reads a submitted tab', () => {
   });
 
   test('rejects a private address without requesting it', async (testContext) => {
-    const privateServer = await startLoopbackServer(testContext, (request, response) =>
+    const privateServer = await startRecordingServer(testContext, (request, response) =>
       response.end(),
     );
 

@@ -1,4 +1,5 @@
-const BP_POSITIONS = ['OG', 'OO', 'CG', 'CO'];
+import { BP_POSITIONS } from '../../../../domain/positions.js';
+
 const RANKS = ['first', 'second', 'third', 'fourth'];
 const OUTROUND_RESULTS = ['advanced', 'eliminated'];
 const PRELIMINARY_RESULTS_BY_SIDE_COUNT = { 2: ['win', 'loss'], 4: RANKS };

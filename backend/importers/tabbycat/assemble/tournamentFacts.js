@@ -1,3 +1,4 @@
+import { sumNumbers } from '../../../../domain/numbers.js';
 import { parseRoundLabel } from '../../../../domain/rounds/roundLabel.js';
 import { findYear } from '../../records/dates.js';
 import { isDebateDecided } from './results.js';
@@ -6,10 +7,6 @@ import { isDebateDecided } from './results.js';
 const WORLD_SCHOOLS_SCORE_RANGE = { min: 60, max: 72.5 };
 const MIN_THREE_SPEAKER_AVERAGE = 2.5;
 const FIRST_TABBYCAT_YEAR = 2010;
-
-function sum(numbers) {
-  return numbers.reduce((total, number) => total + number, 0);
-}
 
 // Four-team rooms settle a break in one round fewer than two-team rooms.
 function hasFourTeamBreak(rounds) {
@@ -24,7 +21,7 @@ function inferTwoTeamFormat({ rounds, speakers, sideLabels }) {
   const speeches = speakers.flatMap(({ team, scores }) =>
     scores.map((speech) => ({ team, ...speech })),
   );
-  const averageScore = sum(speeches.map(({ score }) => score)) / speeches.length;
+  const averageScore = sumNumbers(speeches.map(({ score }) => score)) / speeches.length;
   if (
     averageScore > WORLD_SCHOOLS_SCORE_RANGE.min &&
     averageScore < WORLD_SCHOOLS_SCORE_RANGE.max

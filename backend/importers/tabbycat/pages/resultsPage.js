@@ -1,3 +1,4 @@
+import { BP_POSITIONS } from '../../../../domain/positions.js';
 import {
   decodeCellHtml,
   findColumn,
@@ -10,7 +11,7 @@ import {
   sortByContent,
 } from './tables.js';
 
-const POSITIONS_BY_SIDE_COUNT = { 2: ['Government', 'Opposition'], 4: ['OG', 'OO', 'CG', 'CO'] };
+const POSITIONS_BY_SIDE_COUNT = { 2: ['Government', 'Opposition'], 4: BP_POSITIONS };
 const UNCONFIRMED_SIDE_LABEL = /^Team \d/;
 
 const JUDGE_OPENING_TAG = '<span class="d-inline">';

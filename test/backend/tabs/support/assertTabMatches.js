@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
+import { sumNumbers } from '../../../../domain/numbers.js';
 
 const POINTS_BY_RESULT = { first: 3, second: 2, third: 1, win: 1 };
-
-function sum(numbers) {
-  return numbers.reduce((total, number) => total + number, 0);
-}
 
 function assertSameRows(actualRows, expectedRows) {
   const serialize = (rows) => rows.map((row) => JSON.stringify(row)).sort();
@@ -29,7 +26,7 @@ function assertSpeakers(speakers, expectedSpeakers) {
   assertSameRows(speakers.map(toRow), expectedSpeakers.map(toRow));
   for (const { name, team, prelim } of expectedSpeakers) {
     const { scores } = speakers.find((speaker) => speaker.name === name && speaker.team === team);
-    const total = sum(scores.map(({ score }) => score));
+    const total = sumNumbers(scores.map(({ score }) => score));
     assert.equal(scores.length, prelim.speeches, name);
     assert.ok(Math.abs(total - prelim.total) <= 0.05, name);
     if (scores.length > 0)
@@ -38,7 +35,8 @@ function assertSpeakers(speakers, expectedSpeakers) {
 }
 
 function assertTeams(teams, expectedTeams) {
-  const sumPoints = (team) => sum(team.rounds.map(({ result }) => POINTS_BY_RESULT[result] ?? 0));
+  const sumPoints = (team) =>
+    sumNumbers(team.rounds.map(({ result }) => POINTS_BY_RESULT[result] ?? 0));
   assertSameRows(
     teams
       .filter(({ total }) => total !== null)
