@@ -1,7 +1,7 @@
 import { createTimeSlicer } from './timeSlices.js';
 
 // Devices keep downloads, so parseSnapshot must go on reading every version that was released.
-export const SNAPSHOT_FORMAT_VERSION = 1;
+const SNAPSHOT_FORMAT_VERSION = 1;
 
 const ROWS_PER_LINE = 200;
 
@@ -24,7 +24,7 @@ const COLUMNS_BY_TABLE = {
 const TABLES = Object.keys(COLUMNS_BY_TABLE);
 
 /** `code` is 'unsupported_version' (the app needs an update) or 'corrupt' (cut off or damaged). */
-export class SnapshotFormatError extends Error {
+class SnapshotFormatError extends Error {
   constructor(code, message) {
     super(message);
     this.name = 'SnapshotFormatError';

@@ -1,10 +1,21 @@
 import pLimit from 'p-limit';
 import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
+import { createTimeSlicer } from '../../../domain/catalogue/timeSlices.js';
 import { readLibraryVersion, readSnapshot } from '../../models/library/snapshot.js';
+import { clearMotionJsonCache } from './motionPageJson.js';
 
 const POLL_INTERVAL_MS = 250;
 const RETRY_INTERVAL_MS = 2000;
 const SLICE_DURATION_MS = 10;
+
+/** Makes `snapshot` use the equal strings of `previousCatalogue`, so its own can be collected. */
+function shareUnchangedTexts(snapshot, previousCatalogue) {
+  return createTimeSlicer(SLICE_DURATION_MS).forEach(snapshot.motions, (row) => {
+    const previousMotion = previousCatalogue.getMotion(row.id);
+    if (previousMotion?.text === row.text) row.text = previousMotion.text;
+    if (previousMotion?.infoslide === row.infoslide) row.infoslide = previousMotion.infoslide;
+  });
+}
 
 /**
  * Keeps this process's catalogue at the library's version. When PostgreSQL is unreachable or a
@@ -18,9 +29,11 @@ export async function startLibraryWatcher({ pool, logger }) {
   let pollTimer;
 
   async function loadCatalogue() {
-    catalogue = await buildCatalogue(await readSnapshot(pool), {
-      sliceDurationMs: SLICE_DURATION_MS,
-    });
+    // Memory peaks during a rebuild, while two catalogues exist.
+    clearMotionJsonCache();
+    const snapshot = await readSnapshot(pool);
+    if (catalogue) await shareUnchangedTexts(snapshot, catalogue);
+    catalogue = await buildCatalogue(snapshot, { sliceDurationMs: SLICE_DURATION_MS });
     // The new catalogue already answers. Waiting keeps two builds from overlapping.
     await catalogue.waitUntilIndexed();
   }

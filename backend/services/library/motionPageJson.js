@@ -1,5 +1,9 @@
 // Catalogues never change a motion, and an entry is collected with its catalogue.
-const jsonByMotion = new WeakMap();
+let jsonByMotion = new WeakMap();
+
+export function clearMotionJsonCache() {
+  jsonByMotion = new WeakMap();
+}
 
 function encodeJson(value) {
   return Buffer.from(JSON.stringify(value)).toString('latin1');

@@ -22,6 +22,13 @@ test('an import changes the download’s ETag', async () => {
   assert.notEqual(await readEtag(), previousEtag);
 });
 
+test('a rebuild takes in the changed text of a motion that it already had', async () => {
+  const [{ motionId }] = await addMotions(server, createRecords('rockets'));
+  await server.pool.query("UPDATE motions SET text = 'THW ban comets' WHERE id = $1", [motionId]);
+  await addMotions(server, createRecords('airships'));
+  assert.equal(await countResults('comets'), 1);
+});
+
 test('a failed rebuild keeps the last catalogue, and is tried again', async () => {
   await addMotions(server, createRecords('gliders'));
   await server.pool.query(
