@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { formatNumber } from '../../domain/display.js';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import { Typography } from '../ui';
 
-function OutcomeRow({ name, counts, outcomes }) {
+function OutcomeRow({ name, counts, outcomes, hasNameColumn }) {
   const { colors } = useTheme();
   const spokenCounts = outcomes.map(({ spokenLabel }, index) => `${spokenLabel} ${counts[index]}`);
   return (
@@ -13,10 +14,13 @@ function OutcomeRow({ name, counts, outcomes }) {
       aria-label={`${name}: ${spokenCounts.join(', ')}`}
       style={styles.row}
     >
+      {!hasNameColumn && <Typography variant="chip">{name}</Typography>}
       <View style={styles.cells}>
-        <Typography variant="chip" style={styles.name}>
-          {name}
-        </Typography>
+        {hasNameColumn && (
+          <Typography variant="chip" style={styles.name}>
+            {name}
+          </Typography>
+        )}
         {outcomes.map(({ label }, index) => (
           <Typography key={label} variant="chip" align="right" style={styles.cell}>
             {formatNumber(counts[index])}
@@ -37,10 +41,11 @@ function OutcomeRow({ name, counts, outcomes }) {
 
 /** For each of `rows`, { name, counts }, its count of each outcome over one stacked bar. */
 export default function OutcomeTable({ outcomes, rows }) {
+  const hasNameColumn = !useHasLargeText();
   return (
     <View style={styles.table}>
       <View aria-hidden style={styles.cells}>
-        <View style={styles.name} />
+        {hasNameColumn && <View style={styles.name} />}
         {outcomes.map(({ label, color }) => (
           <Typography key={label} variant="badge" color={color} align="right" style={styles.cell}>
             {label}
@@ -48,7 +53,7 @@ export default function OutcomeTable({ outcomes, rows }) {
         ))}
       </View>
       {rows.map((row) => (
-        <OutcomeRow key={row.name} outcomes={outcomes} {...row} />
+        <OutcomeRow key={row.name} outcomes={outcomes} hasNameColumn={hasNameColumn} {...row} />
       ))}
     </View>
   );

@@ -17,7 +17,7 @@ const SHORTCUTS = [
 export default function LibraryShortcuts() {
   const navigation = useNavigation();
   return (
-    <WrapRow>
+    <WrapRow style={styles.row}>
       {SHORTCUTS.map(({ route, label, icon, color }) => (
         <Card
           key={route}
@@ -37,6 +37,7 @@ export default function LibraryShortcuts() {
 }
 
 const styles = StyleSheet.create({
+  row: { gap: 6 },
   shortcut: {
     flexGrow: 1,
     alignItems: 'center',

@@ -44,11 +44,13 @@ export async function buildTournamentIndex({ snapshot, motions }, slicer) {
     // "UN" finds motions as a whole word, so it is not the start of "UNSW".
     if (isWholeWordMatch && highlight.prefix !== null) return [];
     if (indexes.length / tournaments.length < matchingMotionCount / motions.length) return [];
+    // More than one would push the matching motions off a small screen.
+    const maxCount = matchingMotionCount > 0 ? 1 : MAX_SUGGESTED_TOURNAMENTS;
     return indexes
       .map((index) => tournaments[index])
       .map((tournament) => ({ tournament, wordCount: tournament.name.split(/[ -]/).length }))
       .sort((left, right) => left.wordCount - right.wordCount)
-      .slice(0, MAX_SUGGESTED_TOURNAMENTS)
+      .slice(0, maxCount)
       .map(({ tournament }) => tournament);
   }
 

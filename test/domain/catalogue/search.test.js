@@ -80,6 +80,14 @@ describe('suggestions', () => {
     assert.deepEqual((await library.suggestSearches({ q: 'UN' })).tournaments, []);
   });
 
+  test('offer one tournament when motions match too', async () => {
+    const entries = ['Harbour Cup', 'Harbour Open'].map((name) => ({
+      text: 'THW dredge the harbour',
+      name,
+    }));
+    assert.equal((await suggestSearches(entries, { q: 'harbour' })).tournaments.length, 1);
+  });
+
   test('offer related forms, counted under the filters', async () => {
     const entries = [
       { text: 'THR liberal feminism', format: 'BP' },
