@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
-import { Button, Card, Typography } from '../../ui';
+import { Button, Card, ReflowRow, Typography } from '../../ui';
 
 const COLLAPSED_BAR_COUNT = 5;
 const BAR_HEIGHT = 8;
@@ -17,15 +17,15 @@ function Bar({ label, valueText, sampleText, fraction, color }) {
       aria-label={`${label}: ${valueText}, ${sampleText}`}
       style={styles.bar}
     >
-      <View style={styles.labels}>
-        <View style={styles.description}>
-          <Typography variant="chip">{label}</Typography>
-          <Typography variant="caption" color="faint">
-            {sampleText}
-          </Typography>
-        </View>
-        <Typography variant="button">{valueText}</Typography>
-      </View>
+      <ReflowRow
+        trailing={<Typography variant="button">{valueText}</Typography>}
+        style={styles.labels}
+      >
+        <Typography variant="chip">{label}</Typography>
+        <Typography variant="caption" color="faint">
+          {sampleText}
+        </Typography>
+      </ReflowRow>
       {fraction !== null && (
         <Svg width="100%" height={BAR_HEIGHT}>
           <Rect {...shape} width="100%" fill={colors.track} />
@@ -66,7 +66,6 @@ export default function BarList({ caption, bars, color = 'teal' }) {
 const styles = StyleSheet.create({
   card: { gap: 14 },
   bar: { gap: 6 },
-  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
-  description: { flex: 1 },
+  labels: { alignItems: 'flex-end' },
   toggle: { marginVertical: -8 },
 });

@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Typography } from '../../ui';
 import Monogram from '../Monogram';
 
+// Half of a phone's width must hold a long word of an institution's name.
+const MAX_INSTITUTION_SCALE = 1.5;
+
 export default function ColumnHeadings({ people }) {
   const navigation = useNavigation();
   return (
@@ -19,7 +22,12 @@ export default function ColumnHeadings({ people }) {
             <Typography variant="heading" align="center">
               {name}
             </Typography>
-            <Typography variant="caption" color="faint" align="center">
+            <Typography
+              variant="caption"
+              color="faint"
+              align="center"
+              maxFontSizeMultiplier={MAX_INSTITUTION_SCALE}
+            >
               {institution}
             </Typography>
           </View>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useHasLargeText from '../../../hooks/useHasLargeText';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { RADII } from '../../../styles/metrics';
 import { Icon, Typography } from '../../ui';
@@ -23,8 +24,14 @@ function ValueCell({ text, isHigher, variant }) {
 /** Two `texts` on either side of their `label`. The one at `higherIndex` has an arrow and a fill. */
 export default function ComparisonRow({ names, label, texts, higherIndex, variant = 'heading' }) {
   const styles = useStyles();
+  const isLabelAbove = useHasLargeText();
   const descriptions = texts.map(
     (text, index) => `${names[index]} ${text}${index === higherIndex ? ', higher' : ''}`,
+  );
+  const labelText = (
+    <Typography variant="caption" color="secondary" align="center">
+      {label}
+    </Typography>
   );
   return (
     <View
@@ -33,17 +40,19 @@ export default function ComparisonRow({ names, label, texts, higherIndex, varian
       aria-label={`${label}: ${descriptions.join('; ')}`}
       style={styles.row}
     >
-      <ValueCell text={texts[0]} isHigher={higherIndex === 0} variant={variant} />
-      <Typography variant="caption" color="secondary" align="center" style={styles.label}>
-        {label}
-      </Typography>
-      <ValueCell text={texts[1]} isHigher={higherIndex === 1} variant={variant} />
+      {isLabelAbove && labelText}
+      <View style={styles.cells}>
+        <ValueCell text={texts[0]} isHigher={higherIndex === 0} variant={variant} />
+        {!isLabelAbove && <View style={styles.label}>{labelText}</View>}
+        <ValueCell text={texts[1]} isHigher={higherIndex === 1} variant={variant} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: 8 },
+  row: { gap: 4, padding: 8 },
+  cells: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   label: { flex: 1 },
   cell: {
     flex: 1,

@@ -4,7 +4,7 @@ import { isWin, RESULTS } from '../../../domain/tracker/results.js';
 import { formatResult } from '../../../domain/tracker/statText.js';
 import useOpenRound from '../../../hooks/tracker/useOpenRound';
 import createThemedStyles from '../../../styles/createThemedStyles';
-import { Badge, Icon, Touchable, Typography } from '../../ui';
+import { Badge, Icon, ReflowRow, Touchable, Typography } from '../../ui';
 
 function RoundOutcome({ entry }) {
   if (entry.role !== 'Speaker') {
@@ -29,19 +29,21 @@ export default function RoundRow({ entry }) {
   const styles = useStyles();
   const openRound = useOpenRound();
   const isAbsent = !entry.hasParticipated && entry.result !== RESULTS.bye;
+  const outcome = (
+    <View style={styles.outcome}>
+      <RoundOutcome entry={entry} />
+    </View>
+  );
   return (
     <Touchable role="link" testID="round-row" onPress={() => openRound(entry)} style={styles.row}>
-      <View style={styles.text}>
+      <ReflowRow trailing={outcome} style={styles.content}>
         <Typography variant="chip">
           {joinDetails([entry.roundLabel, entry.position, isAbsent && 'Did not speak'])}
         </Typography>
         <Typography variant="caption" color="faint" numberOfLines={2}>
           {entry.motionText ?? 'See this round’s motions'}
         </Typography>
-      </View>
-      <View style={styles.outcome}>
-        <RoundOutcome entry={entry} />
-      </View>
+      </ReflowRow>
       <Icon name="chevron-forward" size={16} color="faint" />
     </Touchable>
   );
@@ -56,6 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  text: { flex: 1 },
-  outcome: { alignItems: 'flex-end', gap: 4, maxWidth: '45%' },
+  content: { flex: 1 },
+  outcome: { alignItems: 'flex-end', gap: 4 },
 }));

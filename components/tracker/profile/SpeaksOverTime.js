@@ -66,6 +66,6 @@ export default function SpeaksOverTime({ appearances, history, speechCount }) {
 }
 
 const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', gap: 24, marginTop: -10 },
+  axis: { flexDirection: 'row', gap: 8, marginTop: -10 },
   axisLabel: { flex: 1 },
 });

@@ -1,8 +1,10 @@
 import { MAX_SEARCH_LENGTH } from '../../../domain/catalogue/limits.js';
+import useHasLargeText from '../../../hooks/useHasLargeText';
 import IconButton from '../buttons/IconButton';
 import InputBox from './InputBox';
 
 export default function SearchField({ label, placeholder = label, value, onChangeText, ...props }) {
+  const hasLargeText = useHasLargeText();
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -16,7 +18,7 @@ export default function SearchField({ label, placeholder = label, value, onChang
     <InputBox
       role="searchbox"
       aria-label={label}
-      placeholder={placeholder}
+      placeholder={hasLargeText ? 'Search' : placeholder}
       icon="search"
       autoCapitalize="none"
       autoCorrect={false}
