@@ -78,7 +78,7 @@ export default function SubmissionForm() {
         style={styles.note}
       />
       {submission.isError && !submission.error.details?.field && (
-        <Banner tone="danger" icon="alert-circle-outline" message={submission.error.message} />
+        <Banner tone="danger" message={submission.error.message} />
       )}
       <Button
         label="Submit"

@@ -4,9 +4,7 @@ import { Banner, Button } from '../../ui';
 export default function SubmitButton({ form, ...props }) {
   return (
     <>
-      {Boolean(form.formError) && (
-        <Banner tone="danger" icon="alert-circle-outline" message={form.formError} />
-      )}
+      {Boolean(form.formError) && <Banner tone="danger" message={form.formError} />}
       <Button isLoading={form.isSubmitting} onPress={form.submitForm} {...props} />
     </>
   );

@@ -20,9 +20,7 @@ export default function RejectionDialog({ isOpen, decision, onClose }) {
         label="Reason"
         hint="Everyone who is waiting on this tab will see it."
       />
-      {decision.isError && (
-        <Banner tone="danger" icon="alert-circle-outline" message={decision.error.message} />
-      )}
+      {decision.isError && <Banner tone="danger" message={decision.error.message} />}
       <ButtonRow>
         <Button variant="outline" label="Cancel" onPress={onClose} />
         <Button

@@ -4,8 +4,7 @@ import { formatCount } from '../../../domain/display.js';
 import { FORMAT_LABELS, FORMATS, LEVELS, REGIONS } from '../../../domain/facets.js';
 import { CARD_GAP } from '../../../styles/metrics';
 import { Section } from '../../layout';
-import { Banner, FormField } from '../../ui';
-import ChoiceField from './ChoiceField';
+import { Banner, ChoiceField, FormField } from '../../ui';
 
 const createOption = (value) => ({ value, label: value ?? 'Not known' });
 

@@ -6,7 +6,7 @@ import SendLinkButton from './SendLinkButton';
 function ErrorBanner({ error, action }) {
   const message =
     error.status === 404 ? "This list hasn't reached your account yet." : error.message;
-  return <Banner tone="danger" icon="alert-circle-outline" message={message} action={action} />;
+  return <Banner tone="danger" message={message} action={action} />;
 }
 
 export default function ShareLink({ listId }) {

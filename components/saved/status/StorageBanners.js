@@ -13,7 +13,6 @@ export default function StorageBanners() {
       {hasFailedWrite && (
         <Banner
           tone="danger"
-          icon="alert-circle-outline"
           message="Your latest changes aren't stored. Free some space before you close the app."
           action={{ label: 'Retry', onPress: scheduler.syncLists }}
         />
@@ -21,7 +20,6 @@ export default function StorageBanners() {
       {unreadableKeys.length > 0 && (
         <Banner
           tone="danger"
-          icon="alert-circle-outline"
           message="Some list data on this device can't be read."
           action={{ label: 'Review', onPress: () => setIsReviewing(true) }}
         />

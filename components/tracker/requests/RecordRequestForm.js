@@ -59,9 +59,7 @@ export default function RecordRequestForm({ name = '', personId, mutation }) {
         autoComplete="email"
         autoCorrect={false}
       />
-      {mutation.isError && (
-        <Banner tone="danger" icon="alert-circle-outline" message={mutation.error.message} />
-      )}
+      {mutation.isError && <Banner tone="danger" message={mutation.error.message} />}
       <Button label="Send request" isLoading={mutation.isPending} onPress={submitRequest} />
       <DiscardGuard isActive={hasTypedText} message="Your request hasn't been sent." />
     </>

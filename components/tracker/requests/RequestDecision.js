@@ -60,9 +60,7 @@ export default function RequestDecision({ request }) {
           onSubmit={(correction) => settleRequest('correct', correction)}
         />
       )}
-      {mutation.isError && (
-        <Banner tone="danger" icon="alert-circle-outline" message={mutation.error.message} />
-      )}
+      {mutation.isError && <Banner tone="danger" message={mutation.error.message} />}
       <Button
         variant="outline"
         label="Close without a change"
