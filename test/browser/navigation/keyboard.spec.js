@@ -1,8 +1,7 @@
 import { expect, test } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 
 const MAX_TAB_PRESSES = 40;
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 async function tabTo(page, control) {
   for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount += 1) {
