@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { formatMotionOrigin } from '../../domain/motionText.js';
 import { formatVideoDuration } from '../../domain/videos/videoDuration.js';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { RADII } from '../../styles/metrics';
 import { Card, Icon, Typography } from '../ui';
@@ -9,6 +10,7 @@ import { Card, Icon, Typography } from '../ui';
 // The tile is drawn here, because a real thumbnail would contact the video's host.
 function VideoCard({ video, isSelected, onPress }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const origin = formatMotionOrigin(video);
   return (
     <Card
@@ -18,7 +20,7 @@ function VideoCard({ video, isSelected, onPress }) {
       isSelected={isSelected}
       onPress={() => onPress(video.id)}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, !hasLargeText && styles.inline]}>
         <View style={styles.tile}>
           <Icon name="play" color="accentText" />
           {video.durationSeconds !== null && (
@@ -48,7 +50,8 @@ function VideoCard({ video, isSelected, onPress }) {
 export default memo(VideoCard);
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
+  header: { alignItems: 'flex-start', gap: 14 },
+  inline: { flexDirection: 'row' },
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -61,5 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentTint,
   },
-  titles: { flex: 1, gap: 2 },
+  titles: { flexShrink: 1, alignSelf: 'stretch', gap: 2 },
 }));
