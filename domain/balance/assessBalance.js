@@ -1,15 +1,12 @@
+import { sumNumbers } from '../numbers.js';
+import { BP_POSITIONS } from '../positions.js';
 import { computeBinomialPValue, computeChiSquaredPValue } from './distributions.js';
 
 export const MIN_ROOM_COUNT = 10;
 export const SIGNIFICANCE_LEVEL = 0.05;
 
-const BP_POSITIONS = ['OG', 'OO', 'CG', 'CO'];
 const POINTS_BY_RANK = [3, 2, 1, 0];
 const POINTS_BY_ADVANCEMENT = [1, 0];
-
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 /**
  * Tests whether the four positions score alike, given that each room shares out the same points.
@@ -19,10 +16,10 @@ function sumValues(values) {
 function testPositions(positions, points) {
   const countRows = BP_POSITIONS.map((position) => positions[position] ?? []);
   const sumOverTeams = (counts, getValue) =>
-    sumValues(counts.map((count, index) => count * getValue(points[index])));
-  const teamCounts = countRows.map(sumValues);
+    sumNumbers(counts.map((count, index) => count * getValue(points[index])));
+  const teamCounts = countRows.map(sumNumbers);
   const averageOverAllTeams = (getValue) =>
-    sumValues(countRows.map((counts) => sumOverTeams(counts, getValue))) / sumValues(teamCounts);
+    sumNumbers(countRows.map((counts) => sumOverTeams(counts, getValue))) / sumNumbers(teamCounts);
 
   const mean = averageOverAllTeams((value) => value);
   const variance = averageOverAllTeams((value) => (value - mean) ** 2);
@@ -33,7 +30,7 @@ function testPositions(positions, points) {
   const dependenceFactor = (BP_POSITIONS.length - 1) / BP_POSITIONS.length;
   return {
     roomCount: Math.max(...teamCounts),
-    pValue: computeChiSquaredPValue(dependenceFactor * sumValues(zScores.map((z) => z ** 2))),
+    pValue: computeChiSquaredPValue(dependenceFactor * sumNumbers(zScores.map((z) => z ** 2))),
     bestPosition: BP_POSITIONS[zScores.indexOf(Math.max(...zScores))],
   };
 }

@@ -1,5 +1,5 @@
+import { appendValue } from '../multimap.js';
 import { convertToTerm, extractWords } from '../text/terms.js';
-import { addToMultimap } from './multimap.js';
 import { createPage } from './pages.js';
 import { expandPrefix, matchSearch } from './search/matchSearch.js';
 import { intersectIndexes } from './search/sortedIndexes.js';
@@ -14,7 +14,7 @@ function getSearchText({ name, otherNames, year }) {
 export async function buildTournamentIndex({ snapshot, motions }, slicer) {
   const motionIndexesByTournamentId = new Map();
   await slicer.forEach(motions, (motion, index) => {
-    addToMultimap(motionIndexesByTournamentId, motion.tournamentId, index);
+    appendValue(motionIndexesByTournamentId, motion.tournamentId, index);
   });
   const getMotionIndexes = (id) => motionIndexesByTournamentId.get(id) ?? [];
 
@@ -60,7 +60,7 @@ export async function buildTournamentIndex({ snapshot, motions }, slicer) {
     const motionsByLabel = new Map();
     for (const index of getMotionIndexes(id)) {
       const motion = { ...motions[index], videoId: snapshot.motions[index].videoId };
-      addToMultimap(motionsByLabel, motion.roundLabel, motion);
+      appendValue(motionsByLabel, motion.roundLabel, motion);
     }
     const items = Array.from(motionsByLabel, ([label, roundMotions]) => {
       return { label, motions: roundMotions };

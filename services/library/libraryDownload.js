@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../createTaskQueue';
 import { downloadSnapshot } from './downloadSnapshot';
 import {
   hasCurrentIndex,
@@ -82,11 +83,8 @@ export function createLibraryDownload(api) {
 
   const opening = openStoredCopy();
   // Operations run one at a time, so a removal cannot be overtaken by a refresh.
-  let lastOperation = opening;
-  function enqueueOperation(operation) {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createTaskQueue();
+  enqueueOperation(() => opening);
 
   return {
     getState: () => state,

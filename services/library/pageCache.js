@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../createTaskQueue';
 import {
   listStoredKeys,
   readStoredValueOrDefault,
@@ -15,7 +16,7 @@ const LAUNCH_PAGE_KEYS = ['/motions?page=1', '/library/summary'].map(
 );
 
 // Writes are serialised because each one reads and rewrites the index.
-let writeQueue = Promise.resolve();
+const enqueueWrite = createTaskQueue();
 
 function isValidIndex(entries) {
   return entries.every((entry) => typeof entry.key === 'string' && entry.byteCount > 0);
@@ -55,8 +56,7 @@ async function storePage(key, page) {
 
 /** Caches the reply for `path`. It never rejects: the page can be fetched again. */
 export function writeCachedPage(path, page) {
-  writeQueue = writeQueue.then(() => storePage(PAGE_KEY_PREFIX + path, page)).catch(() => {});
-  return writeQueue;
+  return enqueueWrite(() => storePage(PAGE_KEY_PREFIX + path, page)).catch(() => {});
 }
 
 export function readCachedPage(path) {

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
+import { appendValue } from '../../multimap.js';
 import { convertToTerm } from '../../text/terms.js';
-import { addToMultimap } from '../multimap.js';
 
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
 
@@ -21,8 +21,8 @@ export function createVocabulary() {
 
   function addEntry(entry) {
     entriesByWord.set(entry.word, entry);
-    addToMultimap(entriesByInitial, entry.word[0], entry);
-    if (entry.term[0] !== entry.word[0]) addToMultimap(entriesByInitial, entry.term[0], entry);
+    appendValue(entriesByInitial, entry.word[0], entry);
+    if (entry.term[0] !== entry.word[0]) appendValue(entriesByInitial, entry.term[0], entry);
     return entry;
   }
 

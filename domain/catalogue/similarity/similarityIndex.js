@@ -1,5 +1,5 @@
+import { appendValue } from '../../multimap.js';
 import { createTextKey } from '../../text/terms.js';
-import { addToMultimap } from '../multimap.js';
 import { convertToConcept, isFramingTerm } from './concepts.js';
 
 const CANDIDATE_COUNT = 40;
@@ -64,7 +64,7 @@ export async function buildSimilarityIndex({ motions, textIndex }, slicer) {
     // A text's key is its joined terms unless it has none, so it need not be extracted again.
     const textKey = textIndex.termTexts[index] || createTextKey(text);
     if (!indexesByTextKey.has(textKey)) distinctTextIndexes.push(index);
-    addToMultimap(indexesByTextKey, textKey, index);
+    appendValue(indexesByTextKey, textKey, index);
   });
 
   /** Returns the motions whose text has `textKey`, newest first. */

@@ -96,22 +96,25 @@ test('foldText keeps plurals and punctuation', () => {
 });
 
 describe('markMatches', () => {
-  const mark = (text, phrases, prefix = null) => listMarked(markMatches(text, { phrases, prefix }));
+  const markPhrases = (text, phrases, prefix = null) =>
+    listMarked(markMatches(text, { phrases, prefix }));
 
   test('marks a word as it was written', () => {
-    assert.deepEqual(mark('THW fund Women’s cafés', [['woman']]), ['Women’s']);
+    assert.deepEqual(markPhrases('THW fund Women’s cafés', [['woman']]), ['Women’s']);
   });
 
   test('marks the long form for a search by abbreviation', () => {
-    assert.deepEqual(mark('This House would fly', [extractTerms('THW')]), ['This House would']);
+    assert.deepEqual(markPhrases('This House would fly', [extractTerms('THW')]), [
+      'This House would',
+    ]);
   });
 
   test('marks the words of a phrase only where they are together', () => {
-    assert.deepEqual(mark('free buses and free trade', [['free', 'trade']]), ['free trade']);
+    assert.deepEqual(markPhrases('free buses and free trade', [['free', 'trade']]), ['free trade']);
   });
 
   test('marks whole words for a prefix', () => {
-    assert.deepEqual(mark('unclear nuclear policy', [], 'nuc'), ['nuclear']);
+    assert.deepEqual(markPhrases('unclear nuclear policy', [], 'nuc'), ['nuclear']);
   });
 
   test('loses no character', () => {

@@ -1,4 +1,4 @@
-export const FIXED_TOURNAMENT = {
+const FIXED_TOURNAMENT = {
   id: '1',
   name: 'Saltmarsh Open',
   year: 2025,
