@@ -1,4 +1,4 @@
-import { receiveCode, startSilentMailStandIn } from '../../support/mail.js';
+import { receiveCode, startSilentMailStandIn } from '../../support/features/mail.js';
 import { startTestServer } from '../../support/server.js';
 
 /** A test server with the mail stand-in. `ip` is sent as a proxy would, in X-Forwarded-For. */

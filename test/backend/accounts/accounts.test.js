@@ -4,8 +4,8 @@ import { after, describe, test } from 'node:test';
 import { findCredentials } from '../../../backend/models/accounts/users.js';
 import { enqueueJob } from '../../../backend/models/jobQueue.js';
 import { createSession } from '../../../backend/services/accounts/sessions.js';
-import { createSignedInUser, generateEmail } from '../../support/accounts.js';
-import { getWrongCode } from '../../support/mail.js';
+import { createSignedInUser, generateEmail } from '../../support/features/accounts.js';
+import { getWrongCode } from '../../support/features/mail.js';
 import { runCli } from '../../support/processes.js';
 import { startAccountServer } from './accountServer.js';
 

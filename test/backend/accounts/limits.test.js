@@ -9,8 +9,8 @@ import {
   PASSWORD_GUESSES_PER_NETWORK,
   SIGN_INS_PER_NETWORK,
 } from '../../../backend/services/accounts/limits.js';
-import { createSignedInUser, generateEmail } from '../../support/accounts.js';
-import { getWrongCode, receiveCode } from '../../support/mail.js';
+import { createSignedInUser, generateEmail } from '../../support/features/accounts.js';
+import { getWrongCode, receiveCode } from '../../support/features/mail.js';
 import { startAccountServer } from './accountServer.js';
 
 // Documentation addresses (RFC 5737), used only as header values.

@@ -5,8 +5,8 @@ import { createInterface } from 'node:readline';
 import { after, afterEach, test } from 'node:test';
 import { buildTlsOptions, createMailClient } from '../../../backend/clients/mail.js';
 import { parseSettings } from '../../../backend/config/settings.js';
-import { generateEmail } from '../../support/accounts.js';
-import { receiveCode } from '../../support/mail.js';
+import { generateEmail } from '../../support/features/accounts.js';
+import { receiveCode } from '../../support/features/mail.js';
 import { startAccountServer } from './accountServer.js';
 
 const server = await startAccountServer();

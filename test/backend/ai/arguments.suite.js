@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, describe, test } from 'node:test';
 import { enqueueJob } from '../../../backend/models/jobQueue.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { createSubscriber } from '../../support/entitlements.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
 import {
   addUniqueMotion,
   requestArguments,
   startServerWithModel,
-} from '../../support/modelServer.js';
+} from '../../support/features/modelServer.js';
 import { runCli } from '../../support/processes.js';
 import { waitUntil } from '../../support/waitUntil.js';
 

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, test } from 'node:test';
 import { endGrant } from '../../../backend/models/entitlement/entitlements.js';
 import { createErrorReply, createOutputReply } from '../../../dev/server/standIns/model/replies.js';
-import { createSubscriber } from '../../support/entitlements.js';
-import { addMotions } from '../../support/library.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
+import { addMotions } from '../../support/features/library.js';
 import {
   getRemainingRequests,
   requestArguments,
   requestMotions,
   startServerWithModel,
-} from '../../support/modelServer.js';
+} from '../../support/features/modelServer.js';
 
 const LIBRARY_TEXT = 'THW tax empty holiday homes in coastal towns';
 const FERRY_TEXT = 'This House would nationalise the ferries';

@@ -7,13 +7,13 @@ import {
   createErrorReply,
   createOutputReply,
 } from '../../../dev/server/standIns/model/replies.js';
-import { createSubscriber } from '../../support/entitlements.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
 import {
   addUniqueMotion,
   getRemainingRequests,
   requestArguments,
   startServerWithModel,
-} from '../../support/modelServer.js';
+} from '../../support/features/modelServer.js';
 
 const VALID_OUTPUT = buildCannedOutput({ side: 'Proposition' });
 const VALID_JSON = JSON.stringify(VALID_OUTPUT);

@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, test } from 'node:test';
 import { deleteUser } from '../../../backend/models/accounts/users.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { createSubscriber } from '../../support/entitlements.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
 import {
   addUniqueMotion,
   getRemainingRequests,
   requestArguments,
   requestMotions,
   startServerWithModel,
-} from '../../support/modelServer.js';
+} from '../../support/features/modelServer.js';
 import { startApiProcess } from '../../support/processes.js';
-import { startServerWithStores } from '../../support/storeServer.js';
+import { startServerWithStores } from '../../support/features/storeServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 describe('the daily quota', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import fc from 'fast-check';
-import { createSubscriber } from '../../support/entitlements.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
 import { assertProperty } from '../../support/properties.js';
 import { startApiServer } from './support/apiServer.js';
 import { callOperation } from './support/callOperation.js';

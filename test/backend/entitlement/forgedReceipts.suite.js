@@ -7,8 +7,8 @@ import {
 } from '../../../dev/server/standIns/stores/certificateChain.js';
 import { verifySignedData } from '../../../backend/clients/stores/appleSignedData.js';
 import { DAY_MS } from '../../../domain/timeUnits.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { startServerWithStores } from '../../support/storeServer.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { startServerWithStores } from '../../support/features/storeServer.js';
 
 const TWO_YEARS_MS = 2 * 365 * DAY_MS;
 

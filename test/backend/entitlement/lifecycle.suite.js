@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { after, afterEach, describe, test } from 'node:test';
 import { enqueueJob } from '../../../backend/models/jobQueue.js';
 import { HOUR_MS } from '../../../domain/timeUnits.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { createSubscriber } from '../../support/entitlements.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
 import { runCli } from '../../support/processes.js';
-import { createFault, startServerWithStores } from '../../support/storeServer.js';
+import { createFault, startServerWithStores } from '../../support/features/storeServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 describe('the subscription lifecycle', async () => {

@@ -4,11 +4,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { createSignedInUser } from '../../support/accounts.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
 import { PROJECT_DIRECTORY, startProductionServer } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
 import { findStandInMarkers } from '../../support/standInMarkers.js';
-import { startServerWithStores } from '../../support/storeServer.js';
+import { startServerWithStores } from '../../support/features/storeServer.js';
 
 const STORE_NAMES = ['appStore', 'googlePlay'];
 const DEV_ONLY_PATH = /^(dev|test|bench|node_modules.(smtp-server|@peculiar))\b/;

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, afterEach, describe, test } from 'node:test';
 import { MONTHLY_PRODUCT_ID } from '../../../dev/server/standIns/stores/products.js';
 import { DAY_MS } from '../../../domain/timeUnits.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { createFault, startServerWithStores } from '../../support/storeServer.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { createFault, startServerWithStores } from '../../support/features/storeServer.js';
 
 const YESTERDAY = Date.now() - DAY_MS;
 const TOMORROW = Date.now() + DAY_MS;

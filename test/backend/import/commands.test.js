@@ -5,7 +5,7 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { loadFile } from '../../../backend/importers/files/loadFile.js';
 import { startLoopbackServer } from '../../../dev/server/standIns/loopbackServer.js';
-import { importRecords } from '../../support/library.js';
+import { importRecords } from '../../support/features/library.js';
 import { runScript } from '../../support/processes.js';
 import { setUpLibraryDatabase } from './fixtures/libraryDatabase.js';
 import { createSlate, MOTIONS } from './fixtures/slates.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { importRecords } from '../../support/library.js';
+import { importRecords } from '../../support/features/library.js';
 import { assertProperty } from '../../support/properties.js';
 import { setUpLibraryDatabase } from './fixtures/libraryDatabase.js';
 import { createSlate, MOTIONS } from './fixtures/slates.js';

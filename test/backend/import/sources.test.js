@@ -4,7 +4,7 @@ import { runInTransaction } from '../../../backend/models/database.js';
 import { correctTournament } from '../../../backend/services/import/correctTournament.js';
 import { importMotionFile } from '../../../backend/services/import/importFile.js';
 import { removeSource } from '../../../backend/services/import/removeSource.js';
-import { importRecords } from '../../support/library.js';
+import { importRecords } from '../../support/features/library.js';
 import { setUpLibraryDatabase } from './fixtures/libraryDatabase.js';
 import { createSlate, MOTIONS } from './fixtures/slates.js';
 

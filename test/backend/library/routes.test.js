@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
 import { parseSnapshot } from '../../../domain/catalogue/snapshotFormat.js';
-import { addMotions } from '../../support/library.js';
+import { addMotions } from '../../support/features/library.js';
 import { startTestServer } from '../../support/server.js';
 
 const server = await startTestServer();

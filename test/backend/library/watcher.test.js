@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addMotions, importRecords } from '../../support/library.js';
+import { addMotions, importRecords } from '../../support/features/library.js';
 import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/waitUntil.js';
 

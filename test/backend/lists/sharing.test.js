@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { deleteList, removeMotion } from '../../../domain/lists/edits.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { buildList, buildMotion, buildTimestamp, syncLists } from '../../support/lists.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { buildList, buildMotion, buildTimestamp, syncLists } from '../../support/features/lists.js';
 import { startTestServer } from '../../support/server.js';
 
 describe('share links', () => {

@@ -4,7 +4,7 @@ import { after, before, beforeEach, describe, it } from 'node:test';
 import * as edits from '../../../domain/lists/edits.js';
 import { mergeLists } from '../../../domain/lists/merge.js';
 import { DAY_MS, MINUTE_MS } from '../../../domain/timeUnits.js';
-import { createSignedInUser } from '../../support/accounts.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
 import {
   buildList,
   buildMotion,
@@ -12,7 +12,7 @@ import {
   getMotionIds,
   requestSync,
   syncLists,
-} from '../../support/lists.js';
+} from '../../support/features/lists.js';
 import { startTestServer } from '../../support/server.js';
 
 const YEAR_MS = 365 * DAY_MS;

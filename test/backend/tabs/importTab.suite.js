@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
-import { addMotions } from '../../support/library.js';
+import { addMotions } from '../../support/features/library.js';
 import { runCli } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
-import { addTournament, importLoopbackTab, withholdRound } from '../../support/tabs.js';
+import { addTournament, importLoopbackTab, withholdRound } from '../../support/features/tabs.js';
 import { findImportedTournament } from './support/findImportedTournament.js';
 
 let site;

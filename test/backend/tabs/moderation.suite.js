@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { addTournament, importLoopbackTab, withholdRound } from '../../support/tabs.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { addTournament, importLoopbackTab, withholdRound } from '../../support/features/tabs.js';
 import { findImportedTournament } from './support/findImportedTournament.js';
 import { findStoredTexts } from './support/findStoredTexts.js';
 import { startSubmissionServer } from './support/submissionServer.js';

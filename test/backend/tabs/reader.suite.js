@@ -14,7 +14,7 @@ import { readTab } from '../../../backend/importers/tabbycat/readTab.js';
 import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
 import { parseTabAddress } from '../../../domain/tabs/tabAddress.js';
 import { assertProperty } from '../../support/properties.js';
-import { addTournament, readLoopbackTab, withholdRound } from '../../support/tabs.js';
+import { addTournament, readLoopbackTab, withholdRound } from '../../support/features/tabs.js';
 import { bodyMutation, createMutatingClient } from './support/pageMutations.js';
 
 let site;

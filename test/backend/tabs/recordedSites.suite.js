@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, test } from 'node:test';
 import { listFailedPages } from '../../../backend/importers/tabbycat/pageReports.js';
 import { NEEDS_REFERENCE_DATA } from '../../support/referenceData.js';
-import { readLoopbackTab } from '../../support/tabs.js';
+import { readLoopbackTab } from '../../support/features/tabs.js';
 import { assertProfilesMatch } from './support/assertProfilesMatch.js';
 import { assertTabMatches } from './support/assertTabMatches.js';
 import { findStoredTexts } from './support/findStoredTexts.js';

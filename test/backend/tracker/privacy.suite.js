@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { runInTransaction } from '../../../backend/models/database.js';
 import { correctTournament } from '../../../backend/services/import/correctTournament.js';
 import { removeSource } from '../../../backend/services/import/removeSource.js';
-import { createSignedInUser } from '../../support/accounts.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
 import { enterSpeaker, trackerFixture } from './support/trackerFixture.js';
 
 const NAME = 'Odile Quarrington';

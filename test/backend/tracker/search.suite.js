@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createSignedInUser } from '../../support/accounts.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
 import { enterSpeaker, trackerFixture } from './support/trackerFixture.js';
 
 const PATHS = ['/people?q=jo', '/people/1/stats', '/people/1/meetings/2'];

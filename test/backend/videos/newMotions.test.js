@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { runInTransaction } from '../../../backend/models/database.js';
 import { importMotions } from '../../../backend/services/import/importMotions.js';
-import { importRecords } from '../../support/library.js';
+import { importRecords } from '../../support/features/library.js';
 import { startTestServer } from '../../support/server.js';
 
 const YEAR = new Date().getUTCFullYear();

@@ -7,7 +7,7 @@ import { runInTransaction } from '../../../backend/models/database.js';
 import { readLibraryVersion } from '../../../backend/models/library/snapshot.js';
 import { correctTournament } from '../../../backend/services/import/correctTournament.js';
 import { importLibraryFile } from '../../../backend/services/import/importFile.js';
-import { addMotions } from '../../support/library.js';
+import { addMotions } from '../../support/features/library.js';
 import { runCli } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
 

@@ -1,5 +1,5 @@
-import { createSignedInUser, generateEmail } from '../../support/accounts.js';
-import { receiveCode } from '../../support/mail.js';
+import { createSignedInUser, generateEmail } from '../../support/features/accounts.js';
+import { receiveCode } from '../../support/features/mail.js';
 import { getListCard, signInWithList } from '../lists/listPages.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';

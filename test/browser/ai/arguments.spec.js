@@ -1,5 +1,5 @@
-import { createSubscriber } from '../../support/entitlements.js';
-import { addUniqueMotion } from '../../support/modelServer.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
+import { addUniqueMotion } from '../../support/features/modelServer.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';
 

@@ -1,6 +1,6 @@
 import { createOutputReply } from '../../../dev/server/standIns/model/replies.js';
-import { createSubscriber } from '../../support/entitlements.js';
-import { addUniqueMotion } from '../../support/modelServer.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
+import { addUniqueMotion } from '../../support/features/modelServer.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';

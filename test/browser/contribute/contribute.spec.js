@@ -1,6 +1,6 @@
-import { createSignedInUser } from '../../support/accounts.js';
-import { createSubscriber } from '../../support/entitlements.js';
-import { addTournament } from '../../support/tabs.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
+import { addTournament } from '../../support/features/tabs.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';

@@ -1,5 +1,5 @@
-import { createSignedInUser } from '../../support/accounts.js';
-import { buildList, buildMotion, getMotionIds, syncLists } from '../../support/lists.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { buildList, buildMotion, getMotionIds, syncLists } from '../../support/features/lists.js';
 import { expect } from '../support/fixtures.js';
 import { getButton } from '../support/locators.js';
 import { signInPage } from '../support/session.js';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { formatNumber } from '../../../domain/display.js';
-import { createSignedInUser } from '../../support/accounts.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';

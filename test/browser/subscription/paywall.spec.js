@@ -1,4 +1,4 @@
-import { createSignedInUser } from '../../support/accounts.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
 import { runScript } from '../../support/processes.js';
 import { APP_STAND_IN_MARKERS } from '../../support/standInMarkers.js';
 import { DEV_WEB_DIRECTORY } from '../../support/webBuilds.js';

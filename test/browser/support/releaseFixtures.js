@@ -4,7 +4,7 @@ import path from 'node:path';
 import express from 'express';
 import { createApp } from '../../../backend/app.js';
 import { startHttpServer } from '../../../backend/httpServer.js';
-import { addMotions } from '../../support/library.js';
+import { addMotions } from '../../support/features/library.js';
 import { runScript } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
 import { PRODUCTION_WEB_DIRECTORY } from '../../support/webBuilds.js';

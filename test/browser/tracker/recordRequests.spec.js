@@ -1,7 +1,7 @@
 import { generateTournament } from '../../../dev/server/standIns/tabSite/generateTournament.js';
 import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
-import { createSignedInUser } from '../../support/accounts.js';
-import { importLoopbackTab } from '../../support/tabs.js';
+import { createSignedInUser } from '../../support/features/accounts.js';
+import { importLoopbackTab } from '../../support/features/tabs.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';

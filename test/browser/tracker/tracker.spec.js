@@ -1,4 +1,4 @@
-import { createSubscriber } from '../../support/entitlements.js';
+import { createSubscriber } from '../../support/features/entitlements.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';

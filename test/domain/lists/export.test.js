@@ -7,7 +7,7 @@ import {
   formatListAsCsv,
   formatListAsText,
 } from '../../../domain/lists/listExport.js';
-import { buildMotion } from '../../support/lists.js';
+import { buildMotion } from '../../support/features/lists.js';
 
 const FORMULA_TEXTS = ['=1+1', '+44 is a dialling code', '- First point\n- Second point', '@chair'];
 const MOTIONS = [

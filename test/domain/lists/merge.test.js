@@ -5,7 +5,12 @@ import * as edits from '../../../domain/lists/edits.js';
 import { compareValues, getItemKey } from '../../../domain/lists/items.js';
 import { findDeviceLimitError } from '../../../domain/lists/limits.js';
 import { mergeLists, subtractList } from '../../../domain/lists/merge.js';
-import { buildList, buildMotion, buildTimestamp, getMotionIds } from '../../support/lists.js';
+import {
+  buildList,
+  buildMotion,
+  buildTimestamp,
+  getMotionIds,
+} from '../../support/features/lists.js';
 import { assertProperty } from '../../support/properties.js';
 
 const BASE_LIST = buildList({ motionIds: ['1', '2', '3'] });

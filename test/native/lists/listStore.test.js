@@ -5,7 +5,12 @@ import { GUEST_ID } from '../../../services/lists/entryFormat';
 import { createFileStore } from '../../../services/fileStore';
 import { createListStore } from '../../../services/lists/listStore';
 import { createSyncScheduler } from '../../../services/lists/syncScheduler';
-import { buildList, buildMotion, buildTimestamp, getMotionIds } from '../../support/lists.js';
+import {
+  buildList,
+  buildMotion,
+  buildTimestamp,
+  getMotionIds,
+} from '../../support/features/lists.js';
 import { storedFiles, writeFile } from '../support/memoryFileSystem';
 import { createFakeListServer } from './fakeListServer';
 

@@ -4,7 +4,7 @@ import { Share } from 'react-native';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
 import { createFileStore } from '../../../services/fileStore';
 import { createListStore } from '../../../services/lists/listStore';
-import { buildList, buildMotion } from '../../support/lists.js';
+import { buildList, buildMotion } from '../../support/features/lists.js';
 import { storedFiles } from '../support/memoryFileSystem';
 import { renderApp } from '../support/renderApp';
 import { storeSession, TEST_USER } from '../support/session';

@@ -4,9 +4,13 @@ import { importVideos } from '../../../../backend/services/videos/importVideos.j
 import { startModelStandIn } from '../../../../dev/server/standIns/model/index.js';
 import { startStoreStandIn } from '../../../../dev/server/standIns/stores/index.js';
 import { startTabSite } from '../../../../dev/server/standIns/tabSite/startTabSite.js';
-import { startSilentMailStandIn } from '../../../support/mail.js';
+import { startSilentMailStandIn } from '../../../support/features/mail.js';
 import { startTestServer } from '../../../support/server.js';
-import { addTournament, createClientTrusting, importLoopbackTab } from '../../../support/tabs.js';
+import {
+  addTournament,
+  createClientTrusting,
+  importLoopbackTab,
+} from '../../../support/features/tabs.js';
 
 /** Random text can parse as a host name, so every origin but `siteOrigin` is refused unresolved. */
 function createSingleOriginClient(siteOrigin) {

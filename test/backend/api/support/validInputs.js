@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { sendCode } from '../../../../backend/services/accounts/emailCodes.js';
 import { generateMotions } from '../../../../backend/services/ai/motionGeneration.js';
 import { readDueTab } from '../../../../backend/services/tabs/readDueTab.js';
-import { generateEmail } from '../../../support/accounts.js';
-import { buildList, syncLists } from '../../../support/lists.js';
-import { receiveCode } from '../../../support/mail.js';
-import { addTournament } from '../../../support/tabs.js';
+import { generateEmail } from '../../../support/features/accounts.js';
+import { buildList, syncLists } from '../../../support/features/lists.js';
+import { receiveCode } from '../../../support/features/mail.js';
+import { addTournament } from '../../../support/features/tabs.js';
 
 async function listIds({ pool }, tableName) {
   const { rows } = await pool.query(`SELECT id FROM ${tableName} ORDER BY id`);

@@ -1,6 +1,6 @@
 import { createGuardedHttpClient } from '../../../../backend/clients/guardedHttp.js';
 import { enqueueReadJob } from '../../../../backend/services/tabs/readQueue.js';
-import { createSignedInUser } from '../../../support/accounts.js';
+import { createSignedInUser } from '../../../support/features/accounts.js';
 import { startTestServer } from '../../../support/server.js';
 
 /** Starts a test server whose jobs may read `trustedOrigins`, with the steps of a submission. */

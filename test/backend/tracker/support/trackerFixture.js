@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, beforeEach } from 'node:test';
 import { generateTournament } from '../../../../dev/server/standIns/tabSite/generateTournament.js';
 import { startTabSite } from '../../../../dev/server/standIns/tabSite/startTabSite.js';
-import { createSubscriber } from '../../../support/entitlements.js';
+import { createSubscriber } from '../../../support/features/entitlements.js';
 import { startTestServer } from '../../../support/server.js';
-import { importLoopbackTab } from '../../../support/tabs.js';
+import { importLoopbackTab } from '../../../support/features/tabs.js';
 
 /** Returns the { scores, points } of `team` in each round, or undefined where it did not debate. */
 export function listSides(tournament, team) {

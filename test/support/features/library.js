@@ -1,5 +1,5 @@
-import { runInTransaction } from '../../backend/models/database.js';
-import { importMotions } from '../../backend/services/import/importMotions.js';
+import { runInTransaction } from '../../../backend/models/database.js';
+import { importMotions } from '../../../backend/services/import/importMotions.js';
 
 /** Imports `records` in one transaction. `options` are those of importMotions. */
 export function importRecords(pool, records, options) {

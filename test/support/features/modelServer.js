@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { startModelStandIn } from '../../dev/server/standIns/model/index.js';
+import { startModelStandIn } from '../../../dev/server/standIns/model/index.js';
 import { addMotions } from './library.js';
-import { startTestServer } from './server.js';
+import { startTestServer } from '../server.js';
 
 /** Starts a test server whose real model client calls the stand-in `model`. */
 export async function startServerWithModel(environment) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addMotions, createList } from '../../domain/lists/edits.js';
-import { getActiveItems, getItemKey } from '../../domain/lists/items.js';
+import { addMotions, createList } from '../../../domain/lists/edits.js';
+import { getActiveItems, getItemKey } from '../../../domain/lists/items.js';
 
 const START_TIME = Date.UTC(2025, 0, 1);
 

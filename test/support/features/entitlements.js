@@ -1,4 +1,4 @@
-import { grantAccess } from '../../backend/models/entitlement/entitlements.js';
+import { grantAccess } from '../../../backend/models/entitlement/entitlements.js';
 import { createSignedInUser } from './accounts.js';
 
 const GRANT_DAYS = 30;

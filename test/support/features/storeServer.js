@@ -1,5 +1,5 @@
-import { startStoreStandIn } from '../../dev/server/standIns/stores/index.js';
-import { startTestServer } from './server.js';
+import { startStoreStandIn } from '../../../dev/server/standIns/stores/index.js';
+import { startTestServer } from '../server.js';
 
 /** Starts a test server whose real store clients call the stand-in `stores`. */
 export async function startServerWithStores(environment) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { setModerator, upsertUser } from '../../backend/models/accounts/users.js';
-import { hashSecret } from '../../backend/services/accounts/secretHashes.js';
-import { createSession } from '../../backend/services/accounts/sessions.js';
+import { setModerator, upsertUser } from '../../../backend/models/accounts/users.js';
+import { hashSecret } from '../../../backend/services/accounts/secretHashes.js';
+import { createSession } from '../../../backend/services/accounts/sessions.js';
 
 // Hashing is slow by design, so users who are given the same password share its hash.
 const hashesByPassword = new Map();

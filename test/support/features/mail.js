@@ -1,5 +1,5 @@
-import { startMailStandIn } from '../../dev/server/standIns/mail/index.js';
-import { waitUntil } from './waitUntil.js';
+import { startMailStandIn } from '../../../dev/server/standIns/mail/index.js';
+import { waitUntil } from '../waitUntil.js';
 
 export function startSilentMailStandIn() {
   return startMailStandIn({ print: () => {} });

@@ -1,9 +1,9 @@
-import { createGuardedHttpClient } from '../../backend/clients/guardedHttp.js';
-import { readTab } from '../../backend/importers/tabbycat/readTab.js';
-import { runInTransaction } from '../../backend/models/database.js';
-import { importTab } from '../../backend/services/tabs/importTab.js';
-import { generateTournament } from '../../dev/server/standIns/tabSite/generateTournament.js';
-import { parseTabAddress } from '../../domain/tabs/tabAddress.js';
+import { createGuardedHttpClient } from '../../../backend/clients/guardedHttp.js';
+import { readTab } from '../../../backend/importers/tabbycat/readTab.js';
+import { runInTransaction } from '../../../backend/models/database.js';
+import { importTab } from '../../../backend/services/tabs/importTab.js';
+import { generateTournament } from '../../../dev/server/standIns/tabSite/generateTournament.js';
+import { parseTabAddress } from '../../../domain/tabs/tabAddress.js';
 
 export function createClientTrusting(...trustedOrigins) {
   return createGuardedHttpClient(
