@@ -1,17 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
-import { FORMATS } from '../../domain/facets.js';
 import { RequestError } from '../../services/apiClient';
 import { DIGEST_CHANNEL } from '../../services/push/digestChannel';
+import { DIGEST_SETTING } from '../../services/push/digestSetting';
 import useNotificationPermission from '../useNotificationPermission';
 import useStoredSetting from '../useStoredSetting';
-
-const DIGEST_SETTING = {
-  key: 'push:setting',
-  defaultValue: { isEnabled: false, formats: FORMATS },
-  isValid: ({ formats }) => formats.length > 0 && formats.every((name) => FORMATS.includes(name)),
-};
 
 // The web's permission is 'unsupported', and its banner needs none.
 const canPresent = (permission) => permission === 'granted' || permission === 'unsupported';

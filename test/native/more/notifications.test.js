@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
@@ -127,4 +128,15 @@ test('in the foreground a digest shows and a timer bell does not', async () => {
   const bellNotification = { request: { content: { data: null } } };
   expect((await handleNotification(DIGEST_NOTIFICATION)).shouldShowBanner).toBe(true);
   expect((await handleNotification(bellNotification)).shouldShowBanner).toBe(false);
+});
+
+test('digests resume after the stored registration is damaged', async () => {
+  await enableDigestBeforeImport();
+  await AsyncStorage.setItem('push:registration', '{"formatVers');
+  libraryVersion = DIGEST.after;
+  await runBackgroundTask();
+
+  libraryVersion = DIGEST.until;
+  await runBackgroundTask();
+  expect(listNotificationBodies()).toHaveLength(1);
 });
