@@ -9,6 +9,8 @@ export default defineConfig({
   forbidOnly: true,
   workers: 2,
   reporter: 'list',
+  // These run on Node as they are, so Playwright need not transform them.
+  build: { external: ['**/backend/**', '**/domain/**', '**/dev/server/**'] },
   // These only bound a failing test; no test asserts a duration.
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -18,6 +20,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     serviceWorkers: 'block',
+    // Every test starts with an empty cache, and compressing the bundle for each one is slow.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -2,6 +2,24 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const DISABLED_FEATURES = [
+  // Each of these starts one more renderer process for every test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // The switch replaces Playwright's own list, which these repeat.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
 
 function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
@@ -22,6 +40,7 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
     '--disable-component-update',
     '--disable-sync',
     '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 };
 
