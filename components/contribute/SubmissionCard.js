@@ -13,7 +13,7 @@ const BADGES_BY_STATUS = {
 
 const STAGE_DESCRIPTIONS = {
   reading: 'Reading the tab…',
-  retrying: 'The site is not answering. We’ll keep trying for a day.',
+  retrying: "The site is not answering. We'll keep trying for a day.",
   review: 'Waiting for a moderator.',
 };
 

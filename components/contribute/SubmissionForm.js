@@ -50,7 +50,7 @@ export default function SubmissionForm() {
         label="Tab URL"
         icon="link-outline"
         placeholder="https://"
-        hint="Any page of the tab will do. A private link’s key is never sent."
+        hint="Any page of the tab will do. A private link's key is never sent."
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

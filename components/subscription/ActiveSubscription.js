@@ -39,7 +39,7 @@ export default function ActiveSubscription() {
           <Card variant="hero">
             <Icon name="checkmark-circle" size={36} color="success" />
             <Typography role="heading" aria-level={2} variant="display">
-              You’re subscribed
+              You&apos;re subscribed
             </Typography>
             <Typography color="secondary">
               {describeEntitlement(access)}.{' '}

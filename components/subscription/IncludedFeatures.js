@@ -25,7 +25,7 @@ const TRACKER_FEATURE = {
   tone: 'teal',
   name: 'Tracker',
   description:
-    'Debaters’ and judges’ records from public tabs. It holds no school pupils or redacted speakers.',
+    "Debaters' and judges' records from public tabs. It holds no school pupils or redacted speakers.",
 };
 
 function Feature({ icon, tone, name, description }) {

@@ -8,7 +8,7 @@ export default function TrackerIntroduction() {
           Look up a debater or judge
         </Typography>
         <Typography color="secondary">
-          Start with your own name. Accents, word order and a typo don’t matter.
+          Start with your own name. Accents, word order and a typo don&apos;t matter.
         </Typography>
       </Card>
       <RowGroup>

@@ -16,7 +16,7 @@ function PlaybackFailure({ streamUrl, onRetry }) {
   return (
     <Card role="alert" variant="hero">
       <Icon name="videocam-off-outline" size={30} color="gold" />
-      <Typography variant="heading">This video won’t play here</Typography>
+      <Typography variant="heading">This video won&apos;t play here</Typography>
       <Typography color="secondary">
         You may be offline, or it may have moved or need another player.
       </Typography>

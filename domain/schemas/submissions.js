@@ -10,7 +10,7 @@ const MIN_YEAR = 1990;
 const MAX_YEAR = new Date().getFullYear() + 2;
 
 const URL_MESSAGE = 'Enter a link to the tab, like https://tab.example.org/open2026.';
-const NAME_MESSAGE = 'Enter the tournament’s name.';
+const NAME_MESSAGE = "Enter the tournament's name.";
 const YEAR_MESSAGE = `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}.`;
 const PAGE_MESSAGE = 'The page must be a whole number, from 1.';
 const REASON_MESSAGE = 'Give a reason that the contributor can act on.';

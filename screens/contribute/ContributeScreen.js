@@ -14,7 +14,7 @@ export default function ContributeScreen() {
         ) : (
           <SignInPrompt
             title="Sign in to contribute"
-            message="Send the link to a tournament’s tab, then follow its review here. It’s free."
+            message="Send the link to a tournament's tab, then follow its review here. It's free."
           />
         )}
       </ScrollContent>

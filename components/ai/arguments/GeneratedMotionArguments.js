@@ -10,7 +10,7 @@ function PrivateMotionNotice() {
   return (
     <EmptyState
       icon="lock-closed-outline"
-      title="This motion is someone else’s"
+      title="This motion is someone else's"
       message="Only the account that generated a motion can get AI arguments for it. Ask whoever shared it to copy them for you."
       action={{ label: 'Go back', onPress: goBack }}
     />

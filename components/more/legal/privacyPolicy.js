@@ -8,7 +8,7 @@ export const PRIVACY_POLICY = {
     {
       title: 'On your device',
       paragraphs: [
-        'The app keeps your lists, practice rounds, timer formats and settings, the motion pages you last opened, the library if you download it, and your email address and sign-in token while you are signed in. Your phone’s own backup may include them.',
+        "The app keeps your lists, practice rounds, timer formats and settings, the motion pages you last opened, the library if you download it, and your email address and sign-in token while you are signed in. Your phone's own backup may include them.",
         'Practice rounds and timer settings are never sent to us. Lists are sent only when you are signed in.',
       ],
     },
@@ -24,14 +24,14 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         'We store your email address, a hash of your password, when you joined and whether you are a moderator. For each signed-in device we store a hash of its token and when it was last used. It expires after 90 days without use.',
         `We email you only the codes you ask for, through our mail provider. A code lasts ${CODE_LIFETIME_MINUTES} minutes. We keep its hash with the address it was sent to, and delete both within an hour of its expiry.`,
-        'Your lists are stored so that they reach your other devices. If you share one, anyone with the link can read it, without seeing who you are, until you stop sharing. A deleted list’s name, and which motions you removed, are kept so that your other devices learn of the change.',
-        'When you contribute a tab, we store its address, the tournament name and note you give, and the outcome. Moderators review them, and our server reads the tab’s public pages.',
+        "Your lists are stored so that they reach your other devices. If you share one, anyone with the link can read it, without seeing who you are, until you stop sharing. A deleted list's name, and which motions you removed, are kept so that your other devices learn of the change.",
+        "When you contribute a tab, we store its address, the tournament name and note you give, and the outcome. Moderators review them, and our server reads the tab's public pages.",
       ],
     },
     {
       title: 'Subscriptions',
       paragraphs: [
-        'Apple or Google takes the payment, and we never see your card. We store which store it was, the purchase’s identifier, whether it is active and when it ends, and send that identifier to the store to check it.',
+        "Apple or Google takes the payment, and we never see your card. We store which store it was, the purchase's identifier, whether it is active and when it ends, and send that identifier to the store to check it.",
       ],
     },
     {
@@ -56,7 +56,7 @@ export const PRIVACY_POLICY = {
     {
       title: 'Debaters and judges in the Tracker',
       paragraphs: [
-        'From tournaments’ public tab pages we store each speaker’s name, team, institution, rank, and round-by-round positions, results and scores, and each judge’s name, institution, rounds and panel roles. We do not store speakers at school tournaments, or people whom the tab has redacted.',
+        "From tournaments' public tab pages we store each speaker's name, team, institution, rank, and round-by-round positions, results and scores, and each judge's name, institution, rounds and panel roles. We do not store speakers at school tournaments, or people whom the tab has redacted.",
         'Subscribers can look up these records to follow competitive results. They are never sent to the AI provider or included in the library download. We keep them until the person asks us not to, we find that the tab has redacted them, or the tournament is removed.',
         'Anyone can ask for a correction or removal, free and without an account. The request holds the name, details and any email address you give. Only moderators see it, and it is deleted once settled. After a removal we keep hashes of the name and institutions, and which tournaments they came from, so that later imports leave that person out.',
       ],
@@ -69,8 +69,8 @@ export const PRIVACY_POLICY = {
     {
       title: 'Deleting your data',
       paragraphs: [
-        'Unless a shorter time is given above, we keep your account’s data until you delete the account. That removes its lists, share links, generated motions, reports, submissions and subscription record straight away. Motions imported from a tab you contributed stay in the library. Store billing goes on until you cancel it in the store.',
-        'To remove what is on your device, uninstall the app or clear this site’s data in your browser. For a copy of your data, write to us.',
+        "Unless a shorter time is given above, we keep your account's data until you delete the account. That removes its lists, share links, generated motions, reports, submissions and subscription record straight away. Motions imported from a tab you contributed stay in the library. Store billing goes on until you cancel it in the store.",
+        "To remove what is on your device, uninstall the app or clear this site's data in your browser. For a copy of your data, write to us.",
       ],
       link: { routeName: 'DeleteAccount', icon: 'trash-outline', label: 'Delete account' },
     },

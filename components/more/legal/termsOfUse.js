@@ -22,7 +22,7 @@ export const TERMS_OF_USE = {
     {
       title: 'AI output',
       paragraphs: [
-        'Arguments and generated motions are written by an AI model. They can be wrong, one-sided or close to an existing motion, so check them before you rely on them, and follow your tournament’s rules on AI. Use Report on anything harmful or false.',
+        "Arguments and generated motions are written by an AI model. They can be wrong, one-sided or close to an existing motion, so check them before you rely on them, and follow your tournament's rules on AI. Use Report on anything harmful or false.",
       ],
     },
     {

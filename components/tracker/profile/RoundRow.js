@@ -41,7 +41,7 @@ export default function RoundRow({ entry }) {
           {joinDetails([entry.roundLabel, entry.position, isAbsent && 'Did not speak'])}
         </Typography>
         <Typography variant="caption" color="faint" numberOfLines={2}>
-          {entry.motionText ?? 'See this round’s motions'}
+          {entry.motionText ?? "See this round's motions"}
         </Typography>
       </ReflowRow>
       <Icon name="chevron-forward" size={16} color="faint" />

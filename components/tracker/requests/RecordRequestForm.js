@@ -32,7 +32,7 @@ export default function RecordRequestForm({ name = '', personId, mutation }) {
     <>
       <Typography color="secondary">
         The Tracker shows results from public tournament tabs. If a record is about you, you can
-        have it corrected or removed. It’s free, and you don’t need an account.
+        have it corrected or removed. It&apos;s free, and you don&apos;t need an account.
       </Typography>
       <SegmentedControl
         label="What should happen to the record"

@@ -79,7 +79,7 @@ test('a file that fails to play offers its source', async () => {
   Linking.openURL.mockResolvedValue();
   const webView = await openPlayer(FILE_URL);
   fireEvent(webView, 'message', { nativeEvent: { data: PLAYBACK_ERROR_MESSAGE } });
-  await screen.findByText('This video won’t play here');
+  await screen.findByText("This video won't play here");
   fireEvent.press(screen.getAllByLabelText('Open the source')[0]);
   expect(Linking.openURL).toHaveBeenCalledWith(FILE_URL);
 });
