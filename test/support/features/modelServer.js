@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { startModelStandIn } from '../../../dev/server/standIns/model/index.js';
 import { addMotions } from './library.js';
 import { startTestServer } from '../server.js';
+
+let addedMotionCount = 0;
 
 /** Starts a test server whose real model client calls the stand-in `model`. */
 export async function startServerWithModel(environment) {
@@ -20,9 +21,10 @@ export async function startServerWithModel(environment) {
 
 /** Adds a motion that no other test has asked about, and returns its id. */
 export async function addUniqueMotion(server, fields) {
-  const text = `THW adopt plan ${randomUUID()}`;
+  addedMotionCount += 1;
+  const text = `THW adopt plan ${addedMotionCount}`;
   const [{ motionId }] = await addMotions(server, [
-    { text, tournament: `${randomUUID()} Open`, ...fields },
+    { text, tournament: `Plan ${addedMotionCount} Open`, ...fields },
   ]);
   return motionId;
 }
