@@ -86,6 +86,7 @@ export async function buildCatalogue(snapshot, { sliceDurationMs, textIndexParts
     listRounds: tournamentIndex.listRounds,
     getMotion: (id) => motions[indexesById.get(id)] ?? null,
     getSnapshot: () => snapshot,
+    getSnapshotRow: (id) => rows[indexesById.get(id)],
     exportTextIndex: () => exportTermIndex(textIndex, slicer),
     hasMotionText,
     getMotionDetail,
