@@ -2,8 +2,13 @@ import { migrateDatabase } from '../models/schema.js';
 import { superviseProcess } from './superviseProcess.js';
 
 // By default V8 lets the heap reach four times its live size, so replaced catalogues pile up.
-// `node --v8-options` describes both flags.
-const WORKER_HEAP_FLAGS = ['--max-semi-space-size=4', '--heap-growing-percent=15'];
+// There is one API process a core, so collector threads would only compete with other processes.
+// `node --v8-options` describes the flags.
+const WORKER_HEAP_FLAGS = [
+  '--max-semi-space-size=4',
+  '--heap-growing-percent=30',
+  '--single-threaded-gc',
+];
 
 const API_PROCESS = {
   role: 'API',

@@ -1,5 +1,8 @@
 import { runInTransaction } from '../database.js';
 
+// A batch is parsed in one task, during which no search is answered.
+const MOTION_BATCH_SIZE = 1000;
+
 // Catalogues keep this order for their results, so no device has to sort.
 const NEWEST_FIRST = `tournaments.year DESC NULLS LAST, tournaments.held_on DESC NULLS LAST,
   tournaments.id DESC`;
@@ -31,15 +34,27 @@ export async function readLibraryVersion(database) {
   return { version: rows[0].version, updatedAt: rows[0].updated_at.toISOString() };
 }
 
-/** Reads the whole public library as of one moment. */
-export function readSnapshot(pool) {
+async function readMotions(client, mapMotion) {
+  // With the default of 4 MB, the sort spills to disk.
+  await client.query("SET LOCAL work_mem = '32MB'");
+  await client.query(`DECLARE motion_cursor NO SCROLL CURSOR FOR ${SELECT_MOTIONS}`);
+  const motions = [];
+  for (;;) {
+    const { rows } = await client.query(`FETCH ${MOTION_BATCH_SIZE} FROM motion_cursor`);
+    motions.push(...rows.map(mapMotion));
+    if (rows.length < MOTION_BATCH_SIZE) return motions;
+  }
+}
+
+/** Reads the whole public library as of one moment, keeping `mapMotion(row)` for each motion. */
+export function readSnapshot(pool, mapMotion) {
   return runInTransaction(
     pool,
     async (client) => ({
       ...(await readLibraryVersion(client)),
       sources: (await client.query(SELECT_SOURCES)).rows,
       tournaments: (await client.query(SELECT_TOURNAMENTS)).rows,
-      motions: (await client.query(SELECT_MOTIONS)).rows,
+      motions: await readMotions(client, mapMotion),
     }),
     { readOnlySnapshot: true },
   );

@@ -1,20 +1,19 @@
 import pLimit from 'p-limit';
 import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
-import { createTimeSlicer } from '../../../domain/catalogue/timeSlices.js';
 import { readLibraryVersion, readSnapshot } from '../../models/library/snapshot.js';
 import { clearMotionJsonCache } from './motionPageJson.js';
 
-const POLL_INTERVAL_MS = 250;
+const POLL_INTERVAL_MS = 100;
 const RETRY_INTERVAL_MS = 2000;
 const SLICE_DURATION_MS = 10;
 
-/** Makes `snapshot` use the equal strings of `previousCatalogue`, so its own can be collected. */
-function shareUnchangedTexts(snapshot, previousCatalogue) {
-  return createTimeSlicer(SLICE_DURATION_MS).forEach(snapshot.motions, (row) => {
-    const previousMotion = previousCatalogue.getMotion(row.id);
-    if (previousMotion?.text === row.text) row.text = previousMotion.text;
-    if (previousMotion?.infoslide === row.infoslide) row.infoslide = previousMotion.infoslide;
-  });
+// util.isDeepStrictEqual is too slow to call for every motion of a rebuild.
+function areRowsEqual(row, otherRow) {
+  return Object.keys(row).every(
+    (column) =>
+      row[column] === otherRow[column] ||
+      JSON.stringify(row[column]) === JSON.stringify(otherRow[column]),
+  );
 }
 
 /**
@@ -28,11 +27,16 @@ export async function startLibraryWatcher({ pool, logger }) {
   let isStopped = false;
   let pollTimer;
 
+  // Two catalogues then share the row, and its new copy is collected while young.
+  function reuseUnchangedRow(row) {
+    const previousRow = catalogue?.getSnapshotRow(row.id);
+    return previousRow && areRowsEqual(row, previousRow) ? previousRow : row;
+  }
+
   async function loadCatalogue() {
     // Memory peaks during a rebuild, while two catalogues exist.
     clearMotionJsonCache();
-    const snapshot = await readSnapshot(pool);
-    if (catalogue) await shareUnchangedTexts(snapshot, catalogue);
+    const snapshot = await readSnapshot(pool, reuseUnchangedRow);
     catalogue = await buildCatalogue(snapshot, { sliceDurationMs: SLICE_DURATION_MS });
     // The new catalogue already answers. Waiting keeps two builds from overlapping.
     await catalogue.waitUntilIndexed();
