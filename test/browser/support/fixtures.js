@@ -8,7 +8,7 @@ import { DEV_WEB_DIRECTORY } from '../../support/webBuilds.js';
 export { expect };
 
 /** Starts the dev backend, with its stand-ins and sample, on a new database. */
-export async function startSampleBackend() {
+async function startSampleBackend() {
   const database = await createTestDatabase({ migrate: false });
   const password = randomUUID();
   const backend = await startDevBackend({
