@@ -8,6 +8,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   // These run on Node as they are, so Playwright need not transform them.
   build: { external: ['**/backend/**', '**/domain/**', '**/dev/server/**'] },

@@ -14,14 +14,21 @@ async function runBuildStep(scriptPath, scriptArguments) {
     throw new Error(`${scriptPath} exited with code ${exitCode}:\n${stdout}${stderr}`);
 }
 
-async function exportWebBuild(webDirectory) {
-  await runBuildStep(EXPO_CLI_PATH, ['export', path.dirname(webDirectory), '--platform', 'web']);
+async function exportWebBuild(webDirectory, exportFlags = []) {
+  await runBuildStep(EXPO_CLI_PATH, [
+    'export',
+    path.dirname(webDirectory),
+    '--platform',
+    'web',
+    ...exportFlags,
+  ]);
   await runBuildStep('scripts/buildServiceWorker.mjs', [webDirectory]);
 }
 
 export async function exportDevWebBuild() {
   copyPublicDirectory();
-  await exportWebBuild(DEV_WEB_DIRECTORY);
+  // Only the production build has to be minified as it ships.
+  await exportWebBuild(DEV_WEB_DIRECTORY, ['--no-minify']);
 }
 
 export async function exportProductionWebBuild() {
