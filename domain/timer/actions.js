@@ -11,11 +11,12 @@ import {
 import { pushUndoEntry, undoLastAction } from './undo.js';
 
 function returnToPreviousSlot(round, now) {
-  return round.slotIndex === 0 ? round : enterSlot(stopClock(round, now), round.slotIndex - 1);
+  return round.slotIndex === 0 ? round : enterSlot(stopClock(round, now), round.slotIndex - 1, now);
 }
 
 function resetSlot(round, now) {
-  return enterSlot(updateCurrentResult(stopClock(round, now), { usedMs: 0 }), round.slotIndex);
+  const clearedRound = updateCurrentResult(stopClock(round, now), { usedMs: 0 });
+  return { ...clearedRound, isHeld: false, poiEndElapsedMs: null };
 }
 
 const ACTION_HANDLERS = {
@@ -36,11 +37,21 @@ const ACTION_HANDLERS = {
 };
 
 const UNDOABLE_ACTIONS = ['next', 'skip', 'previous', 'reset', 'finish'];
+const SLOT_CHANGE_ACTIONS = ['next', 'skip', 'previous'];
+const SLOT_CHANGE_DEBOUNCE_MS = 500;
+
+// The second tap of a double tap, or a tap just after an automatic advance, targets the slot before.
+function isStaleSlotChange(round, action, now) {
+  return (
+    SLOT_CHANGE_ACTIONS.includes(action) && now - round.slotEntryTime < SLOT_CHANGE_DEBOUNCE_MS
+  );
+}
 
 /** Returns the round after the user's `action`, a key of ACTION_HANDLERS, at time `now`. */
 export function applyAction(round, action, now) {
   const currentRound = advanceRound(round, now).round;
   if (currentRound.isFinished && action !== 'undo') return currentRound;
+  if (isStaleSlotChange(currentRound, action, now)) return currentRound;
 
   const nextRound = ACTION_HANDLERS[action](currentRound, now);
   if (UNDOABLE_ACTIONS.includes(action) && nextRound !== currentRound) {

@@ -27,6 +27,7 @@ export function createRound({ id, startedAt, format, prepSeconds, mode, motion, 
     // For the current slot, usedMs excludes the time since runningSince.
     results: slots.map(() => ({ usedMs: 0, outcome: null })),
     slotIndex: 0,
+    slotEntryTime: now,
     runningSince: hasPrep || mode === 'auto' ? now : null,
     isHeld: false,
     isFinished: false,

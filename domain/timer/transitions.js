@@ -19,11 +19,11 @@ export function startClock(round, now) {
 }
 
 /** Moves a stopped round to `slotIndex`, which keeps the time that it has already used. */
-export function enterSlot(round, slotIndex) {
+export function enterSlot(round, slotIndex, now) {
   // A slot that is re-entered in overtime is held, or it would advance again at once.
   const isHeld = round.results[slotIndex].usedMs >= round.slots[slotIndex].seconds * 1000;
   return updateCurrentResult(
-    { ...round, slotIndex, isHeld, poiEndElapsedMs: null },
+    { ...round, slotIndex, slotEntryTime: now, isHeld, poiEndElapsedMs: null },
     { outcome: null },
   );
 }
@@ -36,6 +36,6 @@ export function finishRound(round, now) {
 export function endSlot(round, now, outcome) {
   const endedRound = updateCurrentResult(stopClock(round, now), { outcome });
   if (!getNextSlot(round)) return finishRound(endedRound, now);
-  const nextRound = enterSlot(endedRound, round.slotIndex + 1);
+  const nextRound = enterSlot(endedRound, round.slotIndex + 1, now);
   return round.mode === 'auto' && isClockRunning(round) ? startClock(nextRound, now) : nextRound;
 }

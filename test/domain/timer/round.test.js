@@ -91,6 +91,38 @@ describe('manual mode', () => {
   });
 });
 
+describe('repeated taps', () => {
+  for (const action of ['next', 'skip']) {
+    test(`a double tap on "${action}" passes one speaker`, () => {
+      const round = runRound([
+        [100, action],
+        [100.3, action],
+      ]);
+      assert.equal(getCurrentSlot(round).name, 'Leader of the Opposition');
+    });
+  }
+  test('a double tap on "previous" returns by one speaker', () => {
+    const round = runRound([
+      [900, 'previous'],
+      [900.3, 'previous'],
+    ]);
+    assert.equal(getCurrentSlot(round).name, 'Leader of the Opposition');
+  });
+  test('"next" just after an automatic advance does not pass the new speaker', () => {
+    assert.equal(getCurrentSlot(runRound([[435.3, 'next']])).name, 'Leader of the Opposition');
+  });
+  test('"next" just after the start of the round does not pass the first speaker', () => {
+    assert.equal(getCurrentSlot(runRound([[0.3, 'next']])).name, 'Prime Minister');
+  });
+  test('two skips 500 ms apart pass two speakers', () => {
+    const round = runRound([
+      [100, 'skip'],
+      [100.5, 'skip'],
+    ]);
+    assert.equal(getCurrentSlot(round).name, 'Deputy Prime Minister');
+  });
+});
+
 describe('cues', () => {
   test('a BP speech has one bell at each protected-time boundary and two at the end', () => {
     const cues = listCues(createTestRound(), 0, 435_000).map(({ time, ringCount }) => [
