@@ -1,5 +1,6 @@
 import { createPush } from '../../services/push';
 import { presentDigest } from '../../services/push/digestDelivery';
+import { readRegistration } from '../../services/push/registration';
 
 /**
  * The real push, plus `raiseTestNotification`, which announces the library's recent motions as if
@@ -7,11 +8,9 @@ import { presentDigest } from '../../services/push/digestDelivery';
  */
 export function createLocalPush(api, onRegistrationChange) {
   const push = createPush(api);
-  let registeredFormats;
 
   async function register(formats) {
     await push.register(formats);
-    registeredFormats = formats;
     onRegistrationChange(true);
   }
 
@@ -21,7 +20,8 @@ export function createLocalPush(api, onRegistrationChange) {
   }
 
   async function raiseTestNotification() {
-    const query = { after: 0, format: registeredFormats };
+    const { formats } = await readRegistration();
+    const query = { after: 0, format: formats };
     await presentDigest(await api.request('GET', '/new-motions/digest', { query }));
   }
 

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { RequestError } from '../../services/apiClient';
 import { DIGEST_CHANNEL } from '../../services/push/digestChannel';
-import { DIGEST_SETTING } from '../../services/push/digestSetting';
-import useNotificationPermission from '../useNotificationPermission';
-import useStoredSetting from '../useStoredSetting';
+import { DEFAULT_REGISTRATION, readRegistration } from '../../services/push/registration';
+import useNotificationPermission from './useNotificationPermission';
 
 // The web's permission is 'unsupported', and its banner needs none.
 const canPresent = (permission) => permission === 'granted' || permission === 'unsupported';
@@ -14,22 +13,29 @@ export default function useDigestSetting() {
   const { push } = useServices();
   const showSnackbar = useShowSnackbar();
   const { permission, requestPermission } = useNotificationPermission();
-  const { value, setValue, isLoaded } = useStoredSetting(DIGEST_SETTING);
+  const query = useQuery({
+    queryKey: ['pushRegistration'],
+    queryFn: readRegistration,
+    // Another browser tab may have changed it.
+    refetchOnWindowFocus: 'always',
+  });
+  const registration = query.data ?? DEFAULT_REGISTRATION;
 
   const update = useMutation({
     // Changes run in order, so the last tap wins.
-    scope: { id: DIGEST_SETTING.key },
-    mutationFn: async (setting) => {
-      await (setting.isEnabled ? push.register(setting.formats) : push.unregister());
-      await setValue(setting);
-    },
+    scope: { id: 'pushRegistration' },
+    mutationFn: ({ isEnabled, formats }) =>
+      isEnabled ? push.register(formats) : push.unregister(),
+    onSettled: () => query.refetch(),
     onError: (error) =>
       showSnackbar({
         tone: 'error',
         message: error instanceof RequestError ? error.message : "That change couldn't be saved.",
       }),
   });
-  const setting = update.isPending ? update.variables : value;
+  const setting = update.isPending
+    ? update.variables
+    : { isEnabled: registration.cursor !== null, formats: registration.formats };
 
   async function setIsOn(isEnabled) {
     const needsPrompt = isEnabled && !canPresent(permission);
@@ -46,7 +52,7 @@ export default function useDigestSetting() {
   }
 
   return {
-    isLoaded: isLoaded && permission !== undefined,
+    isLoaded: query.isSuccess && permission !== undefined,
     isOn: setting.isEnabled && canPresent(permission),
     isBlocked: permission === 'blocked',
     formats: setting.formats,

@@ -1,17 +1,15 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { readStoredValueOrDefault } from '../deviceStorage';
 import {
   defineBackgroundCheck,
   startBackgroundChecks,
   stopBackgroundChecks,
 } from './backgroundCheck';
 import { presentDigest, subscribeToDigests } from './digestDelivery';
-import { DIGEST_SETTING } from './digestSetting';
 import {
   advanceRegistration,
+  disableRegistration,
+  enableRegistration,
   readRegistration,
-  removeRegistration,
-  saveRegistration,
 } from './registration';
 
 function logCheckFailure(error) {
@@ -31,7 +29,7 @@ export function createPush(api) {
 
   async function checkForNewMotions() {
     const registration = await readRegistration();
-    if (!registration) return restoreRegistration();
+    if (registration.cursor === null) return;
     const digest = await fetchDigest({ after: registration.cursor, format: registration.formats });
     // Stored before presenting, so that neither a crash nor a concurrent check repeats a digest.
     const hasAdvanced = await advanceRegistration(registration, digest.until);
@@ -39,21 +37,14 @@ export function createPush(api) {
   }
 
   async function register(formats) {
-    const initialCursor = (await readRegistration())?.cursor ?? (await fetchDigest()).until;
+    const initialCursor = (await readRegistration()).cursor ?? (await fetchDigest()).until;
     await startBackgroundChecks();
-    await saveRegistration(formats, initialCursor);
-  }
-
-  // A damaged registration must not leave the setting switched on but silent.
-  async function restoreRegistration() {
-    const { key, defaultValue, isValid } = DIGEST_SETTING;
-    const { isEnabled, formats } = await readStoredValueOrDefault(key, defaultValue, isValid);
-    if (isEnabled) await register(formats);
+    await enableRegistration(formats, initialCursor);
   }
 
   async function unregister() {
+    await disableRegistration();
     await stopBackgroundChecks();
-    await removeRegistration();
   }
 
   function onReceive(handler) {

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import useNotificationPermission from '../../../hooks/useNotificationPermission';
+import useNotificationPermission from '../../../hooks/notifications/useNotificationPermission';
 import { BELL_CHANNELS } from '../../../services/practice/bells/bellChannels';
 import { Banner } from '../../ui';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useRoundStore } from '../../../context/PracticeContext';
 import { isRoundActive } from '../../../domain/timer/round.js';
 import { useRoundValue } from '../../../hooks/practice/useRound';
-import useNotificationPermission from '../../../hooks/useNotificationPermission';
+import useNotificationPermission from '../../../hooks/notifications/useNotificationPermission';
 import { BELL_CHANNELS } from '../../../services/practice/bells/bellChannels';
 import { Button, ConfirmDialog } from '../../ui';
 

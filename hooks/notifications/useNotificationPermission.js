@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   readNotificationPermission,
   requestNotificationPermission,
-} from '../services/notifications/permission';
+} from '../../services/notifications/permission';
 
 const QUERY_KEY = ['notificationPermission'];
 
