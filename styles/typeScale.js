@@ -1,6 +1,7 @@
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { DMSans_800ExtraBold } from '@expo-google-fonts/dm-sans/800ExtraBold';
+import { StyleSheet } from 'react-native';
 
 export const FONT_FILES = { DMSans_500Medium, DMSans_700Bold, DMSans_800ExtraBold };
 
@@ -11,7 +12,7 @@ export const TYPEFACES = {
   heavy: 'DMSans_800ExtraBold',
 };
 
-export const TYPE_SCALE = {
+export const TYPE_SCALE = StyleSheet.create({
   hero: { fontFamily: TYPEFACES.heavy, fontSize: 48, lineHeight: 58 },
   display: { fontFamily: TYPEFACES.heavy, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
   motion: { fontFamily: TYPEFACES.bold, fontSize: 24, lineHeight: 32, letterSpacing: -0.2 },
@@ -32,7 +33,14 @@ export const TYPE_SCALE = {
     textTransform: 'uppercase',
   },
   tab: { fontFamily: TYPEFACES.bold, fontSize: 11, lineHeight: 15 },
-};
+});
 
 // Large type grows less than body text, as the platforms' own does, so that a word fits its line.
-export const MAX_FONT_SCALES = { hero: 1.3, display: 1.5, motion: 1.5, title: 1.7 };
+export const MAX_FONT_SCALES = {
+  hero: 1.3,
+  display: 1.3,
+  motion: 1.35,
+  title: 1.6,
+  heading: 1.75,
+  cardTitle: 1.75,
+};

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useGoBack from '../../hooks/useGoBack';
+import useIsShortWindow from '../../hooks/useIsShortWindow';
 import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { IconButton, Typography } from '../ui';
 
@@ -9,8 +10,9 @@ const MAX_TITLE_SCALE = 1.3;
 /** A tab has a large leading title; a pushed screen has Back and a centred one. */
 export default function TitleBar({ title, isTab, leading, actions }) {
   const goBack = useGoBack();
+  const isShort = useIsShortWindow();
   return (
-    <View style={[styles.bar, isTab && styles.tabBar]}>
+    <View style={[styles.bar, isTab && styles.tabBar, isShort && styles.shortBar]}>
       {isTab ? leading : <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
       <Typography
         role="heading"
@@ -30,6 +32,7 @@ export default function TitleBar({ title, isTab, leading, actions }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 52, paddingHorizontal: 6 },
   tabBar: { minHeight: 58, paddingLeft: GUTTER },
+  shortBar: { minHeight: MIN_TOUCH_SIZE },
   title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: MIN_TOUCH_SIZE },
 });

@@ -1,18 +1,26 @@
 import { useWindowDimensions, View } from 'react-native';
 import useIsTrackerHidden from '../../hooks/tracker/useIsTrackerHidden';
+import useIsShortWindow from '../../hooks/useIsShortWindow';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { CONTENT_MAX_WIDTH, MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { Icon, Touchable, Typography } from '../ui';
 import { TAB_ROUTES } from './routes';
 
-const COMPACT_MAX_HEIGHT = 480;
-const MAX_LABEL_SCALE = 1.3;
+// The longest label at font scale 1, with the space that separates it from its neighbours.
+const LABEL_WIDTH = 58;
+const MAX_LABEL_SCALE = 1.4;
 
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const isTrackerHidden = useIsTrackerHidden();
-  const isCompact = height < COMPACT_MAX_HEIGHT && width > height;
+  const isCompact = useIsShortWindow();
+  const fittingLabelScale = Math.max(width / TAB_ROUTES.length / LABEL_WIDTH, 1);
+  const safeArea = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
 
   function openTab(route) {
     // Lists listen for this event to scroll back to the top.
@@ -20,7 +28,7 @@ export default function TabBar({ state, navigation, insets }) {
     navigation.navigate(route.name, route.params);
   }
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, safeArea]}>
       <View role="tablist" style={styles.tabs}>
         {TAB_ROUTES.map(({ name, title, icon }, index) => {
           if (name === 'Tracker' && isTrackerHidden) return null;
@@ -42,7 +50,7 @@ export default function TabBar({ state, navigation, insets }) {
               <Typography
                 variant="tab"
                 color={isActive ? 'text' : 'faint'}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={Math.min(fittingLabelScale, MAX_LABEL_SCALE)}
               >
                 {title}
               </Typography>
@@ -69,7 +77,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 2,
     minHeight: 60,
-    paddingBottom: 4,
+    paddingTop: 2,
+    paddingBottom: 6,
   },
   compactTab: { flexDirection: 'row', gap: 6, minHeight: MIN_TOUCH_SIZE },
   underline: {

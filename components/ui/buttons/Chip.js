@@ -4,19 +4,20 @@ import Icon from '../text/Icon';
 import Typography from '../text/Typography';
 import Touchable from './Touchable';
 
-/** With role "checkbox", "radio" or "switch", a selected chip also shows a tick. */
+/** With role "checkbox", "radio" or "switch", a selected chip shows a tick before its label. */
 export default function Chip({
   label,
   detail,
   icon,
   trailingIcon,
+  isIconOnly,
   isSelected = false,
   role = 'button',
   ...props
 }) {
   const styles = useStyles();
   const isCheckable = role !== 'button' && role !== 'link';
-  const leadingIcon = isCheckable && isSelected ? 'checkmark' : icon;
+  const leadingIcon = isCheckable && isSelected && !isIconOnly ? 'checkmark' : icon;
   const color = isSelected ? 'onSelected' : 'text';
   const detailColor = isSelected ? 'onSelected' : 'faint';
   return (
@@ -24,13 +25,15 @@ export default function Chip({
       role={role}
       aria-checked={isCheckable ? isSelected : undefined}
       aria-label={detail ? `${label}, ${detail}` : label}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isIconOnly && styles.iconOnly, isSelected && styles.selected]}
       {...props}
     >
-      {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
-      <Typography variant="chip" color={color} style={styles.label}>
-        {label}
-      </Typography>
+      {leadingIcon && <Icon name={leadingIcon} size={isIconOnly ? 20 : 16} color={color} />}
+      {!isIconOnly && (
+        <Typography variant="chip" color={color} style={styles.label}>
+          {label}
+        </Typography>
+      )}
       {Boolean(detail) && (
         <Typography variant="caption" color={detailColor}>
           {detail}
@@ -57,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
+  iconOnly: { paddingVertical: 0, paddingHorizontal: 11 },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
+import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import { useBackgroundColorStyles } from '../../../styles/colorStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import Button from '../buttons/Button';
@@ -18,14 +19,15 @@ export default function Banner({
   action,
   onDismiss,
 }) {
-  const { colors } = useTheme();
+  const backgroundStyles = useBackgroundColorStyles();
+  const isNarrow = useIsNarrowLayout();
   const { foreground, background } = TONES[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[styles.banner, backgroundStyles[background]]}
     >
-      <Icon name={icon} size={20} color={foreground} />
+      {!isNarrow && <Icon name={icon} size={20} color={foreground} style={styles.icon} />}
       <ReflowRow
         minTextWidth={MIN_MESSAGE_WIDTH}
         trailing={action && <Button isCompact variant="plain" {...action} />}
@@ -45,10 +47,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: 14,
-    paddingRight: 6,
+    paddingHorizontal: 6,
     borderRadius: RADII.banner,
   },
+  icon: { marginLeft: 8, marginRight: 2 },
   content: { flex: 1, columnGap: 0, rowGap: 0 },
-  message: { padding: 10 },
+  message: { paddingVertical: 10, paddingHorizontal: 8 },
 });

@@ -1,4 +1,6 @@
 import { View } from 'react-native';
+import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import useIsShortWindow from '../../../hooks/useIsShortWindow';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import Button from '../buttons/Button';
 import Icon from '../text/Icon';
@@ -7,11 +9,17 @@ import Typography from '../text/Typography';
 /** Says why there is nothing to show. `action` holds the Button props of the way forward. */
 export default function EmptyState({ icon, title, message, action, children }) {
   const styles = useStyles();
+  const isShort = useIsShortWindow();
+  const isNarrow = useIsNarrowLayout();
+  // Without the icon and its padding, the action stays above the fold.
+  const isCompact = isShort || isNarrow;
   return (
-    <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={30} color="accentText" />
-      </View>
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={30} color="accentText" />
+        </View>
+      )}
       <Typography role="heading" aria-level={2} variant="title" align="center" style={styles.text}>
         {title}
       </Typography>
@@ -28,6 +36,7 @@ export default function EmptyState({ icon, title, message, action, children }) {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { alignItems: 'center', gap: 8, paddingVertical: 48, paddingHorizontal: 24 },
+  compact: { paddingVertical: 12, paddingHorizontal: 8 },
   iconCircle: {
     width: 68,
     height: 68,

@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../../domain/catalogue/limits.js';
 import useHasLargeText from '../../../hooks/useHasLargeText';
+import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import IconButton from '../buttons/IconButton';
 import InputBox from './InputBox';
 
@@ -27,7 +29,10 @@ export default function SearchField({ label, placeholder = label, value, onChang
       value={value}
       onChangeText={onChangeText}
       trailing={value ? clearButton : null}
+      style={styles.input}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { minHeight: MIN_TOUCH_SIZE } });

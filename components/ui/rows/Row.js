@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
 import { RADII } from '../../../styles/metrics';
 import Touchable from '../buttons/Touchable';
 import Icon from '../text/Icon';
@@ -16,6 +17,7 @@ export default function Row({
   trailing,
   ...props
 }) {
+  const isNarrow = useIsNarrowLayout();
   const Container = props.onPress ? Touchable : View;
   const hasChevron = Boolean(props.onPress) && trailing === undefined;
   const valueAndControl = (
@@ -30,7 +32,7 @@ export default function Row({
   );
   return (
     <Container style={styles.row} {...props}>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && !isNarrow && <Icon name={icon} color={iconColor} />}
       <ReflowRow trailing={valueAndControl} style={styles.content}>
         <Typography variant="label" color={labelColor}>
           {label}

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import SnackbarHost from '../feedback/SnackbarHost';
 
@@ -7,6 +8,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 /** The modal layer and scrim behind a Dialog or a Sheet. */
 export default function Overlay({ label, onClose, style, children }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -17,7 +19,10 @@ export default function Overlay({ label, onClose, style, children }) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.content, { paddingTop: insets.top }, style]}
+      >
         {children}
       </KeyboardAvoidingView>
       {/* After the content, because the web focuses a modal's first focusable element. */}
