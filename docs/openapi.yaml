@@ -258,7 +258,11 @@ paths:
               required: [email, code, password]
               properties:
                 email: { $ref: '#/components/schemas/Email' }
-                code: { type: string, minLength: 6, maxLength: 6 }
+                code:
+                  type: string
+                  minLength: 6
+                  maxLength: 20
+                  description: The email's 6-digit code, or its 20-digit long code.
                 password: { type: string, minLength: 8, maxLength: 200 }
                 deviceId: { $ref: '#/components/schemas/DeviceId' }
       responses:
@@ -974,7 +978,10 @@ components:
         - War & Security
     Role: { enum: [Debater, Judge] }
     Email: { type: string, format: email, maxLength: 254 }
-    DeviceId: { type: string, format: uuid, description: Counts wrong passwords for each device. }
+    DeviceId:
+      type: string
+      format: uuid
+      description: Random and kept by the device. Once it has signed in, no network's limits apply to it.
     SearchText: { type: string, maxLength: 500 }
     PageNumber: { type: integer, minimum: 1, default: 1 }
     LibraryVersion: { type: integer, minimum: 0, maximum: 2147483647 }

@@ -1,11 +1,11 @@
 import { deleteExpiredEmailCodes } from '../models/accounts/emailCodes.js';
 import { deleteExpiredRateLimits } from '../models/accounts/rateLimits.js';
 import { deleteExpiredSessions } from '../models/accounts/sessions.js';
-import { SEND_CODE_JOB, sendCode } from '../services/accounts/emailCodes.js';
+import { SEND_CODE_JOB_NAME, sendCode } from '../services/accounts/emailCodes.js';
 
-async function runSendCodeJob(dependencies, { email }, job) {
+async function runSendCodeJob(dependencies, { email, requiresAccount }, job) {
   try {
-    await sendCode(dependencies, email);
+    await sendCode(dependencies, email, { requiresAccount });
   } catch (error) {
     const canRetry = !error.isRecipientRejected && job.attempts < job.max_attempts;
     if (canRetry) throw error;
@@ -21,6 +21,6 @@ async function deleteExpiredAccountData({ pool }) {
 }
 
 export const ACCOUNT_JOBS = [
-  { name: SEND_CODE_JOB, run: runSendCodeJob },
+  { name: SEND_CODE_JOB_NAME, run: runSendCodeJob },
   { name: 'delete_expired_account_data', run: deleteExpiredAccountData, schedule: '7 * * * *' },
 ];

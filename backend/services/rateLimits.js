@@ -29,16 +29,39 @@ export async function tryConsumeRateLimit(pool, limit, key) {
   }
 }
 
-/** Counts one use of `limit` by `key`. Past the limit, throws a 429 with the limit's message. */
-export async function consumeRateLimit(pool, limit, key) {
-  const { isAllowed, resetAt } = await tryConsumeRateLimit(pool, limit, key);
-  if (!isAllowed) throw createRateLimitError(limit.message, resetAt.toISOString());
-}
-
 export async function refundRateLimit(pool, limit, key) {
   await createLimiter(pool, limit).reward(createHashKey(key));
 }
 
-export async function resetRateLimit(pool, limit, key) {
-  await createLimiter(pool, limit).delete(createHashKey(key));
+/**
+ * Consumes every [limit, key] of `entries`, or none, so that refused attempts do not exhaust a
+ * limit that others share. Returns { isAllowed }, with `limit` and `resetAt` for a refusal.
+ */
+export async function tryConsumeAllLimits(pool, entries) {
+  const consumedEntries = [];
+  for (const [limit, key] of entries) {
+    const { isAllowed, resetAt } = await tryConsumeRateLimit(pool, limit, key);
+    if (!isAllowed) {
+      await Promise.all(consumedEntries.map((entry) => refundRateLimit(pool, ...entry)));
+      return { isAllowed, limit, resetAt };
+    }
+    consumedEntries.push([limit, key]);
+  }
+  return { isAllowed: true };
+}
+
+/** As tryConsumeAllLimits, but throws a 429 with the exceeded limit's message. */
+export async function consumeAllLimits(pool, entries) {
+  const { isAllowed, limit, resetAt } = await tryConsumeAllLimits(pool, entries);
+  if (!isAllowed) throw createRateLimitError(limit.message, resetAt.toISOString());
+}
+
+export function consumeRateLimit(pool, limit, key) {
+  return consumeAllLimits(pool, [[limit, key]]);
+}
+
+export async function resetAllLimits(pool, entries) {
+  await Promise.all(
+    entries.map(([limit, key]) => createLimiter(pool, limit).delete(createHashKey(key))),
+  );
 }

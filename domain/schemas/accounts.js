@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const CODE_LENGTH = 6;
+export const LONG_CODE_LENGTH = 20;
 export const CODE_LIFETIME_MINUTES = 15;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -8,6 +9,7 @@ export const MAX_EMAIL_LENGTH = 254;
 
 const EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 const CODE_MESSAGE = `Enter the ${CODE_LENGTH}-digit code from the email.`;
+const CODE_LENGTH_MESSAGE = `A code has ${CODE_LENGTH} digits, and a long code has ${LONG_CODE_LENGTH}.`;
 const EMPTY_PASSWORD_MESSAGE = 'Enter your password.';
 const SHORT_PASSWORD_MESSAGE = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
 const LONG_PASSWORD_MESSAGE = `A password has at most ${MAX_PASSWORD_LENGTH} characters.`;
@@ -21,8 +23,9 @@ const email = z
 const code = z
   .string(CODE_MESSAGE)
   .overwrite((text) => text.replace(/\s/g, ''))
-  .length(CODE_LENGTH, CODE_MESSAGE)
-  .regex(/^\d+$/, CODE_MESSAGE);
+  .regex(/^\d+$/, CODE_MESSAGE)
+  .min(CODE_LENGTH, CODE_MESSAGE)
+  .refine(({ length }) => [CODE_LENGTH, LONG_CODE_LENGTH].includes(length), CODE_LENGTH_MESSAGE);
 const currentPassword = z
   .string(EMPTY_PASSWORD_MESSAGE)
   .min(1, EMPTY_PASSWORD_MESSAGE)

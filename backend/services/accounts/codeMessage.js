@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MINUTES } from '../../../domain/schemas/accounts.js';
 
-export function buildCodeMessage({ email, code, hasAccount }) {
+export function buildCodeMessage({ email, code, longCode, hasAccount }) {
   const instruction = hasAccount
     ? 'Enter it to choose a new password for your existing account.'
     : 'Enter it to create your account.';
@@ -14,7 +14,10 @@ export function buildCodeMessage({ email, code, hasAccount }) {
       instruction,
       `It works once, within ${CODE_LIFETIME_MINUTES} minutes. Don't share it with anyone.`,
       '',
-      "If you didn't ask for it, you can ignore this email.",
+      'If Crossbench asks for the long code, enter this one instead:',
+      longCode.match(/\d{4}/g).join(' '),
+      '',
+      "If you didn't ask for a code, you can ignore this email.",
     ].join('\n'),
   };
 }

@@ -4,73 +4,92 @@ import {
   createWrongPasswordError,
 } from '../../errors/accountErrors.js';
 import { deleteEmailCodes } from '../../models/accounts/emailCodes.js';
+import {
+  deleteKnownDevices,
+  insertKnownDevice,
+  isKnownDevice,
+} from '../../models/accounts/knownDevices.js';
 import { deleteUserSessions } from '../../models/accounts/sessions.js';
 import { deleteUser, findCredentials, upsertUser } from '../../models/accounts/users.js';
 import { runInTransaction } from '../../models/database.js';
-import { consumeRateLimit, refundRateLimit, resetRateLimit } from '../rateLimits.js';
-import { findMatchingCodeId } from './emailCodes.js';
+import { createHashKey } from '../hashKey.js';
+import { consumeAllLimits, consumeRateLimit, resetAllLimits } from '../rateLimits.js';
+import { verifyCode } from './emailCodes.js';
 import {
-  CODE_GUESSES_PER_EMAIL,
-  CODE_GUESSES_PER_NETWORK,
-  consumeAllLimits,
   PASSWORD_GUESSES_PER_DEVICE,
   PASSWORD_GUESSES_PER_NETWORK,
+  SIGN_INS_FROM_KNOWN_DEVICES,
   SIGN_INS_PER_NETWORK,
-  UNUSED_CODES_PER_EMAIL,
 } from './limits.js';
 import { hashSecret, verifySecret } from './secretHashes.js';
 import { createSession } from './sessions.js';
 
-// A key of the email alone would let anyone lock its owner out, and one without the device would
-// let a classmate do so.
-function listGuessLimits({ email, network, deviceId = '' }) {
-  return [
-    [PASSWORD_GUESSES_PER_DEVICE, `${email} ${network} ${deviceId}`],
-    [PASSWORD_GUESSES_PER_NETWORK, `${email} ${network}`],
-  ];
+function createDeviceKey({ email, deviceId }) {
+  return createHashKey(email, deviceId);
 }
 
-async function resetGuessLimits(pool, attempt) {
-  await Promise.all(
-    listGuessLimits(attempt).map(([limit, key]) => resetRateLimit(pool, limit, key)),
-  );
+/**
+ * Returns the [limit, key] that counts every sign-in, and those that count wrong passwords. A device
+ * that has signed in before shares no limit with strangers, so they cannot lock it out.
+ */
+async function selectSignInLimits(pool, attempt) {
+  const { email, network } = attempt;
+  const deviceKey = createDeviceKey(attempt);
+  if (await isKnownDevice(pool, deviceKey)) {
+    return {
+      attemptLimit: [SIGN_INS_FROM_KNOWN_DEVICES, email],
+      guessLimits: [[PASSWORD_GUESSES_PER_DEVICE, deviceKey]],
+    };
+  }
+  return {
+    attemptLimit: [SIGN_INS_PER_NETWORK, network],
+    guessLimits: [
+      [PASSWORD_GUESSES_PER_DEVICE, `${deviceKey} ${network}`],
+      [PASSWORD_GUESSES_PER_NETWORK, `${email} ${network}`],
+    ],
+  };
+}
+
+/** `client` is in a transaction, so that a concurrent reset deletes both rows or neither. */
+async function createDeviceSession(client, credentials, attempt) {
+  const session = await createSession(client, credentials);
+  if (attempt.deviceId) {
+    await insertKnownDevice(client, {
+      userId: session.user.id,
+      deviceKey: createDeviceKey(attempt),
+    });
+  }
+  return session;
 }
 
 /** Returns { token, user }. Limits are consumed first, so parallel guesses cannot exceed them. */
 export async function signIn(pool, attempt) {
-  const { email, password, network } = attempt;
-  await consumeAllLimits(pool, [[SIGN_INS_PER_NETWORK, network], ...listGuessLimits(attempt)]);
-  const credentials = await findCredentials(pool, email);
-  if (!(await verifySecret(credentials?.passwordHash, password))) {
+  const { attemptLimit, guessLimits } = await selectSignInLimits(pool, attempt);
+  await consumeAllLimits(pool, [attemptLimit, ...guessLimits]);
+  const credentials = await findCredentials(pool, attempt.email);
+  if (!(await verifySecret(credentials?.passwordHash, attempt.password))) {
     throw createInvalidCredentialsError();
   }
-  await resetGuessLimits(pool, attempt);
-  return createSession(pool, credentials);
+  await resetAllLimits(pool, guessLimits);
+  return runInTransaction(pool, (client) => createDeviceSession(client, credentials, attempt));
 }
 
 /** Creates the account, or resets its password and ends its sessions. Returns { token, user }. */
 export async function setPassword(pool, attempt) {
-  const { email, code, password, network } = attempt;
-  await consumeAllLimits(pool, [
-    [CODE_GUESSES_PER_NETWORK, network],
-    [CODE_GUESSES_PER_EMAIL, email],
-  ]);
-  const codeId = await findMatchingCodeId(pool, { email, code });
-  if (!codeId) throw createInvalidCodeError();
+  const { email, password } = attempt;
+  const codeId = await verifyCode(pool, attempt);
+  const { guessLimits } = await selectSignInLimits(pool, attempt);
+  await resetAllLimits(pool, guessLimits);
+  const passwordHash = await hashSecret(password);
 
-  const [passwordHash] = await Promise.all([
-    hashSecret(password),
-    refundRateLimit(pool, CODE_GUESSES_PER_EMAIL, email),
-    resetRateLimit(pool, UNUSED_CODES_PER_EMAIL, email),
-    resetGuessLimits(pool, attempt),
-  ]);
   return runInTransaction(pool, async (client) => {
     // Of concurrent requests with one code, only the first deletes it.
     const deletedCodeIds = await deleteEmailCodes(client, email);
     if (!deletedCodeIds.includes(codeId)) throw createInvalidCodeError();
     const user = await upsertUser(client, { email, passwordHash });
     await deleteUserSessions(client, user.id);
-    return createSession(client, { user, passwordHash });
+    await deleteKnownDevices(client, user.id);
+    return createDeviceSession(client, { user, passwordHash }, attempt);
   });
 }
 

@@ -1,5 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../../domain/schemas/accounts.js';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  LONG_CODE_LENGTH,
+} from '../../../domain/schemas/accounts.js';
+import { createInvalidCodeError } from '../../errors/accountErrors.js';
 import { createNotConfiguredError } from '../../errors/apiError.js';
 import {
   deleteEmailCode,
@@ -8,27 +13,43 @@ import {
 } from '../../models/accounts/emailCodes.js';
 import { findUserByEmail } from '../../models/accounts/users.js';
 import { enqueueJob } from '../../models/jobQueue.js';
+import { createHashKey } from '../hashKey.js';
+import {
+  consumeAllLimits,
+  refundRateLimit,
+  resetAllLimits,
+  tryConsumeAllLimits,
+  tryConsumeRateLimit,
+} from '../rateLimits.js';
 import { buildCodeMessage } from './codeMessage.js';
 import {
+  CODE_GUESSES_PER_EMAIL,
+  CODE_GUESSES_PER_NETWORK,
   CODES_PER_EMAIL,
   CODES_PER_NETWORK,
-  tryConsumeAllLimits,
+  RESERVED_CODES_PER_EMAIL,
   UNUSED_CODES_PER_EMAIL,
 } from './limits.js';
 import { hashSecret, verifySecret } from './secretHashes.js';
 
-export const SEND_CODE_JOB = 'send_email_code';
+export const SEND_CODE_JOB_NAME = 'send_email_code';
 // With graphile-worker's exponential backoff, seven attempts span about ten minutes.
-const MAX_SEND_ATTEMPTS = 7;
+const SEND_JOB_OPTIONS = { maxAttempts: 7 };
+// No network limit bounds these jobs, so they run after all others.
+const RESERVED_SEND_JOB_OPTIONS = { ...SEND_JOB_OPTIONS, priority: 1 };
 
-function generateCode() {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+function generateDigits(length) {
+  return Array.from({ length }, () => randomInt(10)).join('');
 }
 
-/**
- * Queues a code for `email`, or does nothing past a limit. It never reads the users table, so it
- * cannot reveal an account.
- */
+async function requestReservedCode(pool, email) {
+  const { isAllowed } = await tryConsumeRateLimit(pool, RESERVED_CODES_PER_EMAIL, email);
+  if (!isAllowed) return;
+  const payload = { email, requiresAccount: true };
+  await enqueueJob(pool, SEND_CODE_JOB_NAME, payload, RESERVED_SEND_JOB_OPTIONS);
+}
+
+/** Queues a code for `email`. It never reads the users table, so it cannot reveal an account. */
 export async function requestCode({ pool, clients, logger }, { email, network }) {
   if (!clients.mail) throw createNotConfiguredError('Email');
   const { isAllowed, limit } = await tryConsumeAllLimits(pool, [
@@ -36,24 +57,28 @@ export async function requestCode({ pool, clients, logger }, { email, network })
     [CODES_PER_NETWORK, network],
     [CODES_PER_EMAIL, email],
   ]);
-  if (!isAllowed) {
-    logger.warn({ limit: limit.name }, 'Email code not sent: rate limit exceeded');
-    return;
+  if (isAllowed) {
+    await enqueueJob(pool, SEND_CODE_JOB_NAME, { email }, SEND_JOB_OPTIONS);
+  } else {
+    logger.warn({ limit: limit.name }, 'Email code rate limit exceeded');
+    await requestReservedCode(pool, email);
   }
-  await enqueueJob(pool, SEND_CODE_JOB, { email }, { maxAttempts: MAX_SEND_ATTEMPTS });
 }
 
-/** Generates the code at the time of sending, so that only its hash is ever stored. */
-export async function sendCode({ pool, clients }, email) {
-  const code = generateCode();
+/** Generates the codes at the time of sending, so that only their hashes are ever stored. */
+export async function sendCode({ pool, clients }, email, { requiresAccount = false } = {}) {
   const hasAccount = Boolean(await findUserByEmail(pool, email));
+  if (requiresAccount && !hasAccount) return;
+  const code = generateDigits(CODE_LENGTH);
+  const longCode = generateDigits(LONG_CODE_LENGTH);
   const codeId = await insertEmailCode(pool, {
     email,
     codeHash: await hashSecret(code),
+    longCodeHash: createHashKey(email, longCode),
     lifetimeMinutes: CODE_LIFETIME_MINUTES,
   });
   try {
-    await clients.mail.sendMessage(buildCodeMessage({ email, code, hasAccount }));
+    await clients.mail.sendMessage(buildCodeMessage({ email, code, longCode, hasAccount }));
   } catch (error) {
     // An undelivered code would only improve the odds of a guess.
     await deleteEmailCode(pool, codeId);
@@ -61,10 +86,35 @@ export async function sendCode({ pool, clients }, email) {
   }
 }
 
-/** Returns the id of the unexpired code of `email` that equals `code`, or null. */
-export async function findMatchingCodeId(database, { email, code }) {
-  for (const { id, codeHash } of await listEmailCodes(database, email)) {
-    if (await verifySecret(codeHash, code)) return id;
+async function findShortCodeId(pool, { email, code, network }) {
+  await consumeAllLimits(pool, [
+    [CODE_GUESSES_PER_NETWORK, network],
+    [CODE_GUESSES_PER_EMAIL, email],
+  ]);
+  for (const { id, codeHash } of await listEmailCodes(pool, email)) {
+    if (await verifySecret(codeHash, code)) {
+      await refundRateLimit(pool, CODE_GUESSES_PER_EMAIL, email);
+      return id;
+    }
   }
   return null;
+}
+
+// Its 66 bits cannot be guessed, so it needs no limit, which a stranger could exhaust.
+async function findLongCodeId(pool, { email, code }) {
+  const expectedHash = createHashKey(email, code);
+  const storedCodes = await listEmailCodes(pool, email);
+  return storedCodes.find(({ longCodeHash }) => longCodeHash === expectedHash)?.id ?? null;
+}
+
+/** Returns the id of the unexpired code of `attempt.email` that is `attempt.code`, or throws. */
+export async function verifyCode(pool, attempt) {
+  const findCodeId = attempt.code.length === LONG_CODE_LENGTH ? findLongCodeId : findShortCodeId;
+  const codeId = await findCodeId(pool, attempt);
+  if (!codeId) throw createInvalidCodeError();
+  await resetAllLimits(pool, [
+    [UNUSED_CODES_PER_EMAIL, attempt.email],
+    [RESERVED_CODES_PER_EMAIL, attempt.email],
+  ]);
+  return codeId;
 }

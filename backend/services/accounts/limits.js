@@ -1,16 +1,21 @@
 import { CODE_LIFETIME_MINUTES } from '../../../domain/schemas/accounts.js';
 import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from '../../../domain/timeUnits.js';
-import { createRateLimitError } from '../../errors/apiError.js';
-import { refundRateLimit, tryConsumeRateLimit } from '../rateLimits.js';
 
 // A whole class can share one IP address.
 const USERS_PER_NETWORK = 40;
+const CODE_GUESS_MESSAGE =
+  'Too many codes have been tried. Enter the long code from the same email instead.';
 
 export const SIGN_INS_PER_NETWORK = {
   name: 'sign-ins',
   points: 15 * USERS_PER_NETWORK,
   durationSeconds: 15 * MINUTE_SECONDS,
-  message: 'Too many sign-in attempts have come from this network. Try again in 15 minutes.',
+  message: 'Too many sign-in attempts. Try again in 15 minutes, or reset your password now.',
+};
+
+export const SIGN_INS_FROM_KNOWN_DEVICES = {
+  ...SIGN_INS_PER_NETWORK,
+  name: 'known-device-sign-ins',
 };
 
 export const PASSWORD_GUESSES_PER_DEVICE = {
@@ -45,38 +50,23 @@ export const UNUSED_CODES_PER_EMAIL = {
   durationSeconds: CODE_LIFETIME_MINUTES * MINUTE_SECONDS,
 };
 
+// Past the three limits above, which a stranger can exhaust, an account still gets a valid code.
+export const RESERVED_CODES_PER_EMAIL = {
+  ...UNUSED_CODES_PER_EMAIL,
+  name: 'reserved-codes',
+  points: 1,
+};
+
 export const CODE_GUESSES_PER_NETWORK = {
   name: 'network-code-guesses',
   points: 10 * USERS_PER_NETWORK,
   durationSeconds: HOUR_SECONDS,
-  message: 'Too many codes have been tried from this network. Try again in an hour.',
+  message: CODE_GUESS_MESSAGE,
 };
 
 export const CODE_GUESSES_PER_EMAIL = {
   name: 'email-code-guesses',
   points: 20,
   durationSeconds: DAY_SECONDS,
-  message: 'Too many wrong codes have been tried for that address. Try again tomorrow.',
+  message: CODE_GUESS_MESSAGE,
 };
-
-/**
- * Consumes every [limit, key] of `entries`, or none, so that refused attempts do not exhaust a
- * limit that others share. Returns { isAllowed }, with `limit` and `resetAt` for a refusal.
- */
-export async function tryConsumeAllLimits(pool, entries) {
-  for (const [index, [limit, key]] of entries.entries()) {
-    const { isAllowed, resetAt } = await tryConsumeRateLimit(pool, limit, key);
-    if (!isAllowed) {
-      for (const consumedEntry of entries.slice(0, index))
-        await refundRateLimit(pool, ...consumedEntry);
-      return { isAllowed, limit, resetAt };
-    }
-  }
-  return { isAllowed: true };
-}
-
-/** As tryConsumeAllLimits, but throws a 429 with the exceeded limit's message. */
-export async function consumeAllLimits(pool, entries) {
-  const { isAllowed, limit, resetAt } = await tryConsumeAllLimits(pool, entries);
-  if (!isAllowed) throw createRateLimitError(limit.message, resetAt.toISOString());
-}

@@ -7,7 +7,7 @@ import { createSession } from '../../../backend/services/accounts/sessions.js';
 import { createSignedInUser, generateEmail } from '../../support/features/accounts.js';
 import { getWrongCode } from '../../support/features/mail.js';
 import { runCli } from '../../support/processes.js';
-import { startAccountServer } from './accountServer.js';
+import { startAccountServer } from './support/accountServer.js';
 
 const PASSWORD = 'point of information';
 const server = await startAccountServer();
@@ -81,6 +81,33 @@ describe('email codes', () => {
       400,
     );
     assert.equal((await server.setPassword(body)).status, 200);
+  });
+});
+
+describe('long codes', () => {
+  async function prepareLongCodeBody(email = generateEmail()) {
+    return { email, code: await server.obtainLongCode(email), password: PASSWORD };
+  }
+
+  test('a long code works once', async () => {
+    const body = await prepareLongCodeBody();
+    const replies = [await server.setPassword(body), await server.setPassword(body)];
+    assert.deepEqual(
+      replies.map(({ status }) => status),
+      [200, 400],
+    );
+  });
+
+  test('a long code expires after 15 minutes', async () => {
+    const body = await prepareLongCodeBody();
+    await backdateCodes(body.email, '15 minutes');
+    assert.equal((await server.setPassword(body)).body.error.code, 'invalid_code');
+  });
+
+  test("another address's long code is refused", async () => {
+    const body = await prepareLongCodeBody();
+    const { code } = await prepareLongCodeBody();
+    assert.equal((await server.setPassword({ ...body, code })).body.error.code, 'invalid_code');
   });
 });
 

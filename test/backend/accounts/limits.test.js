@@ -1,17 +1,22 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, beforeEach, test } from 'node:test';
+import { after, beforeEach, describe, test } from 'node:test';
 import { getClientNetwork } from '../../../backend/middleware/clientNetwork.js';
 import { sendCode } from '../../../backend/services/accounts/emailCodes.js';
 import {
+  CODE_GUESSES_PER_EMAIL,
+  CODE_GUESSES_PER_NETWORK,
   CODES_PER_EMAIL,
   CODES_PER_NETWORK,
   PASSWORD_GUESSES_PER_NETWORK,
+  SIGN_INS_FROM_KNOWN_DEVICES,
   SIGN_INS_PER_NETWORK,
+  UNUSED_CODES_PER_EMAIL,
 } from '../../../backend/services/accounts/limits.js';
+import { MINUTE_MS } from '../../../domain/timeUnits.js';
 import { createSignedInUser, generateEmail } from '../../support/features/accounts.js';
 import { getWrongCode, receiveCode } from '../../support/features/mail.js';
-import { startAccountServer } from './accountServer.js';
+import { startAccountServer } from './support/accountServer.js';
 
 // Documentation addresses (RFC 5737), used only as header values.
 const SCHOOL_IP = '192.0.2.1';
@@ -52,6 +57,10 @@ function setConsumedPoints(limit, points) {
     limit.name,
     points,
   ]);
+}
+
+function advanceLimitsByMinutes(minutes) {
+  return server.pool.query('UPDATE rate_limits SET expire = expire - $1', [minutes * MINUTE_MS]);
 }
 
 test('one device gets ten password guesses for an address', async () => {
@@ -98,7 +107,7 @@ test("a reset lifts the limit after wrong passwords on the owner's own network",
 test('a limit ends with its window', async () => {
   const user = await createSignedInUser(server);
   await sendWrongPasswords(user);
-  await server.pool.query('UPDATE rate_limits SET expire = expire - 15 * 60 * 1000');
+  await advanceLimitsByMinutes(15);
   assert.equal((await server.signIn(user)).status, 200);
 });
 
@@ -150,6 +159,103 @@ test("a code request past the network's limit answers 202 and sends nothing", as
   await setConsumedPoints(CODES_PER_NETWORK, CODES_PER_NETWORK.points);
   assert.equal((await server.requestCode(email)).status, 202);
   assert.equal(await countMessages(email), 0);
+});
+
+describe('a device that has signed in before', () => {
+  async function createUserWithKnownDevice() {
+    const user = { ...(await createSignedInUser(server)), deviceId: randomUUID() };
+    await server.signIn(user, OTHER_IP);
+    return user;
+  }
+
+  async function exhaustSignInLimit(limit, { email }) {
+    await server.signIn({ email, password: PASSWORD, deviceId: randomUUID() }, SCHOOL_IP);
+    await setConsumedPoints(limit, limit.points);
+  }
+
+  for (const limit of [PASSWORD_GUESSES_PER_NETWORK, SIGN_INS_PER_NETWORK]) {
+    test(`signs in after someone on its network has exhausted ${limit.name}`, async () => {
+      const user = await createUserWithKnownDevice();
+      await exhaustSignInLimit(limit, user);
+      assert.equal((await server.signIn(user, SCHOOL_IP)).status, 200);
+    });
+  }
+
+  test('includes the one that created the account', async () => {
+    const user = { email: generateEmail(), password: 'another password', deviceId: randomUUID() };
+    await server.setPassword({ ...user, code: await server.obtainCode(user.email) });
+    await exhaustSignInLimit(PASSWORD_GUESSES_PER_NETWORK, user);
+    assert.equal((await server.signIn(user, SCHOOL_IP)).status, 200);
+  });
+
+  test('gets ten password guesses across all networks', async () => {
+    const guess = { ...(await createUserWithKnownDevice()), password: PASSWORD };
+    const counts = await countStatuses(11, (index) => server.signIn(guess, `192.0.2.${index}`));
+    assert.deepEqual(counts, { 401: 10, 429: 1 });
+  });
+
+  test('cannot sign in without limit', async () => {
+    const user = await createUserWithKnownDevice();
+    await server.signIn(user);
+    await setConsumedPoints(SIGN_INS_FROM_KNOWN_DEVICES, SIGN_INS_FROM_KNOWN_DEVICES.points);
+    assert.equal((await server.signIn(user)).status, 429);
+  });
+
+  test('gets no extra guesses at another account', async () => {
+    const { deviceId } = await createUserWithKnownDevice();
+    const target = await createSignedInUser(server);
+    await exhaustSignInLimit(PASSWORD_GUESSES_PER_NETWORK, target);
+    assert.equal((await server.signIn({ ...target, deviceId }, SCHOOL_IP)).status, 429);
+  });
+
+  test('is unknown again after a reset on another device', async () => {
+    const user = await createUserWithKnownDevice();
+    const code = await server.obtainCode(user.email);
+    await server.setPassword({ ...user, code, deviceId: randomUUID() });
+    await exhaustSignInLimit(PASSWORD_GUESSES_PER_NETWORK, user);
+    assert.equal((await server.signIn(user, SCHOOL_IP)).status, 429);
+  });
+
+  test('is unknown if it sent no deviceId', async () => {
+    const user = await createSignedInUser(server);
+    await server.signIn(user);
+    await exhaustSignInLimit(PASSWORD_GUESSES_PER_NETWORK, user);
+    assert.equal((await server.signIn(user, SCHOOL_IP)).status, 429);
+  });
+});
+
+describe('an owner on a new device', () => {
+  for (const limit of [CODE_GUESSES_PER_EMAIL, CODE_GUESSES_PER_NETWORK]) {
+    test(`resets with the long code after a stranger has exhausted ${limit.name}`, async () => {
+      const { email } = await createSignedInUser(server);
+      const guess = { email, code: '000000', password: PASSWORD };
+      await server.setPassword(guess);
+      await setConsumedPoints(limit, limit.points);
+      const code = await server.obtainLongCode(email);
+      assert.match((await server.setPassword(guess)).body.error.message, /Enter the long code/);
+      assert.equal((await server.setPassword({ ...guess, code })).status, 200);
+    });
+  }
+
+  for (const limit of [UNUSED_CODES_PER_EMAIL, CODES_PER_EMAIL, CODES_PER_NETWORK]) {
+    test(`gets one more code after a stranger has exhausted ${limit.name}`, async () => {
+      const { email } = await createSignedInUser(server);
+      await server.obtainCode(email);
+      await setConsumedPoints(limit, limit.points);
+      await countStatuses(3, () => server.requestCode(email));
+      assert.equal(await countMessages(email), 1);
+    });
+  }
+
+  test('gets another code past the daily limit once the last has expired', async () => {
+    const { email } = await createSignedInUser(server);
+    await server.obtainCode(email);
+    await setConsumedPoints(CODES_PER_EMAIL, CODES_PER_EMAIL.points);
+    await server.obtainCode(email);
+    await advanceLimitsByMinutes(15);
+    await server.requestCode(email);
+    assert.equal(await countMessages(email), 1);
+  });
 });
 
 test('a class of forty registers, mistypes and signs in behind one IP address', async () => {

@@ -7,7 +7,7 @@ import { buildTlsOptions, createMailClient } from '../../../backend/clients/mail
 import { parseSettings } from '../../../backend/config/settings.js';
 import { generateEmail } from '../../support/features/accounts.js';
 import { receiveCode } from '../../support/features/mail.js';
-import { startAccountServer } from './accountServer.js';
+import { startAccountServer } from './support/accountServer.js';
 
 const server = await startAccountServer();
 const workingClient = server.clients.mail;

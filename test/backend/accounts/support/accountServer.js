@@ -1,5 +1,5 @@
-import { receiveCode, startSilentMailStandIn } from '../../support/features/mail.js';
-import { startTestServer } from '../../support/server.js';
+import { receiveCode, startSilentMailStandIn } from '../../../support/features/mail.js';
+import { startTestServer } from '../../../support/server.js';
 
 /** A test server with the mail stand-in. `ip` is sent as a proxy would, in X-Forwarded-For. */
 export async function startAccountServer(environment) {
@@ -14,10 +14,16 @@ export async function startAccountServer(environment) {
     await server.runJobs();
     return receiveCode(mail, email);
   }
+  async function obtainLongCode(email) {
+    await postJson('/auth/code', { email });
+    await server.runJobs();
+    return /^[\d ]+$/m.exec(mail.messages.findLast(({ to }) => to === email).text)[0];
+  }
   return {
     ...server,
     mail,
     obtainCode,
+    obtainLongCode,
     requestCode: (email, ip) => postJson('/auth/code', { email }, ip),
     setPassword: (body, ip) => postJson('/auth/password', body, ip),
     signIn: ({ email, password, deviceId }, ip) =>
