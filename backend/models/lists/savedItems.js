@@ -57,3 +57,16 @@ export async function upsertItems(database, userId, lists) {
     [userId, JSON.stringify(flattenItems(lists))],
   );
 }
+
+/** Deletes all but the newest `retainedCount` items that are removed or in a deleted list. */
+export async function pruneItemTombstones(database, userId, retainedCount) {
+  await database.query(
+    `DELETE FROM saved_items WHERE ctid = ANY(ARRAY(
+       SELECT item.ctid FROM saved_items AS item
+       JOIN saved_lists AS list ON list.user_id = item.user_id AND list.id = item.list_id
+       WHERE item.user_id = $1 AND (item.removed_at IS NOT NULL OR list.deleted_at IS NOT NULL)
+       ORDER BY coalesce(item.removed_at, list.synced_at) DESC OFFSET $2
+     ))`,
+    [userId, retainedCount],
+  );
+}

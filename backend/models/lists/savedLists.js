@@ -49,7 +49,18 @@ export async function upsertLists(database, userId, lists, syncedAt) {
   );
 }
 
-/** Returns the counts that limits apply to. The row counts include tombstones. */
+/** Deletes all but the newest `retainedCount` deleted lists, with their items. */
+export async function pruneListTombstones(database, userId, retainedCount) {
+  await database.query(
+    `DELETE FROM saved_lists WHERE user_id = $1 AND id = ANY(ARRAY(
+       SELECT id FROM saved_lists WHERE user_id = $1 AND deleted_at IS NOT NULL
+       ORDER BY synced_at DESC OFFSET $2
+     ))`,
+    [userId, retainedCount],
+  );
+}
+
+/** Returns the counts that limits apply to. Every item of a deleted list counts as a tombstone. */
 export async function countListUsage(database, userId) {
   const { rows } = await database.query(
     `WITH item_counts AS MATERIALIZED (
@@ -58,12 +69,13 @@ export async function countListUsage(database, userId) {
        FROM saved_items WHERE user_id = $1 GROUP BY list_id
      )
      SELECT count(*) FILTER (WHERE deleted_at IS NULL)::integer AS "listCount",
-       count(*)::integer AS "listRowCount",
+       count(deleted_at)::integer AS "listTombstoneCount",
        coalesce(max(active_count) FILTER (WHERE deleted_at IS NULL), 0)::integer AS "listMotionCount",
        coalesce(sum(active_count) FILTER (WHERE deleted_at IS NULL), 0)::integer AS "totalMotionCount",
        coalesce(sum(row_count), 0)::integer AS "itemRowCount"
      FROM saved_lists LEFT JOIN item_counts ON list_id = id WHERE user_id = $1`,
     [userId],
   );
-  return rows[0];
+  const { itemRowCount, ...counts } = rows[0];
+  return { ...counts, itemTombstoneCount: itemRowCount - counts.totalMotionCount };
 }

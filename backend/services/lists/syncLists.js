@@ -12,7 +12,7 @@ import {
   upsertLists,
 } from '../../models/lists/savedLists.js';
 import { advanceSyncClock } from '../../models/lists/syncClocks.js';
-import { assertWithinListLimits } from './listLimits.js';
+import { enforceListLimits } from './listLimits.js';
 
 function getListIds(lists) {
   return lists.map((list) => list.id);
@@ -54,7 +54,7 @@ async function storeSentLists(client, userId, sentLists, now) {
 
   await upsertLists(client, userId, updates, now);
   await upsertItems(client, userId, updates);
-  await assertWithinListLimits(client, userId);
+  await enforceListLimits(client, userId);
 }
 
 /** Merges `lists` into the account, and returns the lists changed since `cursor`. */

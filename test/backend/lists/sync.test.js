@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, it } from 'node:test';
+import {
+  MAX_ITEM_TOMBSTONE_COUNT,
+  MAX_LIST_TOMBSTONE_COUNT,
+} from '../../../backend/services/lists/listLimits.js';
 import * as edits from '../../../domain/lists/edits.js';
 import { mergeLists } from '../../../domain/lists/merge.js';
 import { DAY_MS, MINUTE_MS } from '../../../domain/timeUnits.js';
@@ -8,6 +12,7 @@ import { createSignedInUser } from '../../support/features/accounts.js';
 import {
   buildList,
   buildMotion,
+  buildMotionIds,
   buildTimestamp,
   getMotionIds,
   requestSync,
@@ -25,7 +30,7 @@ before(async () => {
 });
 after(() => server.close());
 
-const buildMotionIds = (count) => Array.from({ length: count }, (_, index) => String(index));
+const getSortedIds = (lists) => lists.map(({ id }) => id).sort();
 const readClock = (offsetMs) => new Date(Date.now() + offsetMs).toISOString();
 const renameList = (list, name, now) =>
   edits.updateListDetails(list, { name, description: null }, now);
@@ -123,7 +128,7 @@ describe('POST /lists/sync', () => {
         await Promise.all([syncList(lists[index]), pollChanges(), syncList(lists[index + 1])]);
       }
       await pollChanges();
-      assert.deepEqual(receivedIds.sort(), lists.map(({ id }) => id).sort());
+      assert.deepEqual(receivedIds.sort(), getSortedIds(lists));
     });
   });
 
@@ -207,6 +212,31 @@ describe('POST /lists/sync', () => {
         assert.deepEqual(await syncLists(server, user), []);
       });
     }
+  });
+
+  describe('tombstones', () => {
+    const buildDeletedList = (fields) => edits.deleteList(buildList(fields), buildTimestamp(2));
+
+    it('prunes only the oldest removed item past the maximum', async () => {
+      const list = await syncList(buildList({ motionIds: ['1', '2'] }));
+      await syncList(edits.removeMotion(list, '1', buildTimestamp(1)));
+      const deletedList = buildDeletedList({
+        motionIds: buildMotionIds(MAX_ITEM_TOMBSTONE_COUNT),
+        now: buildTimestamp(1),
+      });
+      const [olderList, newerList] = await syncLists(server, user, [deletedList]);
+      assert.deepEqual(olderList.items, [list.items[1]]);
+      assert.equal(newerList.items.length, MAX_ITEM_TOMBSTONE_COUNT);
+    });
+
+    it('prunes only the oldest deleted list past the maximum', async () => {
+      const activeList = await syncList(buildList());
+      await syncList(buildDeletedList());
+      const newerLists = Array.from({ length: MAX_LIST_TOMBSTONE_COUNT }, () => buildDeletedList());
+      await syncLists(server, user, newerLists.slice(0, 1000));
+      const storedLists = await syncLists(server, user, newerLists.slice(1000));
+      assert.deepEqual(getSortedIds(storedLists), getSortedIds([activeList, ...newerLists]));
+    });
   });
 
   describe('invalid input', () => {

@@ -21,6 +21,10 @@ export function buildMotion(id, fields) {
   };
 }
 
+export function buildMotionIds(count) {
+  return Array.from({ length: count }, (_, index) => String(index));
+}
+
 /** Returns a list in the sync format. It holds `motions`, or else one motion for each of `motionIds`. */
 export function buildList({
   id = randomUUID(),
