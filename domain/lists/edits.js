@@ -53,15 +53,6 @@ export function deleteList(list, now) {
   return createChange({ ...list, description: null, updatedAt, deletedAt: updatedAt }, tombstones);
 }
 
-/** Restores `list` if a motion was added to it after its deletion. Otherwise returns null. */
-export function restoreListWithLaterAddition(list) {
-  if (!list.deletedAt) return null;
-  const laterAddition = getActiveItems(list).find((item) => item.addedAt > list.deletedAt);
-  if (!laterAddition) return null;
-  const updatedAt = createTimestampAfter([list.updatedAt], laterAddition.addedAt);
-  return createChange({ ...list, updatedAt, deletedAt: null }, []);
-}
-
 /** Appends those of `motions` that the list does not hold. */
 export function addMotions(list, motions, now) {
   const itemsByKey = indexItemsByKey(list.items);

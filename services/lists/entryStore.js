@@ -1,3 +1,4 @@
+import { mergeLists } from '../../domain/lists/merge.js';
 import { createTaskQueue } from '../createTaskQueue';
 import { clearPageCache } from '../library/pageCache';
 import {
@@ -69,6 +70,11 @@ export function createEntryStore(files, onChange) {
     }
   }
 
+  /** Stores `transform(storedValue)`. Undefined stands for no entry, both ways. */
+  function updateEntry(key, transform) {
+    return enqueueTask(() => writeEntryWithRecovery(key, transform));
+  }
+
   async function readAllEntries() {
     await Promise.all((await files.listFileNames()).map(readEntry));
   }
@@ -85,8 +91,8 @@ export function createEntryStore(files, onChange) {
     getValue: (key) => entries.get(key)?.value,
     loadEntries: () => enqueueTask(readAllEntries),
     reloadEntry: (key) => enqueueTask(() => readEntry(key)),
-    /** Stores `transform(storedValue)`. Undefined stands for no entry, both ways. */
-    updateEntry: (key, transform) => enqueueTask(() => writeEntryWithRecovery(key, transform)),
+    updateEntry,
+    mergeEntry: (key, list) => updateEntry(key, (storedList) => mergeLists(storedList, list)),
     removeEntries: (shouldDelete) => enqueueTask(() => deleteEntries(shouldDelete)),
   };
 }

@@ -45,7 +45,7 @@ export function createListStore(files) {
 
   async function storeEntry(entry) {
     try {
-      await entryStore.updateEntry(entry.key, (stored) => mergeLists(stored, entry.value));
+      await entryStore.mergeEntry(entry.key, entry.value);
       failedKeys.delete(entry.key);
       if (unstoredEntries.get(entry.key) === entry) unstoredEntries.delete(entry.key);
       return true;

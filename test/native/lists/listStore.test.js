@@ -1,4 +1,5 @@
 import { addMotions, deleteList, removeMotion } from '../../../domain/lists/edits.js';
+import { mergeLists } from '../../../domain/lists/merge.js';
 import { RequestError } from '../../../services/apiClient';
 import { readCachedPage, writeCachedPage } from '../../../services/library/pageCache';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
@@ -8,6 +9,7 @@ import { createSyncScheduler } from '../../../services/lists/syncScheduler';
 import {
   buildList,
   buildMotion,
+  buildMotionIds,
   buildTimestamp,
   getMotionIds,
 } from '../../support/features/lists.js';
@@ -17,6 +19,8 @@ import { createFakeListServer } from './fakeListServer';
 const USER_ID = 'user';
 const LIST = buildList({ motionIds: ['1'] });
 const ADDITION = addMotions(LIST, [buildMotion('2')], buildTimestamp(1));
+const DELETION = deleteList(LIST, buildTimestamp(2));
+const LARGE_LIST = buildList({ motionIds: buildMotionIds(250) });
 const GUEST_PATH = `document/lists/guest_pending_${LIST.id}`;
 
 async function launchStore() {
@@ -119,11 +123,10 @@ describe('device storage', () => {
 
 describe('sync', () => {
   test('uploads a large guest list in batches at sign-in', async () => {
-    const list = buildList({ motionIds: Array.from({ length: 250 }, (_, index) => String(index)) });
     const server = createFakeListServer();
-    const store = await launchStoreWithGuestLists(list);
+    const store = await launchStoreWithGuestLists(LARGE_LIST);
     await signIn(createScheduler(store, server));
-    expect(server.listsById.get(list.id)).toEqual(list);
+    expect(server.listsById.get(LARGE_LIST.id)).toEqual(LARGE_LIST);
     expect(store.getSnapshot().hasUnsentChanges).toBe(false);
   });
 
@@ -140,12 +143,37 @@ describe('sync', () => {
     expect(getMotionIds(server.listsById.get(LIST.id))).toEqual([]);
   });
 
-  test('keeps a motion added offline to a list that another device had deleted', async () => {
-    const server = createFakeListServer([deleteList(LIST, buildTimestamp(0))]);
-    const store = await launchStoreWithGuestLists(LIST, ADDITION);
+  test('recovers a motion added offline to a list that another device deleted later', async () => {
+    const server = createFakeListServer([DELETION]);
+    const store = await launchStoreWithGuestLists(ADDITION);
     await signIn(createScheduler(store, server));
     expect(getVisibleMotionIds(store)).toEqual(['2']);
     expect(server.listsById.get(LIST.id).deletedAt).toBeNull();
+  });
+
+  test("recovers another device's addition when a deletion takes several requests", async () => {
+    const addition = addMotions(LARGE_LIST, [buildMotion('999')], buildTimestamp(1));
+    const server = createFakeListServer([mergeLists(LARGE_LIST, addition)]);
+    const store = await launchStoreWithGuestLists(deleteList(LARGE_LIST, buildTimestamp(2)));
+    await signIn(createScheduler(store, server));
+    expect(getVisibleMotionIds(store)).toEqual(['999']);
+  });
+
+  test('leaves no file of a deleted list on the device', async () => {
+    const store = await launchStore();
+    const scheduler = createScheduler(store, createFakeListServer([LARGE_LIST]));
+    await signIn(scheduler);
+    await store.applyChange(USER_ID, deleteList(LARGE_LIST, buildTimestamp(1)));
+    await scheduler.syncLists();
+    expect([...storedFiles.keys()]).toEqual([`document/lists/${USER_ID}_account`]);
+  });
+
+  test('keeps its cursor after it receives a deleted list', async () => {
+    const server = createFakeListServer([DELETION]);
+    const scheduler = createScheduler(await launchStore(), server);
+    await signIn(scheduler);
+    await scheduler.syncLists();
+    expect(server.handleSync.mock.lastCall[0].body.cursor).not.toBeNull();
   });
 
   test('does not send a change that is not stored', async () => {
