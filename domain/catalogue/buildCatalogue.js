@@ -3,6 +3,7 @@ import { createTextKey } from '../text/terms.js';
 import { buildFacetIndex } from './facetIndex.js';
 import { buildMotionTable } from './motionTable.js';
 import { createMotionSearch } from './search/motionSearch.js';
+import { buildRandomOrder } from './search/randomOrder.js';
 import { buildTermIndex } from './search/termIndex.js';
 import { exportTermIndex, importTermIndex } from './search/termIndexParts.js';
 import { checkDraft, findSimilarMotions } from './similarity/draftCheck.js';
@@ -16,14 +17,17 @@ import { buildTournamentIndex } from './tournamentIndex.js';
  * afterwards, and the methods that need them wait, so no result depends on when it was asked for.
  * `textIndexParts` is what exportTextIndex gave for the same snapshot, and saves most of the time.
  */
-export async function buildCatalogue(snapshot, { sliceDurationMs, textIndexParts } = {}) {
-  const slicer = createTimeSlicer(sliceDurationMs);
-  const { rows, motions, indexesById } = await buildMotionTable(snapshot, slicer);
+export async function buildCatalogue(
+  snapshot,
+  { slicer = createTimeSlicer(), textIndexParts } = {},
+) {
+  const { rows, motions, indexesById, allRows } = await buildMotionTable(snapshot, slicer);
   const textIndex = textIndexParts
     ? await importTermIndex(textIndexParts, slicer)
     : await buildTermIndex(rows, (row) => row.text, slicer);
   const facetIndex = await buildFacetIndex({ rows, motions, textIndex }, slicer);
   const tournamentIndex = await buildTournamentIndex({ snapshot, motions }, slicer);
+  const randomOrder = await buildRandomOrder(motions, slicer);
 
   const similarityIndexPromise = buildSimilarityIndex({ motions, textIndex }, slicer);
   const infoslideIndexPromise = similarityIndexPromise.then(() =>
@@ -46,11 +50,10 @@ export async function buildCatalogue(snapshot, { sliceDurationMs, textIndexParts
 
   async function checkDrafts(texts) {
     const similarityIndex = await similarityIndexPromise;
-    const checkSlicer = createTimeSlicer(sliceDurationMs);
     const items = [];
     for (const text of texts) {
       items.push(checkDraft(text.trim(), similarityIndex));
-      await checkSlicer.yieldIfDue();
+      await slicer.yieldIfDue();
     }
     return { items, motionCount: motions.length, updatedAt: snapshot.updatedAt };
   }
@@ -77,10 +80,12 @@ export async function buildCatalogue(snapshot, { sliceDurationMs, textIndexParts
   return {
     ...createMotionSearch({
       motions,
+      allRows,
       textIndex,
       infoslideIndexPromise,
       facetIndex,
       tournamentIndex,
+      randomOrder,
     }),
     searchTournaments: tournamentIndex.searchTournaments,
     listRounds: tournamentIndex.listRounds,

@@ -1,10 +1,10 @@
 import { FORMATS, LEVELS, REGIONS, TOPICS, UNKNOWN_FACET_VALUE, WORDINGS } from '../facets.js';
+import { Bitset } from './rowSets/bitset.js';
+import { intersectRowSets, mergeRowSets } from './rowSets/rowSets.js';
 import { classifyWording } from './wording.js';
 
-const UNKNOWN_YEAR = 0;
-
-// A motion's values of one facet are stored as a bit mask, so a facet has at most 31 values.
-const FACET_VALUES = {
+// These values are counted even where no motion has them. A year is listed only where one does.
+const LISTED_VALUES_BY_FACET = {
   format: FORMATS,
   level: [...LEVELS, UNKNOWN_FACET_VALUE],
   region: [...REGIONS, UNKNOWN_FACET_VALUE],
@@ -13,111 +13,89 @@ const FACET_VALUES = {
   hasInfoslide: [true, false],
   hasResults: [true, false],
   hasVideo: [true, false],
+  year: [],
 };
+const FACET_NAMES = Object.keys(LISTED_VALUES_BY_FACET);
 
-function readFacets(motion, row, termText) {
-  return {
-    format: motion.format,
-    level: motion.level ?? UNKNOWN_FACET_VALUE,
-    region: motion.region ?? UNKNOWN_FACET_VALUE,
-    topic: motion.topicTypes.length > 0 ? motion.topicTypes : UNKNOWN_FACET_VALUE,
-    wording: classifyWording(termText),
-    hasInfoslide: Boolean(motion.infoslide),
-    hasResults: row.results !== null,
-    hasVideo: row.videoId !== null,
-    year: motion.year,
-  };
-}
-
-/** `selection` is one value or a list. A value that is not in `values` sets no bit. */
-function createMask(values, selection) {
-  if (Array.isArray(selection)) {
-    return selection.reduce((mask, value) => mask | createMask(values, value), 0);
+/** Returns a test for the values of facet `name` that `query` selects, or null with no filter. */
+function createValueTest(name, query) {
+  if (name === 'year') {
+    const { yearFrom, yearTo } = query;
+    if (!yearFrom && !yearTo) return null;
+    return (year) => year >= (yearFrom ?? 0) && year <= (yearTo ?? Infinity);
   }
-  const bitIndex = values.indexOf(selection);
-  return bitIndex === -1 ? 0 : 1 << bitIndex;
+  if (query[name] === undefined) return null;
+  const selection = [query[name]].flat();
+  const isSelected = (value) => selection.includes(value);
+  return LISTED_VALUES_BY_FACET[name].some(isSelected) ? isSelected : null;
 }
 
-function createMaskColumn(name, values, motionCount) {
-  const masks = new Int32Array(motionCount);
-  return {
-    name,
-    set(index, selection) {
-      masks[index] = createMask(values, selection);
-    },
-    createPredicate(query) {
-      const selectedMask = createMask(values, query[name]);
-      return selectedMask === 0 ? null : (index) => (masks[index] & selectedMask) !== 0;
-    },
-    countValues(indexes) {
-      const counts = new Int32Array(values.length);
-      for (const index of indexes) {
-        // Each step counts the lowest set bit and clears it.
-        for (let mask = masks[index]; mask !== 0; mask &= mask - 1) {
-          counts[31 - Math.clz32(mask & -mask)] += 1;
-        }
-      }
-      return Object.fromEntries(values.map((value, bitIndex) => [value, counts[bitIndex]]));
-    },
-  };
-}
+/** Resolves to an object that holds, for each facet, a Map from a value to the Bitset of its rows. */
+async function indexFacetValues({ motions, rows, textIndex }, slicer) {
+  const facets = Object.fromEntries(FACET_NAMES.map((name) => [name, new Map()]));
 
-function createYearColumn(motionCount) {
-  const years = new Int32Array(motionCount);
-  return {
-    name: 'year',
-    set(index, year) {
-      years[index] = year ?? UNKNOWN_YEAR;
-    },
-    createPredicate({ yearFrom, yearTo }) {
-      if (!yearFrom && !yearTo) return null;
-      const minYear = yearFrom ?? UNKNOWN_YEAR + 1;
-      const maxYear = yearTo ?? Infinity;
-      return (index) => years[index] >= minYear && years[index] <= maxYear;
-    },
-    countValues(indexes) {
-      const counts = new Map();
-      for (const index of indexes) counts.set(years[index], (counts.get(years[index]) ?? 0) + 1);
-      counts.delete(UNKNOWN_YEAR);
-      return Object.fromEntries(counts);
-    },
-  };
-}
+  function addRow(rowSetsByValue, value, index) {
+    if (value === null) return;
+    if (!rowSetsByValue.has(value)) rowSetsByValue.set(value, new Bitset(motions.length));
+    rowSetsByValue.get(value).add(index);
+  }
 
-function filterByColumns(indexes, query, columns) {
-  return columns.reduce((remainingIndexes, column) => {
-    const predicate = column.createPredicate(query);
-    return predicate ? remainingIndexes.filter(predicate) : remainingIndexes;
-  }, indexes);
+  await slicer.forEach(motions, (motion, index) => {
+    addRow(facets.format, motion.format, index);
+    addRow(facets.level, motion.level ?? UNKNOWN_FACET_VALUE, index);
+    addRow(facets.region, motion.region ?? UNKNOWN_FACET_VALUE, index);
+    for (const topic of motion.topicTypes) addRow(facets.topic, topic, index);
+    if (motion.topicTypes.length === 0) addRow(facets.topic, UNKNOWN_FACET_VALUE, index);
+    addRow(facets.wording, classifyWording(textIndex.termTexts[index]), index);
+    addRow(facets.hasInfoslide, Boolean(motion.infoslide), index);
+    addRow(facets.hasResults, rows[index].results !== null, index);
+    addRow(facets.hasVideo, rows[index].videoId !== null, index);
+    addRow(facets.year, motion.year, index);
+  });
+  return facets;
 }
 
 /** Filters combine with AND across facets, and with OR within one. */
 export async function buildFacetIndex({ motions, rows, textIndex }, slicer) {
-  const columns = [
-    ...Object.entries(FACET_VALUES).map(([name, values]) =>
-      createMaskColumn(name, values, motions.length),
-    ),
-    createYearColumn(motions.length),
-  ];
-  await slicer.forEach(motions, (motion, index) => {
-    const facets = readFacets(motion, rows[index], textIndex.termTexts[index]);
-    for (const column of columns) column.set(index, facets[column.name]);
-  });
+  const facets = await indexFacetValues({ motions, rows, textIndex }, slicer);
 
-  function applyFilters(indexes, query) {
-    return filterByColumns(indexes, query, columns);
+  /** Returns [{ name, rowSet }], for each facet that `query` filters by. */
+  function listFilters(query) {
+    const filters = [];
+    for (const name of FACET_NAMES) {
+      const isSelected = createValueTest(name, query);
+      if (!isSelected) continue;
+      const values = [...facets[name].keys()].filter(isSelected);
+      const rowSets = values.map((value) => facets[name].get(value));
+      filters.push({ name, rowSet: mergeRowSets(rowSets, motions.length) });
+    }
+    return filters;
+  }
+
+  function intersectFilters(rowSet, filters) {
+    return intersectRowSets([rowSet, ...filters.map((filter) => filter.rowSet)]);
+  }
+
+  function applyFilters(rowSet, query) {
+    return intersectFilters(rowSet, listFilters(query));
+  }
+
+  function countFacet(name, rowSet) {
+    const counts = Object.fromEntries(LISTED_VALUES_BY_FACET[name].map((value) => [value, 0]));
+    for (const [value, valueRowSet] of facets[name]) {
+      const count = intersectRowSets([rowSet, valueRowSet]).length;
+      if (count > 0) counts[value] = count;
+    }
+    return counts;
   }
 
   /** Counts each facet's values under every filter but its own. */
-  function countValues(indexes, query) {
-    const filteredIndexes = applyFilters(indexes, query);
-    const counts = { total: filteredIndexes.length };
-    for (const column of columns) {
-      const otherColumns = columns.filter((otherColumn) => otherColumn !== column);
-      const hasFilter = column.createPredicate(query) !== null;
-      counts[column.name] = column.countValues(
-        hasFilter ? filterByColumns(indexes, query, otherColumns) : filteredIndexes,
-      );
+  function countValues(rowSet, query) {
+    const filters = listFilters(query);
+    const counts = { total: intersectFilters(rowSet, filters).length };
+    for (const name of FACET_NAMES) {
+      const otherFilters = filters.filter((filter) => filter.name !== name);
+      counts[name] = countFacet(name, intersectFilters(rowSet, otherFilters));
     }
     return counts;
   }

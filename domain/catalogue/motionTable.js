@@ -1,3 +1,5 @@
+import { Bitset } from './rowSets/bitset.js';
+
 function createMotion(row, tournament) {
   return {
     id: row.id,
@@ -23,9 +25,11 @@ export async function buildMotionTable({ tournaments, motions: rows }, slicer) {
 
   const motions = [];
   const indexesById = new Map();
+  const allRows = new Bitset(rows.length);
   await slicer.forEach(rows, (row, index) => {
     motions.push(createMotion(row, tournamentsById.get(row.tournamentId)));
     indexesById.set(row.id, index);
+    allRows.add(index);
   });
-  return { rows, motions, indexesById };
+  return { rows, motions, indexesById, allRows };
 }

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from './limits.js';
 
-/** Returns one page of the `rows` that `indexes` selects. */
+/** Returns one page of the `rows` that `indexes`, an array or a Bitset, selects. */
 export function createPage(rows, indexes, page = 1) {
   const pageIndexes = indexes.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
   const items = pageIndexes.map((index) => rows[index]);

@@ -85,8 +85,7 @@ function appendBatch(rowsByTable, { table, rows }) {
  * Reads what serializeSnapshot wrote, in time slices. `chunks` is an iterable or async iterable of
  * strings, split anywhere. Rejects with a SnapshotFormatError unless the snapshot is complete.
  */
-export async function parseSnapshot(chunks) {
-  const slicer = createTimeSlicer();
+export async function parseSnapshot(chunks, { slicer = createTimeSlicer() } = {}) {
   const rowsByTable = Object.fromEntries(TABLES.map((table) => [table, []]));
   let header = null;
   let partialLine = '';

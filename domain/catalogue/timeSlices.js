@@ -1,27 +1,41 @@
 // Browsers and phones pause for 4 to 16 ms between tasks, so shorter slices waste much of the time.
 const DEFAULT_SLICE_DURATION_MS = 40;
 // Reading the clock costs more than a typical item does.
-const ITEMS_PER_CLOCK_READ = 32;
+const DEFAULT_ITEMS_PER_CLOCK_READ = 32;
 
-function visitBatch(items, start, callback) {
-  const end = Math.min(start + ITEMS_PER_CLOCK_READ, items.length);
-  for (let index = start; index < end; index += 1) callback(items[index], index);
+function waitForTimer() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Splits long work into tasks of about `sliceDurationMs`, so input and requests get a turn. */
-export function createTimeSlicer(sliceDurationMs = DEFAULT_SLICE_DURATION_MS) {
+export function createTimeSlicer({
+  sliceDurationMs = DEFAULT_SLICE_DURATION_MS,
+  waitForNextTask = waitForTimer,
+} = {}) {
   let deadline = performance.now() + sliceDurationMs;
 
   async function yieldIfDue() {
     if (performance.now() < deadline) return;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForNextTask();
     deadline = performance.now() + sliceDurationMs;
   }
 
-  /** For `items` that take microseconds each. After a slower step, await yieldIfDue. */
-  async function forEach(items, callback) {
-    for (let start = 0; start < items.length; start += ITEMS_PER_CLOCK_READ) {
-      visitBatch(items, start, callback);
+  /** Set `itemsPerClockRead` to 1 where a single one of `items` can take milliseconds. */
+  async function forEach(
+    items,
+    callback,
+    { itemsPerClockRead = DEFAULT_ITEMS_PER_CLOCK_READ } = {},
+  ) {
+    let index = 0;
+    function visitUntilDeadline() {
+      do {
+        const end = Math.min(index + itemsPerClockRead, items.length);
+        for (; index < end; index += 1) callback(items[index], index);
+      } while (index < items.length && performance.now() < deadline);
+    }
+
+    while (index < items.length) {
+      visitUntilDeadline();
       await yieldIfDue();
     }
   }

@@ -1,8 +1,8 @@
 import { appendValue } from '../multimap.js';
 import { convertToTerm, extractWords } from '../text/terms.js';
 import { createPage } from './pages.js';
-import { expandPrefix, matchSearch } from './search/matchSearch.js';
-import { intersectIndexes } from './search/sortedIndexes.js';
+import { intersectRowSets } from './rowSets/rowSets.js';
+import { expandPrefix, findAnyTerm, matchSearch } from './search/matchSearch.js';
 import { buildTermIndex } from './search/termIndex.js';
 
 const MAX_SUGGESTED_TOURNAMENTS = 3;
@@ -19,9 +19,11 @@ export async function buildTournamentIndex({ snapshot, motions }, slicer) {
   const getMotionIndexes = (id) => motionIndexesByTournamentId.get(id) ?? [];
 
   const tournamentsById = new Map();
+  const nameWordCounts = [];
   await slicer.forEach(snapshot.tournaments, ({ id, name, year, region, format, level }) => {
     const motionCount = getMotionIndexes(id).length;
     tournamentsById.set(id, { id, name, year, region, format, level, motionCount });
+    nameWordCounts.push(name.split(/[ -]/).length);
   });
   const tournaments = [...tournamentsById.values()];
   const allIndexes = [...tournaments.keys()];
@@ -30,28 +32,27 @@ export async function buildTournamentIndex({ snapshot, motions }, slicer) {
   /** Names are often shortened ("cam iv"), so every word also matches as a prefix. */
   function searchTournaments({ q = '', page } = {}) {
     if (q.trim() === '') return createPage(tournaments, allIndexes, page);
-    const lists = [...new Set(extractWords(q))].map((word) =>
-      nameIndex.findAnyTerm([convertToTerm(word), ...expandPrefix(word, [nameIndex])]),
+    const rowSets = [...new Set(extractWords(q))].map((word) =>
+      findAnyTerm([convertToTerm(word), ...expandPrefix(word, [nameIndex])], [nameIndex]),
     );
-    return createPage(tournaments, intersectIndexes(lists), page);
+    return createPage(tournaments, intersectRowSets(rowSets), page);
   }
 
   /** A search names tournaments when it matches no smaller a share of them than of the motions. */
   function suggestTournaments(search, motionMatch) {
-    const { indexes, highlight } = matchSearch(search, [nameIndex]);
-    const matchingMotionCount = motionMatch.indexes.length;
+    const { rowSet, highlight } = matchSearch(search, [nameIndex]);
+    const matchingMotionCount = motionMatch.rowSet.length;
     const isWholeWordMatch = matchingMotionCount > 0 && motionMatch.highlight.prefix === null;
     // "UN" finds motions as a whole word, so it is not the start of "UNSW".
     if (isWholeWordMatch && highlight.prefix !== null) return [];
-    if (indexes.length / tournaments.length < matchingMotionCount / motions.length) return [];
+    if (rowSet.length / tournaments.length < matchingMotionCount / motions.length) return [];
     // More than one would push the matching motions off a small screen.
     const maxCount = matchingMotionCount > 0 ? 1 : MAX_SUGGESTED_TOURNAMENTS;
-    return indexes
-      .map((index) => tournaments[index])
-      .map((tournament) => ({ tournament, wordCount: tournament.name.split(/[ -]/).length }))
-      .sort((left, right) => left.wordCount - right.wordCount)
+    return rowSet
+      .slice(0, rowSet.length)
+      .sort((left, right) => nameWordCounts[left] - nameWordCounts[right] || left - right)
       .slice(0, maxCount)
-      .map(({ tournament }) => tournament);
+      .map((index) => tournaments[index]);
   }
 
   function listRounds(id) {

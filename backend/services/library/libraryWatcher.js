@@ -1,11 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
+import { createTimeSlicer } from '../../../domain/catalogue/timeSlices.js';
 import { readLibraryVersion, readSnapshot } from '../../models/library/snapshot.js';
 import { clearMotionJsonCache } from './motionPageJson.js';
 
 const POLL_INTERVAL_MS = 100;
 const RETRY_INTERVAL_MS = 2000;
-const SLICE_DURATION_MS = 10;
+const SLICER_OPTIONS = { sliceDurationMs: 10, waitForNextTask: setImmediate };
 
 // util.isDeepStrictEqual is too slow to call for every motion of a rebuild.
 function areRowsEqual(row, otherRow) {
@@ -37,7 +39,7 @@ export async function startLibraryWatcher({ pool, logger }) {
     // Memory peaks during a rebuild, while two catalogues exist.
     clearMotionJsonCache();
     const snapshot = await readSnapshot(pool, reuseUnchangedRow);
-    catalogue = await buildCatalogue(snapshot, { sliceDurationMs: SLICE_DURATION_MS });
+    catalogue = await buildCatalogue(snapshot, { slicer: createTimeSlicer(SLICER_OPTIONS) });
     // The new catalogue already answers. Waiting keeps two builds from overlapping.
     await catalogue.waitUntilIndexed();
   }

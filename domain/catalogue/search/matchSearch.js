@@ -1,5 +1,5 @@
 import { convertToTerm } from '../../text/terms.js';
-import { intersectIndexes, mergeIndexes } from './sortedIndexes.js';
+import { convertIfDense, intersectRowSets, mergeRowSets } from '../rowSets/rowSets.js';
 
 function resolveLastWord({ phrases, lastWord }, termIndexes) {
   if (lastWord === null) return { phrases, prefix: null };
@@ -19,31 +19,39 @@ function createHighlight(phrases, prefix, prefixTerms) {
   return { phrases: [...phrases, ...respelledTerms.map((term) => [term])], prefix };
 }
 
-function filterByWordOrder(indexes, phrases, termIndexes) {
+/** Returns the set of the rows that hold any of `terms` in any of `termIndexes`. */
+export function findAnyTerm(terms, termIndexes) {
+  const rowSets = [];
+  for (const termIndex of termIndexes) {
+    for (const term of terms) rowSets.push(termIndex.findRowSet(term));
+  }
+  return mergeRowSets(rowSets, termIndexes[0].rowCount);
+}
+
+function filterByWordOrder(rowSet, phrases, termIndexes) {
   const phraseTexts = phrases.filter((terms) => terms.length > 1).map((terms) => terms.join(' '));
-  let remainingIndexes = indexes;
+  if (phraseTexts.length === 0) return rowSet;
+  let remainingRows = rowSet;
   for (const phraseText of new Set(phraseTexts)) {
-    remainingIndexes = remainingIndexes.filter((index) =>
+    remainingRows = remainingRows.filter((index) =>
       termIndexes.some((termIndex) => termIndex.hasPhrase(index, phraseText)),
     );
   }
-  return remainingIndexes;
+  return convertIfDense(remainingRows, termIndexes[0].rowCount);
 }
 
 /**
- * Returns the `indexes` of the rows that hold each part of a parsed `search` in at least one of
+ * Returns the `rowSet` of the rows that hold each part of a parsed `search` in at least one of
  * `termIndexes`, and the `highlight` that markMatches takes.
  */
 export function matchSearch(search, termIndexes) {
-  const findInAnyIndex = (terms) =>
-    mergeIndexes(termIndexes.map((termIndex) => termIndex.findAnyTerm(terms)));
   const { phrases, prefix } = resolveLastWord(search, termIndexes);
   const prefixTerms = prefix === null ? [] : expandPrefix(prefix, termIndexes);
 
-  const lists = [...new Set(phrases.flat())].map((term) => findInAnyIndex([term]));
-  if (prefix !== null) lists.push(findInAnyIndex(prefixTerms));
+  const rowSets = [...new Set(phrases.flat())].map((term) => findAnyTerm([term], termIndexes));
+  if (prefix !== null) rowSets.push(findAnyTerm(prefixTerms, termIndexes));
   return {
-    indexes: filterByWordOrder(intersectIndexes(lists), phrases, termIndexes),
+    rowSet: filterByWordOrder(intersectRowSets(rowSets), phrases, termIndexes),
     highlight: createHighlight(phrases, prefix, prefixTerms),
   };
 }

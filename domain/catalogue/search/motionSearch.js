@@ -1,21 +1,21 @@
 import { PAGE_SIZE } from '../limits.js';
 import { createPage } from '../pages.js';
+import { subtractRowSet } from '../rowSets/rowSets.js';
 import { matchSearch } from './matchSearch.js';
 import { parseSearch } from './parseSearch.js';
-import { createRandomOrder } from './randomOrder.js';
-import { subtractIndexes } from './sortedIndexes.js';
 import { findCorrectedSearch, findRelatedForms } from './suggestions.js';
 
 /** Returns the catalogue's methods that take a motion query. */
 export function createMotionSearch({
   motions,
+  allRows,
   textIndex,
   infoslideIndexPromise,
   facetIndex,
   tournamentIndex,
+  randomOrder,
 }) {
-  const unrestrictedMatch = { indexes: motions.map((motion, index) => index), highlight: null };
-  const randomOrder = createRandomOrder(motions);
+  const unrestrictedMatch = { rowSet: allRows, highlight: null };
 
   /** Returns a function from a `q` to its match, before filters. */
   async function createMatcher(searchIn) {
@@ -25,30 +25,30 @@ export function createMotionSearch({
       if (!search) return unrestrictedMatch;
       const textMatch = matchSearch(search, [textIndex]);
       if (!infoslideIndex) return textMatch;
-      const { indexes, highlight } = matchSearch(search, [textIndex, infoslideIndex]);
-      return { indexes: subtractIndexes(indexes, textMatch.indexes), highlight };
+      const { rowSet, highlight } = matchSearch(search, [textIndex, infoslideIndex]);
+      return { rowSet: subtractRowSet(rowSet, textMatch.rowSet), highlight };
     };
   }
 
   async function findMotions(query) {
     const matchText = await createMatcher(query.searchIn);
-    const { indexes, highlight } = matchText(query.q);
-    return { indexes: facetIndex.applyFilters(indexes, query), highlight };
+    const { rowSet, highlight } = matchText(query.q);
+    return { rowSet: facetIndex.applyFilters(rowSet, query), highlight };
   }
 
   async function searchMotions(query = {}) {
-    const { indexes, highlight } = await findMotions(query);
-    return { ...createPage(motions, indexes, query.page), highlight };
+    const { rowSet, highlight } = await findMotions(query);
+    return { ...createPage(motions, rowSet, query.page), highlight };
   }
 
   async function sampleMotions(query = {}) {
     const { page = 1, seed = randomOrder.createFeedSeed() } = query;
-    const { indexes, highlight } = await findMotions(query);
-    const feedIndexes = randomOrder.excludeLaterMotions(indexes, seed);
-    const leadingIndexes = randomOrder.selectFirst(feedIndexes, page * PAGE_SIZE, seed);
+    const { rowSet, highlight } = await findMotions(query);
+    const feedRows = randomOrder.excludeLaterMotions(rowSet, seed);
+    const leadingIndexes = randomOrder.selectFirst(feedRows, page * PAGE_SIZE, seed);
     return {
       ...createPage(motions, leadingIndexes, page),
-      total: feedIndexes.length,
+      total: feedRows.length,
       highlight,
       seed: String(seed),
     };
@@ -56,7 +56,7 @@ export function createMotionSearch({
 
   async function countFacets(query = {}) {
     const matchText = await createMatcher(query.searchIn);
-    return facetIndex.countValues(matchText(query.q).indexes, query);
+    return facetIndex.countValues(matchText(query.q).rowSet, query);
   }
 
   async function suggestSearches(query = {}) {
@@ -64,13 +64,13 @@ export function createMotionSearch({
     if (!search) return { relatedForms: [], infoslideCount: 0, didYouMean: null, tournaments: [] };
 
     const matchText = await createMatcher(query.searchIn);
-    const countResults = (q) => facetIndex.applyFilters(matchText(q).indexes, query).length;
+    const countResults = (q) => facetIndex.applyFilters(matchText(q).rowSet, query).length;
     const infoslideMatch = await findMotions({ ...query, searchIn: 'infoslides' });
     const textMatch = matchSearch(search, [textIndex]);
     const context = { textIndex, countResults, prefix: textMatch.highlight.prefix };
     return {
       relatedForms: findRelatedForms(query.q, context),
-      infoslideCount: infoslideMatch.indexes.length,
+      infoslideCount: infoslideMatch.rowSet.length,
       didYouMean: countResults(query.q) === 0 ? findCorrectedSearch(query.q, context) : null,
       tournaments: tournamentIndex.suggestTournaments(search, textMatch),
     };

@@ -1,10 +1,11 @@
 import { Index } from 'flexsearch';
 import { extractWords } from '../../text/terms.js';
-import { mergeIndexes } from './sortedIndexes.js';
+import { convertIfDense } from '../rowSets/rowSets.js';
 import { createVocabulary } from './vocabulary.js';
 
-// Tokenizing a whole batch first is measurably faster than alternating with FlexSearch.
-const ROWS_PER_BATCH = 200;
+// Tokenizing a whole batch first is measurably faster than alternating with FlexSearch. A batch
+// does not yield, and a larger one of infoslides would block a phone's screen.
+const ROWS_PER_BATCH = 32;
 
 /** FlexSearch's encoder. `content` is a row's terms, or the one term that is looked up. */
 function listTerms(content) {
@@ -13,8 +14,15 @@ function listTerms(content) {
 
 /** `termTexts` holds each row's joined terms, and `findTerm` returns ascending row indexes. */
 export function createTermIndex({ termTexts, vocabulary, findTerm }) {
-  function findAnyTerm(terms) {
-    return mergeIndexes(terms.map(findTerm));
+  const rowCount = termTexts.length;
+  const bitsetsByTerm = new Map();
+
+  /** Returns the rows that hold `term`: a Bitset for a common term, and otherwise an array. */
+  function findRowSet(term) {
+    if (bitsetsByTerm.has(term)) return bitsetsByTerm.get(term);
+    const rowSet = convertIfDense(findTerm(term), rowCount);
+    if (!Array.isArray(rowSet)) bitsetsByTerm.set(term, rowSet);
+    return rowSet;
   }
 
   /** `phraseText` is terms joined by spaces. */
@@ -22,7 +30,7 @@ export function createTermIndex({ termTexts, vocabulary, findTerm }) {
     return ` ${termTexts[rowIndex]} `.includes(` ${phraseText} `);
   }
 
-  return { termTexts, vocabulary, findTerm, findAnyTerm, hasPhrase };
+  return { rowCount, termTexts, vocabulary, findTerm, findRowSet, hasPhrase };
 }
 
 /** Indexes `getText(row)` for each of `rows`. */

@@ -5,18 +5,20 @@ import { createVocabulary } from './vocabulary.js';
 const PART_LENGTH = 500_000;
 
 async function serializeInParts(key, values, slicer) {
-  const batches = [[]];
+  const parts = [];
+  let batch = [];
   let batchLength = 0;
-  await slicer.forEach(values, (value) => {
-    if (batchLength > PART_LENGTH) {
-      batches.push([]);
-      batchLength = 0;
-    }
+  function serializeValue(value, index) {
     const json = JSON.stringify(value);
-    batches.at(-1).push(json);
+    batch.push(json);
     batchLength += json.length;
-  });
-  return batches.map((batch) => ({ key, json: `[${batch.join()}]` }));
+    if (batchLength < PART_LENGTH && index < values.length - 1) return;
+    parts.push({ key, json: `[${batch.join()}]` });
+    batch = [];
+    batchLength = 0;
+  }
+  await slicer.forEach(values, serializeValue, { itemsPerClockRead: 1 });
+  return parts;
 }
 
 /** Resolves to a term index as [{ key, json }], which importTermIndex reads without tokenizing. */
@@ -31,6 +33,7 @@ export async function exportTermIndex({ termTexts, vocabulary, findTerm }, slice
   ];
 }
 
+/** `parts` is an iterable or async iterable of what exportTermIndex gave, in the same order. */
 export async function importTermIndex(parts, slicer) {
   const termTexts = [];
   const vocabulary = createVocabulary();
@@ -40,7 +43,9 @@ export async function importTermIndex(parts, slicer) {
     words: vocabulary.addEntry,
     postings: ([term, rowIndexes]) => rowIndexesByTerm.set(term, rowIndexes),
   };
-  for (const { key, json } of parts) await slicer.forEach(JSON.parse(json), readersByKey[key]);
+  for await (const { key, json } of parts) {
+    await slicer.forEach(JSON.parse(json), readersByKey[key]);
+  }
 
   const findTerm = (term) => rowIndexesByTerm.get(term) ?? [];
   return createTermIndex({ termTexts, vocabulary, findTerm });

@@ -39,10 +39,12 @@ function findListedTexts(textKey, similarityIndex) {
 export function checkDraft(text, similarityIndex) {
   const draftKey = createTextKey(text).replace(LABEL, '');
   const matches = findListedTexts(draftKey, similarityIndex)
+    .map((nearText) => ({ ...nearText, verdict: getVerdict(draftKey, nearText) }))
+    .sort(compareByVerdict)
+    .slice(0, MAX_MATCHES)
     .flatMap((nearText) => {
-      const verdict = getVerdict(draftKey, nearText);
       const motions = similarityIndex.findMotionsByTextKey(nearText.textKey).slice(0, MAX_MATCHES);
-      return motions.map((motion, occurrence) => ({ ...nearText, verdict, motion, occurrence }));
+      return motions.map((motion, occurrence) => ({ ...nearText, motion, occurrence }));
     })
     // Within a verdict, each wording is listed once before any is listed twice.
     .sort((left, right) => compareByVerdict(left, right) || left.occurrence - right.occurrence)

@@ -1,10 +1,15 @@
 import { appendValue } from '../../multimap.js';
 import { createTextKey } from '../../text/terms.js';
+import { intersectRowSets } from '../rowSets/rowSets.js';
+import { buildCandidateSearch } from './candidateSearch.js';
 import { convertToConcept, isFramingTerm } from './concepts.js';
 
-const CANDIDATE_COUNT = 40;
 const CONTENT_TERM_SCALE = 100;
 const FRAMING_TERM_SCALE = 30;
+
+function listDistinctTerms(textKey) {
+  return [...new Set(textKey.split(' '))];
+}
 
 function sumWeights(features) {
   return features.reduce((sum, { weight }) => sum + weight, 0);
@@ -23,21 +28,6 @@ function measureSimilarity(features, otherFeatures) {
   );
 }
 
-/** Returns those of `indexes` that score highest on shared terms alone, without concepts. */
-function selectCandidates(indexes, sharedWeights, totalWeights) {
-  const candidates = [];
-  let minScore = 0;
-  for (const index of indexes) {
-    const score = (sharedWeights[index] * sharedWeights[index]) / totalWeights[index];
-    if (score > minScore) {
-      const position = candidates.findLastIndex((candidate) => candidate.score >= score) + 1;
-      candidates.splice(position, 0, { index, score });
-      if (candidates.length > CANDIDATE_COUNT) minScore = candidates.pop().score;
-    }
-  }
-  return candidates.map(({ index }) => index);
-}
-
 export async function buildSimilarityIndex({ motions, textIndex }, slicer) {
   /** Inverse document frequency, as an integer because Math.log's last digit differs by engine. */
   function computeWeight(term) {
@@ -46,30 +36,23 @@ export async function buildSimilarityIndex({ motions, textIndex }, slicer) {
     return Math.round(scale * Math.log(1 + motions.length / matchCount));
   }
 
-  function addTermWeight(weightsByMotion, term) {
-    const weight = computeWeight(term);
-    for (const index of textIndex.findTerm(term)) weightsByMotion[index] += weight;
+  const findCandidates = await buildCandidateSearch({ textIndex, computeWeight }, slicer);
+
+  // A text's key is its joined terms, so the text index finds every text that has a term.
+  const termlessIndexesByKey = new Map();
+  await slicer.forEach(textIndex.termTexts, (termText, index) => {
+    if (!termText) appendValue(termlessIndexesByKey, createTextKey(motions[index].text), index);
+  });
+
+  function findIndexesByTerms(termText) {
+    const rowSet = intersectRowSets(listDistinctTerms(termText).map(textIndex.findRowSet));
+    return rowSet.filter((index) => textIndex.termTexts[index] === termText);
   }
-
-  const totalWeights = new Int32Array(motions.length);
-  const weightedTerms = new Set();
-  await slicer.forEach(textIndex.vocabulary.listEntries(), ({ term }) => {
-    if (!weightedTerms.has(term)) addTermWeight(totalWeights, term);
-    weightedTerms.add(term);
-  });
-
-  const indexesByTextKey = new Map();
-  const distinctTextIndexes = [];
-  await slicer.forEach(motions, ({ text }, index) => {
-    // A text's key is its joined terms unless it has none, so it need not be extracted again.
-    const textKey = textIndex.termTexts[index] || createTextKey(text);
-    if (!indexesByTextKey.has(textKey)) distinctTextIndexes.push(index);
-    appendValue(indexesByTextKey, textKey, index);
-  });
 
   /** Returns the motions whose text has `textKey`, newest first. */
   function findMotionsByTextKey(textKey) {
-    return (indexesByTextKey.get(textKey) ?? []).map((index) => motions[index]);
+    const indexes = termlessIndexesByKey.get(textKey) ?? findIndexesByTerms(textKey);
+    return indexes.map((index) => motions[index]);
   }
 
   // Only the library's own terms are kept, which bounds the cache and keeps drafts out of it.
@@ -82,15 +65,13 @@ export async function buildSimilarityIndex({ motions, textIndex }, slicer) {
   }
 
   function listFeatures(textKey) {
-    return [...new Set(textKey.split(' '))].map(getFeature);
+    return listDistinctTerms(textKey).map(getFeature);
   }
 
   /** Returns the library's distinct texts nearest to `textKey`, as [{ textKey, similarity }]. */
   function findNearestTexts(textKey) {
     const features = listFeatures(textKey);
-    const sharedWeights = new Int32Array(motions.length);
-    for (const { term } of features) addTermWeight(sharedWeights, term);
-    return selectCandidates(distinctTextIndexes, sharedWeights, totalWeights)
+    return findCandidates(features)
       .map((index) => textIndex.termTexts[index])
       .map((nearKey) => ({
         textKey: nearKey,

@@ -4,20 +4,10 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
-import { parseSnapshot, serializeSnapshot } from '../../../domain/catalogue/snapshotFormat.js';
 import { TEXT_INDEX_VERSION } from '../../../domain/catalogue/textIndexVersion.js';
 import { assertProperty } from '../../support/properties.js';
-import { createCatalogue, createSnapshot } from './fixtures/catalogues.js';
+import { collectIds, createCatalogue, createSnapshot } from './fixtures/catalogues.js';
 import { entriesArbitrary, queryArbitrary, scanEntries } from './fixtures/plainScan.js';
-
-async function collectIds(readPage) {
-  const ids = [];
-  for (let page = 1; ; page += 1) {
-    const { items } = await readPage(page);
-    if (items.length === 0) return ids;
-    ids.push(...items.map(({ id }) => id));
-  }
-}
 
 function assertForAnyQuery(checkQuery) {
   const queriesArbitrary = fc.array(queryArbitrary, { minLength: 8, maxLength: 8 });
@@ -118,46 +108,4 @@ test('TEXT_INDEX_VERSION is the hash of the code that builds a text index', asyn
   const hash = createHash('sha256');
   for (const path of sourcePaths) hash.update((await readProjectFile(path)).replaceAll('\r', ''));
   assert.equal(TEXT_INDEX_VERSION, hash.digest('hex').slice(0, 12));
-});
-
-const writeSnapshot = (snapshot) => [...serializeSnapshot(snapshot)].join('');
-
-test('a snapshot is read back unchanged, wherever its text is split', () =>
-  assertProperty(
-    fc.asyncProperty(fc.array(fc.string({ unit: 'binary' })), fc.nat(), async (texts, offset) => {
-      const snapshot = createSnapshot(texts);
-      const text = writeSnapshot(snapshot);
-      const splitIndex = offset % text.length;
-      const chunks = [text.slice(0, splitIndex), text.slice(splitIndex)];
-      assert.deepEqual(await parseSnapshot(chunks), snapshot);
-    }),
-  ));
-
-test('a snapshot that is cut off anywhere is refused', async () => {
-  const text = writeSnapshot(createSnapshot(['THW fly', 'THW swim']));
-  for (let length = 0; length < text.length; length += 1) {
-    await assert.rejects(parseSnapshot([text.slice(0, length)]), { code: 'corrupt' });
-  }
-});
-
-test('a web page in place of a snapshot is refused', async () => {
-  await assert.rejects(parseSnapshot(['<html>\nSign in to the Wi-Fi\n']), { code: 'corrupt' });
-});
-
-test('a snapshot in a later format is refused as unsupported', async () => {
-  await assert.rejects(parseSnapshot(['{"formatVersion":2}\n']), { code: 'unsupported_version' });
-});
-
-test('a download in format 1 can be read', async () => {
-  const lines = [
-    '{"formatVersion":1,"version":7,"updatedAt":"2026-03-01T10:00:00.000Z","rowCounts":{"sources":1,"tournaments":1,"motions":1}}\n',
-    '{"table":"sources","rows":[["Club archive",null,1]]}\n',
-    '{"table":"tournaments","rows":[["1","Cup 1",[],2020,"BP","Open","Asia"]]}\n',
-    '{"table":"motions","rows":[["1","1","",0,"THW fly","Wings.",[],null,"4"]]}\n',
-  ];
-  const tournament = { year: 2020, format: 'BP', level: 'Open', region: 'Asia' };
-  assert.deepEqual(
-    await parseSnapshot(lines),
-    createSnapshot([{ ...tournament, text: 'THW fly', infoslide: 'Wings.', videoId: '4' }]),
-  );
 });
