@@ -38,11 +38,7 @@ function VideoCard({ video, isSelected, onPress }) {
           )}
         </View>
       </View>
-      {Boolean(video.motionText) && (
-        <Typography color="secondary" numberOfLines={3}>
-          {video.motionText}
-        </Typography>
-      )}
+      {Boolean(video.motionText) && <Typography color="secondary">{video.motionText}</Typography>}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../domain/display.js';
 import { formatMotionOrigin } from '../../domain/motionText.js';
@@ -6,6 +7,7 @@ import { useVideo } from '../../hooks/videos/useVideos';
 import { ScrollContent } from '../layout';
 import { QueryContent, RefreshFailureBanner, Typography } from '../ui';
 import OpenSourceButton from './OpenSourceButton';
+import PlaybackFailure from './PlaybackFailure';
 import VideoMotion from './VideoMotion';
 import VideoPlayer from './VideoPlayer';
 
@@ -19,22 +21,33 @@ function VideoHeading({ video }) {
       <Typography variant="caption" color="faint">
         {joinDetails([formatMotionOrigin(video), duration])}
       </Typography>
-      {/* Always offered, because an embedded player does not report its failures. */}
-      <OpenSourceButton streamUrl={video.streamUrl} variant="plain" style={styles.sourceButton} />
     </View>
   );
 }
 
-export default function VideoDetail({ videoId }) {
+function VideoDetail({ videoId }) {
   const query = useVideo(videoId);
+  const [hasFailed, setHasFailed] = useState(false);
   return (
     <ScrollContent>
       <QueryContent query={query} skeletonCardCount={2}>
         {(video) => (
           <>
-            <VideoPlayer video={video} />
+            {hasFailed ? (
+              <PlaybackFailure streamUrl={video.streamUrl} onRetry={() => setHasFailed(false)} />
+            ) : (
+              <VideoPlayer video={video} onError={() => setHasFailed(true)} />
+            )}
             <RefreshFailureBanner query={query} />
             <VideoHeading video={video} />
+            {/* Offered without a failure too, because an embedded player reports none. */}
+            {!hasFailed && (
+              <OpenSourceButton
+                streamUrl={video.streamUrl}
+                variant="plain"
+                style={styles.sourceButton}
+              />
+            )}
             <VideoMotion video={video} />
           </>
         )}
@@ -43,7 +56,9 @@ export default function VideoDetail({ videoId }) {
   );
 }
 
+export default memo(VideoDetail);
+
 const styles = StyleSheet.create({
   heading: { gap: 4 },
-  sourceButton: { alignSelf: 'flex-start', marginLeft: -8, marginBottom: -8 },
+  sourceButton: { alignSelf: 'flex-start', margin: -8 },
 });

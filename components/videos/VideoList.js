@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../domain/display.js';
-import useSearchText from '../../hooks/useSearchText';
-import { useVideoSearch } from '../../hooks/videos/useVideos';
 import { PagedList, SearchBar } from '../layout';
 import { EmptyState, RefreshFailureBanner, Typography } from '../ui';
 import VideoCard from './VideoCard';
@@ -22,9 +20,9 @@ function NoVideos({ isSearch, onClearSearch }) {
   return <EmptyState icon="videocam-outline" {...content} />;
 }
 
-export default function VideoList({ selectedId, onSelect }) {
-  const { text, setText, searchText } = useSearchText();
-  const query = useVideoSearch(searchText);
+/** `search` is the result of useSearchText, and `query` holds the videos that match it. */
+export default function VideoList({ search, query, selectedId, onSelect }) {
+  const { text, setText, searchText } = search;
   const header = query.total > 0 && (
     <>
       <RefreshFailureBanner query={query} />

@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { parseVideoAddress } from '../../domain/videos/videoAddress.js';
 import { RADII } from '../../styles/metrics';
-import { Button, ButtonRow, Card, Icon, Typography } from '../ui';
-import OpenSourceButton from './OpenSourceButton';
 import VideoSurface from './VideoSurface';
 
 // YouTube requires a player of at least 200 by 200.
@@ -12,30 +10,11 @@ const MIN_HEIGHT = 200;
 const ASPECT_RATIO = 16 / 9;
 const MAX_WINDOW_FRACTION = 0.75;
 
-function PlaybackFailure({ streamUrl, onRetry }) {
-  return (
-    <Card role="alert" variant="hero">
-      <Icon name="videocam-off-outline" size={30} color="gold" />
-      <Typography variant="heading">This video won&apos;t play here</Typography>
-      <Typography color="secondary">
-        You may be offline, or it may have moved or need another player.
-      </Typography>
-      <ButtonRow>
-        <OpenSourceButton streamUrl={streamUrl} variant="secondary" />
-        <Button isCompact variant="outline" icon="refresh" label="Retry" onPress={onRetry} />
-      </ButtonRow>
-    </Card>
-  );
-}
-
-export default function VideoPlayer({ video: { streamUrl, title } }) {
+export default function VideoPlayer({ video: { streamUrl, title }, onError }) {
   // A screen stays mounted under the next one, so only unmounting the surface stops the sound.
   const isFocused = useIsFocused();
   const windowSize = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed)
-    return <PlaybackFailure streamUrl={streamUrl} onRetry={() => setHasFailed(false)} />;
 
   const fittedHeight = Math.min(width / ASPECT_RATIO, windowSize.height * MAX_WINDOW_FRACTION);
   return (
@@ -44,11 +23,7 @@ export default function VideoPlayer({ video: { streamUrl, title } }) {
       style={[styles.frame, { height: Math.max(fittedHeight, MIN_HEIGHT) }]}
     >
       {isFocused && (
-        <VideoSurface
-          address={parseVideoAddress(streamUrl)}
-          title={title}
-          onError={() => setHasFailed(true)}
-        />
+        <VideoSurface address={parseVideoAddress(streamUrl)} title={title} onError={onError} />
       )}
     </View>
   );

@@ -4,9 +4,13 @@ import { EmptyState, IconButton } from '../../components/ui';
 import VideoDetail from '../../components/videos/VideoDetail';
 import VideoList from '../../components/videos/VideoList';
 import useIsTablet from '../../hooks/useIsTablet';
+import useSearchText from '../../hooks/useSearchText';
+import { useVideoSearch } from '../../hooks/videos/useVideos';
 
 export default function VideosScreen({ navigation, route }) {
   const isTablet = useIsTablet();
+  const search = useSearchText();
+  const query = useVideoSearch(search.searchText);
   // Nothing is selected at first, because a player contacts the video's host.
   const selectedId = route.params?.selectedId;
 
@@ -18,9 +22,7 @@ export default function VideosScreen({ navigation, route }) {
     [isTablet, navigation],
   );
 
-  const detail = selectedId ? (
-    <VideoDetail key={selectedId} videoId={selectedId} />
-  ) : (
+  const selectionPrompt = query.total > 0 && (
     <ScrollContent>
       <EmptyState
         icon="play-outline"
@@ -41,8 +43,17 @@ export default function VideosScreen({ navigation, route }) {
       {/* A video goes on playing when a rotation leaves room for only one pane. */}
       <SplitView
         keepsDetail={Boolean(selectedId)}
-        list={<VideoList selectedId={isTablet ? selectedId : undefined} onSelect={selectVideo} />}
-        detail={detail}
+        list={
+          <VideoList
+            search={search}
+            query={query}
+            selectedId={isTablet ? selectedId : undefined}
+            onSelect={selectVideo}
+          />
+        }
+        detail={
+          selectedId ? <VideoDetail key={selectedId} videoId={selectedId} /> : selectionPrompt
+        }
       />
     </Page>
   );

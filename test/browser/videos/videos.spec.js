@@ -9,7 +9,10 @@ async function findVideo(backend, q) {
 
 async function playVideo(page) {
   const element = await page.locator('video').elementHandle();
-  await element.evaluate((video) => video.play());
+  await element.evaluate((video) => {
+    video.loop = true;
+    return video.play();
+  });
   await expect.poll(() => element.evaluate((video) => video.currentTime)).toBeGreaterThan(0);
   return element;
 }

@@ -1,23 +1,19 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import WebVideoSurface from '../../../components/videos/VideoSurface.web';
 import { PLAYBACK_ERROR_MESSAGE } from '../../../domain/videos/playerPage.js';
 import { parseVideoAddress } from '../../../domain/videos/videoAddress.js';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
+import { resizeWindow, restoreWindow } from '../support/window';
 
 const [MOTION] = FIXED_MOTIONS;
 const FILE_URL = 'https://media.example/round.mp4';
 const YOUTUBE_URL = 'https://youtu.be/aB3_dE6-gH9';
 const EMBED_URL = 'https://www.youtube-nocookie.com/embed/aB3_dE6-gH9';
 const VIDEO = { ...MOTION, id: '7', title: 'Top room', streamUrl: FILE_URL, motionId: MOTION.id };
-const PHONE_WINDOW = Dimensions.get('window');
 
-afterEach(() => resizeWindow(PHONE_WINDOW.width));
-
-function resizeWindow(width) {
-  act(() => Dimensions.set({ window: { ...PHONE_WINDOW, width } }));
-}
+afterEach(restoreWindow);
 
 /** Opens the player from its motion, and returns the WebView. */
 async function openPlayer(streamUrl) {
@@ -61,11 +57,19 @@ test('a second tap on Watch this round opens no second player', async () => {
 });
 
 test('a video beside the list stays mounted when the window narrows to one pane', async () => {
-  resizeWindow(900);
+  resizeWindow({ width: 900 });
   await renderApp({ path: 'videos?selectedId=7', routes: { 'GET /videos/7': () => VIDEO } });
   const webView = await screen.findByTestId('video-surface');
-  resizeWindow(400);
+  resizeWindow({ width: 400 });
   expect(webView).toBeOnTheScreen();
+});
+
+test('a tablet does not prompt for a choice among no videos', async () => {
+  resizeWindow({ width: 900, height: 1200 });
+  const routes = { 'GET /videos': () => ({ items: [], total: 0, page: 1, size: 30 }) };
+  await renderApp({ path: 'videos', routes });
+  await screen.findByText('No recorded rounds yet');
+  expect(screen.queryByText('Choose a round')).toBeNull();
 });
 
 test('All videos leaves a video that fills the only pane', async () => {
@@ -80,7 +84,7 @@ test('a file that fails to play offers its source', async () => {
   const webView = await openPlayer(FILE_URL);
   fireEvent(webView, 'message', { nativeEvent: { data: PLAYBACK_ERROR_MESSAGE } });
   await screen.findByText("This video won't play here");
-  fireEvent.press(screen.getAllByLabelText('Open the source')[0]);
+  fireEvent.press(screen.getByLabelText('Open the source'));
   expect(Linking.openURL).toHaveBeenCalledWith(FILE_URL);
 });
 
