@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../domain/timer/durations.js';
 import { getElapsedSeconds } from '../../domain/timer/round.js';
+import usePracticeSettings from '../../hooks/practice/usePracticeSettings';
 import { useRoundValue } from '../../hooks/practice/useRound';
 import { Typography } from '../ui';
 
@@ -23,7 +24,8 @@ function describeTime(seconds, countsUp) {
 }
 
 /** The ticking time of `slot`, at `maxFontSize` or as large as fits `maxWidth`. */
-export default function ClockDigits({ slot, countsUp, maxFontSize, maxWidth = Infinity }) {
+export default function ClockDigits({ slot, maxFontSize, maxWidth = Infinity }) {
+  const { countsUp } = usePracticeSettings().settings;
   const elapsedSeconds = useRoundValue(getElapsedSeconds);
   const shownSeconds = countsUp ? elapsedSeconds : slot.seconds - elapsedSeconds;
   const text = formatDuration(shownSeconds);

@@ -3,11 +3,22 @@ import Infoslide from '../motions/Infoslide';
 import { Card, Typography } from '../ui';
 
 /** A round's motion in full, with its infoslide, followed by any `children`. */
-export default function PracticeMotionCard({ motion, isHero, showsInfoslide, children }) {
+export default function PracticeMotionCard({
+  motion,
+  isHero,
+  showsInfoslide,
+  textProps,
+  children,
+}) {
   const origin = formatMotionOrigin(motion);
   return (
     <Card variant={isHero ? 'hero' : 'list'}>
-      <Typography selectable testID="practice-motion" variant={isHero ? 'title' : 'cardTitle'}>
+      <Typography
+        selectable
+        testID="practice-motion"
+        variant={isHero ? 'title' : 'cardTitle'}
+        {...textProps}
+      >
         {motion.text}
       </Typography>
       {Boolean(origin) && (

@@ -1,27 +1,22 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { getCurrentPeriod, getCurrentSlot } from '../../domain/timer/round.js';
-import usePracticeSettings from '../../hooks/practice/usePracticeSettings';
-import { useRoundValue } from '../../hooks/practice/useRound';
-import useVisibleCue from '../../hooks/practice/useVisibleCue';
+import { getCurrentSlot } from '../../domain/timer/round.js';
+import useClockStatus from '../../hooks/practice/useClockStatus';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { CONTENT_COLUMN } from '../../styles/metrics';
 import { TONES } from '../../styles/tones';
 import { Icon, Touchable, Typography } from '../ui';
 import ClockDigits from './ClockDigits';
-import { getClockStatus } from './clockStatus';
 import CueFlash from './CueFlash';
+import { MAX_PINNED_FONT_SCALE } from './pinnedText';
 
-// The bar is pinned to every screen, so its text grows less than the content above it.
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
 
 /** The clock, status and cues of `round` in one line. `onPress` should reveal the full timer. */
 export default function RoundBar({ round, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { countsUp } = usePracticeSettings().settings;
-  const cue = useVisibleCue(round);
-  const status = getClockStatus(round, useRoundValue(getCurrentPeriod), cue);
+  const status = useClockStatus(round);
   const { foreground, background } = TONES[status.tone];
   const slot = getCurrentSlot(round);
   return (
@@ -30,7 +25,7 @@ export default function RoundBar({ round, onPress }) {
       onPress={onPress}
       style={[styles.bar, { backgroundColor: colors[background] }]}
     >
-      {cue && <CueFlash cue={cue} color={colors[foreground]} borderWidth={6} />}
+      {status.cue && <CueFlash cue={status.cue} color={colors[foreground]} borderWidth={6} />}
       <View style={styles.content}>
         <Icon name={status.icon} color={foreground} />
         <View style={styles.text}>
@@ -41,8 +36,7 @@ export default function RoundBar({ round, onPress }) {
             {status.label}
           </Typography>
         </View>
-        <ClockDigits slot={slot} countsUp={countsUp} maxFontSize={24} />
-        <Icon name="chevron-forward" size={18} />
+        <ClockDigits slot={slot} maxFontSize={24} />
       </View>
     </Touchable>
   );
@@ -54,7 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     ...CONTENT_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 10,
     paddingVertical: 7,
   },
   text: { flex: 1 },

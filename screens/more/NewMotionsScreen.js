@@ -13,7 +13,7 @@ export default function NewMotionsScreen({ navigation, route }) {
   const query = useNewMotions(route.params);
   const openMotion = useOpenMotion();
   const [pressedMotion, setPressedMotion] = useState(null);
-  const selected = pressedMotion ?? query.items[0];
+  const selectedMotion = pressedMotion ?? query.items[0];
 
   const header = query.total > 0 && (
     <Typography variant="chip" color="secondary">
@@ -33,7 +33,7 @@ export default function NewMotionsScreen({ navigation, route }) {
   const renderMotion = ({ item }) => (
     <MotionCard
       motion={item}
-      isSelected={isTablet && item.id === selected.id}
+      isSelected={isTablet && item.id === selectedMotion.id}
       onPress={isTablet ? setPressedMotion : openMotion}
     />
   );
@@ -50,7 +50,13 @@ export default function NewMotionsScreen({ navigation, route }) {
           />
         }
         detail={
-          selected && <MotionDetail key={selected.id} motionId={selected.id} preview={selected} />
+          selectedMotion && (
+            <MotionDetail
+              key={selectedMotion.id}
+              motionId={selectedMotion.id}
+              preview={selectedMotion}
+            />
+          )
         }
       />
     </Page>

@@ -1,6 +1,7 @@
 import { Columns, Page, ScrollContent } from '../../components/layout';
 import SlotResults from '../../components/practice/summary/SlotResults';
 import SummaryActions from '../../components/practice/summary/SummaryActions';
+import SummaryMotion from '../../components/practice/summary/SummaryMotion';
 import SummaryOverview from '../../components/practice/summary/SummaryOverview';
 import { Banner, Button, EmptyState, QueryContent } from '../../components/ui';
 import { useRoundStore } from '../../context/PracticeContext';
@@ -9,9 +10,11 @@ import useOpenSetup from '../../hooks/practice/setup/useOpenSetup';
 import { useRoundSummary } from '../../hooks/practice/usePastRounds';
 import { useRoundValue } from '../../hooks/practice/useRound';
 import useGoBack from '../../hooks/useGoBack';
+import useIsTablet from '../../hooks/useIsTablet';
 
 export default function PracticeSummaryScreen({ navigation, route }) {
   const { roundId } = route.params;
+  const isTablet = useIsTablet();
   const query = useRoundSummary(roundId);
   const { dispatchAction } = useRoundStore();
   const canUndo = useRoundValue(
@@ -46,11 +49,13 @@ export default function PracticeSummaryScreen({ navigation, route }) {
               />
             )}
             <SummaryOverview summary={summary} />
+            {isTablet && <SummaryMotion summary={summary} />}
           </>
         }
         end={
           <>
             <SlotResults summary={summary} />
+            {!isTablet && <SummaryMotion summary={summary} />}
             <SummaryActions summary={summary} onDeleted={goBack} />
           </>
         }

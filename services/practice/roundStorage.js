@@ -10,7 +10,7 @@ export const CURRENT_ROUND_KEY = 'practice:currentRound';
 const PAST_ROUND_KEY_PREFIX = 'practice:pastRound:';
 
 /** Returns an id that is unique on this device and sorts by creation time. */
-export function createLocalId() {
+export function createRoundId() {
   return `${Date.now()}-${Math.random().toString(36).slice(2, 6)}`;
 }
 

@@ -5,7 +5,7 @@ import { createRoundClock } from '../../domain/timer/roundClock.js';
 import { createRoundSummary, hasUsedTime } from '../../domain/timer/summary.js';
 import { advanceRound, getNextTickDelayMs } from '../../domain/timer/timeline.js';
 import {
-  createLocalId,
+  createRoundId,
   readCurrentRound,
   removePastRound,
   writeCurrentRound,
@@ -103,7 +103,7 @@ export function createRoundStore({ onPastRoundsChange, onWriteError }) {
   function startRound(setup) {
     if (isRoundActive(snapshot.round)) dispatchAction('finish');
     const now = clock.readTime();
-    const identity = { id: createLocalId(), startedAt: new Date().toISOString() };
+    const identity = { id: createRoundId(), startedAt: new Date().toISOString() };
     publishRound(createRound({ ...setup, ...identity }, now), now);
   }
 

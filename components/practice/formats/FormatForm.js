@@ -6,7 +6,7 @@ import { useShowSnackbar } from '../../../context/SnackbarContext';
 import { formatSchema } from '../../../domain/schemas/practice.js';
 import { BLANK_FORMAT, listAssignableSides } from '../../../domain/timer/formats/formatList.js';
 import useFormats from '../../../hooks/practice/useFormats';
-import { createLocalId } from '../../../services/practice/roundStorage';
+import { createUuid } from '../../../services/createUuid';
 import { Page, ScrollContent } from '../../layout';
 import DiscardGuard from '../../navigation/DiscardGuard';
 import { Button, ButtonRow, FormField } from '../../ui';
@@ -24,6 +24,8 @@ export default function FormatForm({ format }) {
     resolver: zodResolver(formatSchema),
   });
   const [isClosing, setIsClosing] = useState(false);
+  // Created once, so that a double tap saves one format.
+  const [newFormatId] = useState(createUuid);
   const isNew = format === BLANK_FORMAT;
 
   // Leaving waits for a render, so that the discard guard is already inactive.
@@ -39,10 +41,7 @@ export default function FormatForm({ format }) {
   }
   const saveChanges = handleSubmit((values) => submitFormat(values, format.id));
   const saveAsNew = handleSubmit(({ name, ...values }) =>
-    submitFormat(
-      { ...values, name: name === format.name ? `${name} (copy)` : name },
-      createLocalId(),
-    ),
+    submitFormat({ ...values, name: name === format.name ? `${name} (copy)` : name }, newFormatId),
   );
 
   return (

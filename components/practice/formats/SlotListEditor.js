@@ -8,7 +8,7 @@ import {
   replaceSlot,
 } from '../../../domain/timer/formats/slotEdits.js';
 import { Section } from '../../layout';
-import { Button, IconButton, Row, RowGroup } from '../../ui';
+import { Banner, Button, IconButton, Row, RowGroup } from '../../ui';
 import RowWithActions from './RowWithActions';
 import SlotSheet from './SlotSheet';
 
@@ -66,13 +66,16 @@ export default function SlotListEditor({ control, sides }) {
           </RowWithActions>
         ))}
       </RowGroup>
-      <Button
-        variant="outline"
-        icon="add"
-        label="Add a speech"
-        disabled={slots.length >= MAX_SLOT_COUNT}
-        onPress={() => setIsAdding(true)}
-      />
+      {slots.length < MAX_SLOT_COUNT ? (
+        <Button
+          variant="outline"
+          icon="add"
+          label="Add a speech"
+          onPress={() => setIsAdding(true)}
+        />
+      ) : (
+        <Banner message={`${MAX_SLOT_COUNT} speeches is the limit. Remove one to add another.`} />
+      )}
       {isAdding && (
         <SlotSheet
           title="Add a speech"

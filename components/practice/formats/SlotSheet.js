@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { slotSchema } from '../../../domain/schemas/practice.js';
 import { formatDuration } from '../../../domain/timer/durations.js';
-import { Button, ButtonRow, InlineConfirmation, RowGroup, Sheet, SwitchRow } from '../../ui';
+import { Button, InlineConfirmation, RowGroup, Sheet, SwitchRow } from '../../ui';
 import SlotFields from './SlotFields';
 
 /** Edits one `slot`. `matchingCount` slots, this one included, can take its new times at once. */
@@ -28,17 +28,12 @@ export default function SlotSheet({
       footer={
         isConfirmingClose ? (
           <InlineConfirmation
-            question="Discard your changes to this speech?"
+            question="Discard your changes?"
             onConfirm={onClose}
             onCancel={() => setIsConfirmingClose(false)}
           />
         ) : (
-          <ButtonRow>
-            {onRemove && (
-              <Button variant="danger" icon="trash-outline" label="Remove" onPress={onRemove} />
-            )}
-            <Button icon="checkmark" label="Done" onPress={submitSlot} />
-          </ButtonRow>
+          <Button icon="checkmark" label="Done" onPress={submitSlot} />
         )
       }
     >
@@ -54,6 +49,15 @@ export default function SlotSheet({
           </RowGroup>
         )}
       </SlotFields>
+      {onRemove && (
+        <Button
+          isCompact
+          variant="danger"
+          icon="trash-outline"
+          label="Remove speech"
+          onPress={onRemove}
+        />
+      )}
     </Sheet>
   );
 }

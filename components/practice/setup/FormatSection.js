@@ -8,21 +8,15 @@ import { Section } from '../../layout';
 import { Button, Chip, IconButton, RadioChips, Row, RowGroup, Stepper, SwitchRow } from '../../ui';
 
 function SideRow({ side, drawSide, clearSide }) {
-  if (side) {
-    const clearButton = (
-      <IconButton icon="close" label="Clear side" size={20} onPress={clearSide} />
-    );
-    return <Row icon="dice-outline" label={side} description="Your side" trailing={clearButton} />;
-  }
-  const drawButton = (
-    <Button isCompact variant="plain" label="Draw" aria-label="Draw a side" onPress={drawSide} />
-  );
+  const buttonProps = side
+    ? { label: 'Clear', 'aria-label': 'Clear side', onPress: clearSide }
+    : { label: 'Draw', 'aria-label': 'Draw a side', onPress: drawSide };
   return (
     <Row
       icon="dice-outline"
-      label="Your side"
-      description="Leave it to chance"
-      trailing={drawButton}
+      label={side ?? 'Your side'}
+      description={side ? 'Your side' : 'Leave it to chance'}
+      trailing={<Button isCompact variant="plain" {...buttonProps} />}
     />
   );
 }

@@ -8,9 +8,7 @@ export default function PastRoundCard({ summary, ...cardProps }) {
   const { completedCount, usedSeconds, overtimeSeconds } = calculateTotals(summary);
   return (
     <Card {...cardProps}>
-      <Typography variant="label" numberOfLines={2}>
-        {summary.motion?.text ?? 'Round without a motion'}
-      </Typography>
+      <Typography variant="label">{summary.motion?.text ?? 'Round without a motion'}</Typography>
       <Typography variant="caption" color="faint">
         {joinDetails([
           formatDate(summary.startedAt),

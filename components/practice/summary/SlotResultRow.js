@@ -15,7 +15,7 @@ export default function SlotResultRow({ result, scaleSeconds, isOwnSide }) {
   const { name, seconds, usedSeconds, outcome } = result;
   const overtimeSeconds = getOvertimeSeconds(result);
   const isSkipped = outcome === 'skipped';
-  const toPercent = (duration) => `${(duration / scaleSeconds) * 100}%`;
+  const formatPercent = (durationSeconds) => `${(durationSeconds / scaleSeconds) * 100}%`;
   const badges = [
     overtimeSeconds > 0 && { tone: 'danger', label: `${formatDuration(overtimeSeconds)} over` },
     outcome in OUTCOME_LABELS && { label: OUTCOME_LABELS[outcome] },
@@ -41,22 +41,22 @@ export default function SlotResultRow({ result, scaleSeconds, isOwnSide }) {
         </Typography>
       </ReflowRow>
       <View style={styles.chart}>
-        <View style={[styles.bar, styles.track, { width: toPercent(seconds) }]} />
+        <View style={[styles.bar, styles.track, { width: formatPercent(seconds) }]} />
         <View
           style={[
             styles.bar,
             isSkipped ? styles.skipped : styles.used,
-            { width: toPercent(usedSeconds - overtimeSeconds) },
+            { width: formatPercent(usedSeconds - overtimeSeconds) },
           ]}
         />
         <View
           style={[
             styles.bar,
             styles.overtime,
-            { left: toPercent(seconds), width: toPercent(overtimeSeconds) },
+            { left: formatPercent(seconds), width: formatPercent(overtimeSeconds) },
           ]}
         />
-        <View style={[styles.limit, { left: toPercent(seconds) }]} />
+        <View style={[styles.limit, { left: formatPercent(seconds) }]} />
       </View>
       {badges.length > 0 && (
         <WrapRow>

@@ -2,8 +2,6 @@ import { formatDate, joinDetails } from '../../../domain/display.js';
 import { formatDuration } from '../../../domain/timer/durations.js';
 import { calculateTotals, describeSlotResult } from '../../../domain/timer/summary.js';
 import { Card, StatStrip, Typography } from '../../ui';
-import PracticeMotionButton from '../PracticeMotionButton';
-import PracticeMotionCard from '../PracticeMotionCard';
 
 export default function SummaryOverview({ summary }) {
   const { completedCount, usedSeconds, overtimeSeconds } = calculateTotals(summary);
@@ -13,29 +11,17 @@ export default function SummaryOverview({ summary }) {
     { label: 'Overtime', value: formatDuration(overtimeSeconds) },
   ];
   return (
-    <>
-      <Card variant="hero">
-        <Typography variant="label" color="teal" align="center">
-          {joinDetails([summary.formatName, summary.side])}
-        </Typography>
-        <StatStrip stats={stats} />
-        <Typography variant="caption" color="faint" align="center">
-          {joinDetails([
-            formatDate(summary.startedAt),
-            summary.prepResult && describeSlotResult(summary.prepResult),
-          ])}
-        </Typography>
-      </Card>
-      {summary.motion && (
-        <PracticeMotionCard motion={summary.motion}>
-          <PracticeMotionButton
-            isCompact
-            variant="outline"
-            label="Practise this again"
-            motion={{ ...summary.motion, format: summary.format }}
-          />
-        </PracticeMotionCard>
-      )}
-    </>
+    <Card variant="hero">
+      <Typography variant="label" color="teal" align="center">
+        {joinDetails([summary.formatName, summary.side])}
+      </Typography>
+      <StatStrip stats={stats} />
+      <Typography variant="caption" color="faint" align="center">
+        {joinDetails([
+          formatDate(summary.startedAt),
+          summary.prepResult && describeSlotResult(summary.prepResult),
+        ])}
+      </Typography>
+    </Card>
   );
 }

@@ -10,13 +10,13 @@ function describeNextSlot(nextSlot, graceSecondsLeft) {
   return nextSlot ? `Next: ${nextSlot.name} · ${formatDuration(nextSlot.seconds)}` : 'Last speech';
 }
 
-export default function NextSlotLine({ nextSlot, variant }) {
+export default function NextSlotLine({ nextSlot, ...textProps }) {
   const graceSecondsLeft = useRoundValue(getGraceSecondsLeft);
   return (
     <Typography
-      variant={variant}
       color={graceSecondsLeft === null ? 'secondary' : 'text'}
       align="center"
+      {...textProps}
     >
       {describeNextSlot(nextSlot, graceSecondsLeft)}
     </Typography>

@@ -1,9 +1,8 @@
 import { useRoundStore } from '../../../context/PracticeContext';
-import { getCurrentSlot } from '../../../domain/timer/round.js';
 import usePracticeSettings from '../../../hooks/practice/usePracticeSettings';
 import { Button, SegmentedControl } from '../../ui';
-import PracticeMotionCard from '../PracticeMotionCard';
 import RunningOrder from './RunningOrder';
+import TimerMotion from './TimerMotion';
 
 const DIRECTION_OPTIONS = [
   { value: false, label: 'Count down' },
@@ -11,14 +10,12 @@ const DIRECTION_OPTIONS = [
 ];
 
 /** What scrolls under or beside the clock. */
-export default function RoundDetails({ round }) {
+export default function RoundDetails({ round, layout }) {
   const { dispatchAction } = useRoundStore();
   const { settings, updateSettings } = usePracticeSettings();
   return (
     <>
-      {round.motion && (
-        <PracticeMotionCard motion={round.motion} showsInfoslide={getCurrentSlot(round).isPrep} />
-      )}
+      {round.motion && <TimerMotion round={round} layout={layout} />}
       <SegmentedControl
         label="Clock direction"
         options={DIRECTION_OPTIONS}

@@ -22,6 +22,7 @@ export default function Button({
   isCompact,
   isLoading,
   disabled,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -38,7 +39,13 @@ export default function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
-      <Typography variant="button" color={color} align="center" style={styles.label}>
+      <Typography
+        variant="button"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>

@@ -54,6 +54,7 @@ export default function useMotionChoice() {
     source,
     selectSource,
     motion: motionsBySource[source] ?? null,
+    chosenMotion,
     clearChosenMotion,
     randomDraw: { ...randomDraw, filters, setFilters, topic, clearTopic },
     listDraw: { ...listDraw, selectList: (id) => navigation.setParams({ listId: id }) },

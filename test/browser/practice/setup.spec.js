@@ -30,9 +30,30 @@ test(
   },
 );
 
+test('a long motion is wholly in view on the timer of a small phone in landscape', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await page.goto('/practice');
+  await page.getByRole('radio', { name: 'Type' }).click();
+  await getField(page, 'Your motion').fill('THW give every village a library. '.repeat(6));
+  await getButton(page, 'Start').click();
+  await expect(getMotion(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('Setup scrolls back to a motion that is sent to it', async ({ page }) => {
+  await page.goto('/practice');
+  await getHeading(page, 'Past rounds').scrollIntoViewIfNeeded();
+  await page.getByRole('tab', { name: 'Motions' }).click();
+  await page.getByTestId('motion-card').first().click();
+  await getButton(page, 'Practice with this').click();
+  await expect(getMotion(page)).toBeInViewport({ ratio: 1 });
+});
+
 test('a pause in one browser tab reaches another', async ({ page, context }) => {
   await page.goto('/practice');
   await getButton(page, 'Start').click();
+  await getClockCard(page).waitFor();
   const otherPage = await context.newPage();
   await otherPage.goto('/practice/timer');
   await getButton(otherPage, 'Pause').click();
@@ -52,7 +73,7 @@ test('a custom format is selected, and survives a reload', async ({ page }) => {
   await getField(page, 'Length, minutes').fill('3');
   await getButton(page, 'Done').click();
   await page.getByRole('button', { name: /^Opposition Whip/ }).click();
-  await getButton(page, 'Remove').click();
+  await getButton(page, 'Remove speech').click();
   await getButton(page, 'Save as new').click();
   await expect(page).toHaveURL(/practice$/);
   await page.reload();

@@ -30,10 +30,12 @@ test(
     await expect(getClockCard(page)).toContainText('Next: Leader of the Opposition in 15 s');
     await advanceSeconds(page, 15);
     await expect(getHeading(page, 'Leader of the Opposition')).toBeVisible();
-    expect(await readSignals(page)).toEqual({
-      vibrations: [[400], [400], [400, 200, 400], [400]],
-      sounds: ['single', 'single', 'double'],
-    });
+    await expect
+      .poll(() => readSignals(page))
+      .toEqual({
+        vibrations: [[400], [400], [400, 200, 400], [400]],
+        sounds: ['single', 'single', 'double'],
+      });
 
     await advanceSeconds(page, 7 * 435);
     await expect(getSlotResults(page)).toHaveCount(8);

@@ -30,6 +30,8 @@ async function chooseOnlyFormat(page, format) {
 
 /** Opens the app again, and resolves once it has handled the server's digest. */
 async function reopenApp(page) {
+  // Otherwise the response could be the previous document's.
+  await page.goto('about:blank');
   const [response] = await Promise.all([
     page.waitForResponse('**/new-motions/digest?*'),
     page.goto('/'),

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -8,6 +8,7 @@ import { Platform, Vibration } from 'react-native';
 import { mockAppState, setAppState } from '../support/appState';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
+import { resizeWindow, restoreWindow } from '../support/window';
 import {
   advanceSeconds,
   backgroundApp,
@@ -30,6 +31,8 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
+const LANDSCAPE_PHONE = { width: 568, height: 320, fontScale: 2 };
+
 const getClock = () => screen.getByRole('timer');
 
 beforeEach(() => {
@@ -41,6 +44,8 @@ beforeEach(() => {
     listScheduledNotifications(),
   );
 });
+
+afterEach(restoreWindow);
 
 describe.each([
   ['in the background', backgroundApp],
@@ -69,10 +74,14 @@ describe('bells in the foreground', () => {
     expect(impactAsync).toHaveBeenCalledTimes(1);
     expect(Vibration.vibrate.mock.calls).toEqual([[Platform.OS === 'ios' ? [0] : [0, 400]]]);
     expect(countPlayedSounds()).toBe(1);
+    expect(screen.getByText('POIs now open')).toBeOnTheScreen();
+  });
+
+  test('bells play in silent mode', async () => {
+    await startRound();
     expect(setAudioModeAsync).toHaveBeenCalledWith(
       expect.objectContaining({ playsInSilentMode: true }),
     );
-    expect(screen.getByText('POIs now open')).toBeOnTheScreen();
   });
 
   test('a muted bell still vibrates and shows', async () => {
@@ -333,6 +342,23 @@ test('a typed motion, prep and a drawn side reach the timer', async () => {
   );
 });
 
+test('a long motion is not enlarged past its panel on a phone in landscape', async () => {
+  resizeWindow(LANDSCAPE_PHONE);
+  await renderApp({ path: 'practice' });
+  fireEvent.press(await screen.findByText('Type'));
+  await enterText('Your motion', 'THW give every village a library. '.repeat(6));
+  await pressButton('Start');
+  expect(screen.getByTestId('practice-motion')).toHaveProp('maxFontSizeMultiplier', 1);
+});
+
+test('the question about replacing a round survives a rotation', async () => {
+  await startRound();
+  await pressButton('Back');
+  await pressButton('New round');
+  resizeWindow(LANDSCAPE_PHONE);
+  expect(screen.getByText('End the round in progress?')).toBeOnTheScreen();
+});
+
 test('a saved list supplies the motion', async () => {
   await renderApp({ path: 'motions/2' });
   await pressButton('Save to list');
@@ -383,6 +409,16 @@ describe('format editor', () => {
     await pressButton('Close');
     await pressButton('Keep editing');
     expect(screen.getByDisplayValue('Floor speech')).toBeOnTheScreen();
+  });
+
+  test('a double tap on "Save as new" saves one format', async () => {
+    await renderApp({ path: 'practice/formats' });
+    await pressButton('Edit BP');
+    await pressButton('Save as new');
+    await advanceSeconds(0);
+    await act(async () => screen.UNSAFE_getByProps({ label: 'Save as new' }).props.onPress());
+    await advanceSeconds(1);
+    expect(screen.getAllByText('BP (copy)')).toHaveLength(1);
   });
 
   test('Restore defaults reverts an edited format', async () => {

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRoundStore } from '../../../context/PracticeContext';
 import { isRoundActive } from '../../../domain/timer/round.js';
-import { useRoundValue } from '../../../hooks/practice/useRound';
 import useNotificationPermission from '../../../hooks/notifications/useNotificationPermission';
+import { useRoundValue } from '../../../hooks/practice/useRound';
+import useIsShortWindow from '../../../hooks/useIsShortWindow';
 import { BELL_CHANNELS } from '../../../services/practice/bells/bellChannels';
+import { Page } from '../../layout';
 import { Button, ConfirmDialog } from '../../ui';
+import { MAX_PINNED_FONT_SCALE } from '../pinnedText';
 
-/** Starts a round from `setup` and opens the timer. It asks before replacing a round in progress. */
-export default function StartRoundButton({ setup, isCompact, onStarted }) {
+/** The page whose Start button opens the timer with `setup`. It asks before replacing a round. */
+export default function SetupPage({ setup, onStarted, children }) {
   const navigation = useNavigation();
   const store = useRoundStore();
+  const isShort = useIsShortWindow();
   const hasActiveRound = useRoundValue(isRoundActive);
   const { permission, requestPermission } = useNotificationPermission();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -24,17 +29,31 @@ export default function StartRoundButton({ setup, isCompact, onStarted }) {
     onStarted();
   }
 
-  if (!hasActiveRound)
-    return <Button isCompact={isCompact} icon="play" label="Start" onPress={startRound} />;
+  const buttonProps = hasActiveRound
+    ? {
+        label: 'New round',
+        variant: 'outline',
+        isCompact: true,
+        onPress: () => setIsConfirming(true),
+      }
+    : { label: 'Start', onPress: startRound };
+  const titleBarButton = (
+    <Button
+      isCompact
+      icon="play"
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      style={styles.titleBarButton}
+      {...buttonProps}
+    />
+  );
+  // In a short window, a footer would leave too little room for the form.
   return (
-    <>
-      <Button
-        isCompact
-        variant="outline"
-        icon="play"
-        label="Start a new round"
-        onPress={() => setIsConfirming(true)}
-      />
+    <Page
+      title="Practice"
+      actions={isShort && titleBarButton}
+      footer={!isShort && <Button icon="play" {...buttonProps} />}
+    >
+      {children}
       {isConfirming && (
         <ConfirmDialog
           title="End the round in progress?"
@@ -44,6 +63,10 @@ export default function StartRoundButton({ setup, isCompact, onStarted }) {
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </>
+    </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  titleBarButton: { minWidth: 160, marginVertical: 4, marginRight: 10 },
+});
