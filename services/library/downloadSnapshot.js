@@ -1,3 +1,5 @@
+import { splitIntoChunks } from './splitIntoChunks';
+
 const STALL_TIMEOUT_MS = 30_000;
 
 /** Resolves to the download's size on the wire, in bytes. */
@@ -8,7 +10,7 @@ export async function fetchDownloadSize(api) {
 }
 
 /**
- * Resolves to { text, etag, byteCount }, or to null while `etag` is current. It uses
+ * Resolves to { chunks, etag, byteCount }, or to null while `etag` is current. It uses
  * XMLHttpRequest because React Native's fetch reports no progress.
  */
 export function downloadSnapshot(api, { etag, onProgress }) {
@@ -29,7 +31,7 @@ export function downloadSnapshot(api, { etag, onProgress }) {
       if (request.status === 304) resolve(null);
       if (request.status !== 200) return;
       resolve({
-        text: request.responseText,
+        chunks: splitIntoChunks(request.responseText),
         etag: request.getResponseHeader('ETag'),
         byteCount: getByteCount(),
       });

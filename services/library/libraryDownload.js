@@ -14,12 +14,12 @@ async function openCatalogue(contents) {
 }
 
 /** Stores the text index with the download, so that a launch does not have to build it again. */
-async function storeCopy({ text, etag, byteCount }, catalogue) {
+async function storeCopy({ chunks, etag, byteCount }, catalogue) {
   const { motionCount, updatedAt } = catalogue.getSummary();
   const textIndexParts = await catalogue.exportTextIndex();
   const indexLength = textIndexParts.reduce((length, { json }) => length + json.length, 0);
   return storeSnapshot(
-    { text, textIndexParts },
+    { chunks, textIndexParts },
     { etag, byteCount: byteCount + indexLength, motionCount, updatedAt },
   );
 }
@@ -57,7 +57,7 @@ export function createLibraryDownload(api) {
         onProgress: (progress) => setState({ progress }),
       });
       if (reply) {
-        const catalogue = await openCatalogue({ chunks: [reply.text] });
+        const catalogue = await openCatalogue({ chunks: reply.chunks });
         step = 'store';
         setState({ copy: await storeCopy(reply, catalogue), catalogue });
       }

@@ -1,11 +1,11 @@
 import { TEXT_INDEX_VERSION } from '../../domain/catalogue/textIndexVersion.js';
+import { createTimeSlicer } from '../../domain/catalogue/timeSlices.js';
+import { createUuid } from '../createUuid';
 import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from '../deviceStorage';
 import { createFileStore } from '../fileStore';
 import { runWithStorageLock } from './storageLock';
 
 const MANIFEST_KEY = 'library:manifest';
-// About half a megabyte a file, so that no single read or write blocks the screen.
-const LINES_PER_FILE = 6;
 
 const fileStore = createFileStore('library');
 
@@ -44,19 +44,18 @@ async function deleteUnlistedFiles() {
   }
 }
 
-async function writeNewFile(text) {
-  const fileName = `${Math.random().toString(36).slice(2)}.ndjson`;
-  await fileStore.writeText(fileName, text);
-  return fileName;
-}
-
-async function writeFiles({ text, textIndexParts }) {
-  const lines = text.trimEnd().split('\n');
-  const fileNames = [];
-  for (let start = 0; start < lines.length; start += LINES_PER_FILE) {
-    const fileLines = lines.slice(start, start + LINES_PER_FILE);
-    fileNames.push(await writeNewFile(`${fileLines.join('\n')}\n`));
+async function writeFiles({ chunks, textIndexParts }) {
+  const slicer = createTimeSlicer();
+  async function writeNewFile(text) {
+    const fileName = `${createUuid()}.ndjson`;
+    await fileStore.writeText(fileName, text);
+    // A phone writes synchronously.
+    await slicer.yieldIfDue();
+    return fileName;
   }
+
+  const fileNames = [];
+  for (const chunk of chunks) fileNames.push(await writeNewFile(chunk));
   const indexFiles = [];
   for (const { key, json } of textIndexParts) {
     indexFiles.push({ key, fileName: await writeNewFile(json) });

@@ -11,6 +11,7 @@ import {
   removeSnapshot,
   storeSnapshot,
 } from '../../../services/library/snapshotStorage';
+import { splitIntoChunks } from '../../../services/library/splitIntoChunks';
 import { storedFiles, writeFile } from '../support/memoryFileSystem';
 
 const LARGE_PAGE = { text: '辩'.repeat(40_000) };
@@ -56,11 +57,17 @@ describe('the page cache', () => {
   });
 });
 
+test('a download is split into chunks of whole lines', () => {
+  const line = `${'🎓'.repeat(150_000)}\n`;
+  expect(splitIntoChunks(line.repeat(3))).toEqual([line.repeat(2), line]);
+});
+
 describe('the stored library copy', () => {
   const OLD_TEXT = 'old line\n'.repeat(20);
   const INDEX_PARTS = [{ key: 'words', json: '[]' }];
   const readStoredText = async () => (await readSnapshot()).chunks.join('');
-  const storeText = (text, textIndexParts = []) => storeSnapshot({ text, textIndexParts }, {});
+  const storeText = (text, textIndexParts = []) =>
+    storeSnapshot({ chunks: text.match(/.*\n/g), textIndexParts }, {});
 
   beforeEach(() => storeText(OLD_TEXT));
 
