@@ -5,7 +5,7 @@ import { describeSlotLengths, formatDuration } from '../../../domain/timer/durat
 import { getFormatGroup } from '../../../domain/timer/formats/formatList.js';
 import useFormats from '../../../hooks/practice/useFormats';
 import { Section } from '../../layout';
-import { Button, Chip, IconButton, RadioChips, Row, RowGroup, Stepper, SwitchRow } from '../../ui';
+import { Button, Chip, RadioChips, Row, RowGroup, Stepper, SwitchRow } from '../../ui';
 
 function SideRow({ side, drawSide, clearSide }) {
   const buttonProps = side
