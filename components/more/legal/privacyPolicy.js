@@ -22,7 +22,7 @@ export const PRIVACY_POLICY = {
     {
       title: 'Your account',
       paragraphs: [
-        'We store your email address, a hash of your password, when you joined and whether you are a moderator. For each signed-in device we store a hash of its token and when it was last used. It expires after 90 days without use.',
+        'We store your email address, a hash of your password, when you joined and whether you are a moderator. For each signed-in device we store a hash of its token and when it was last used. It expires after 90 days without use. So that nobody else can lock you out, we also keep a hash of a random number from each device that you have signed in on, until you next reset your password.',
         `We email you only the codes you ask for, through our mail provider. A code lasts ${CODE_LIFETIME_MINUTES} minutes. We keep its hash with the address it was sent to, and delete both within an hour of its expiry.`,
         "Your lists are stored so that they reach your other devices. If you share one, anyone with the link can read it, without seeing who you are, until you stop sharing. A deleted list's name, and which motions you removed, are kept so that your other devices learn of the change.",
         "When you contribute a tab, we store its address, the tournament name and note you give, and the outcome. Moderators review them, and our server reads the tab's public pages.",
