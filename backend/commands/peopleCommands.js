@@ -33,7 +33,7 @@ async function printPeople({ pool }, name) {
   const { items, total } = await searchPeople(pool, { q: name });
   for (const { id } of items) await printRecord(pool, id);
   if (total === 0) console.log('No person has that name.');
-  if (total > items.length) console.log(`${total - items.length} more match. Give the full name.`);
+  if (total > items.length) console.log('More people match. Give the full name.');
 }
 
 async function runMergePeople({ pool }, personId, duplicateId) {

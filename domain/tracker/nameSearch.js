@@ -1,6 +1,9 @@
 import { extractNameWords } from './names.js';
 import { createQueryTypoKeys, createStoredTypoKeys } from './typoKeys.js';
 
+/** A name search returns and counts at most this many people. */
+export const MAX_NAME_MATCH_COUNT = 150;
+
 const MAX_QUERY_WORD_COUNT = 8;
 const MIN_TYPO_QUERY_LENGTH = 3;
 const SHORT_LATIN_WORD = /^[a-z\d]{1,2}$/;

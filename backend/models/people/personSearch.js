@@ -1,6 +1,8 @@
+import { MAX_NAME_MATCH_COUNT } from '../../../domain/tracker/nameSearch.js';
 import { NEWEST_TOURNAMENT_FIRST } from './appearances.js';
 
 const MAX_NAMESAKE_COUNT = 30;
+const LAST_WORD = "split_part(search_text, ' ', -2)";
 
 // The latest team and tournament distinguish namesakes whose tabs hide institutions.
 const PERSON_FIELDS = `people.id, people.name, people.institution, people.roles,
@@ -28,6 +30,30 @@ export async function findNamesakes(database, personId) {
   return rows;
 }
 
+/** Returns the first ids that match `terms` as whole words, at a name's start and at its last word. */
+async function findBestMatchIds(database, { terms, role }) {
+  const words = terms.map(({ word }) => word);
+  const selectIds = (condition, sortKey) =>
+    `(SELECT id FROM people WHERE ${condition} AND ($3::text IS NULL OR $3 = ANY (roles))
+      ORDER BY ${sortKey}, id LIMIT ${MAX_NAME_MATCH_COUNT})`;
+  const { rows } = await database.query(
+    `${selectIds('typo_keys @> $1', 'name COLLATE "C"')}
+     UNION ${selectIds("search_text LIKE ' ' || $2", 'search_text')}
+     UNION ${selectIds(`${LAST_WORD} LIKE $2`, LAST_WORD)}`,
+    [words, `${words.join(' ')}%`, role],
+  );
+  return rows.map(({ id }) => id);
+}
+
+function buildMatchCondition({ terms, role }, bindValue) {
+  const conditions = terms.map(
+    ({ substring, typoKeys }) =>
+      `(search_text LIKE ${bindValue(`%${substring}%`)} OR typo_keys && ${bindValue(typoKeys)})`,
+  );
+  if (role) conditions.push(`${bindValue(role)} = ANY (roles)`);
+  return conditions.join(' AND ');
+}
+
 /**
  * Returns { items, total } for the people who match all `terms` from parseNameQuery. Whole words
  * rank before the starts of words, then typos, then other parts of words.
@@ -35,22 +61,22 @@ export async function findNamesakes(database, personId) {
 export async function findPeopleByName(database, { terms, role, limit, offset }) {
   const values = [];
   const bindValue = (value) => `$${values.push(value)}`;
-  const clauses = terms.map(({ word, substring, typoKeys }) => {
-    const hasTypoKey = `typo_keys && ${bindValue(typoKeys)}`;
-    return {
-      condition: `(search_text LIKE ${bindValue(`%${substring}%`)} OR ${hasTypoKey})`,
-      penalty: `CASE WHEN search_text LIKE ${bindValue(`% ${word} %`)} THEN 0
-                     WHEN search_text LIKE ${bindValue(`% ${word}%`)} THEN 1
-                     WHEN ${hasTypoKey} THEN 2 ELSE 3 END`,
-    };
-  });
-  const conditions = clauses.map(({ condition }) => condition);
-  if (role) conditions.push(`${bindValue(role)} = ANY (roles)`);
+  const penalties = terms.map(
+    ({ word, typoKeys }) => `CASE WHEN search_text LIKE ${bindValue(`% ${word} %`)} THEN 0
+                                  WHEN search_text LIKE ${bindValue(`% ${word}%`)} THEN 1
+                                  WHEN typo_keys && ${bindValue(typoKeys)} THEN 2 ELSE 3 END`,
+  );
+  // A few letters can match a tenth of all people, so weaker matches are read only when needed.
+  const bestMatchIds = await findBestMatchIds(database, { terms, role });
+  const condition =
+    bestMatchIds.length >= MAX_NAME_MATCH_COUNT
+      ? `id = ANY (${bindValue(bestMatchIds)})`
+      : buildMatchCondition({ terms, role }, bindValue);
 
   const { rows } = await database.query(
     `WITH matches AS (
-       SELECT id, search_text, ${clauses.map(({ penalty }) => penalty).join(' + ')} AS penalty
-       FROM people WHERE ${conditions.join(' AND ')}
+       SELECT id, search_text, ${penalties.join(' + ')} AS penalty FROM people WHERE ${condition}
+       ORDER BY penalty, search_text, id LIMIT ${MAX_NAME_MATCH_COUNT}
      ), page AS (
        SELECT * FROM matches ORDER BY penalty, search_text, id
        LIMIT ${bindValue(limit)} OFFSET ${bindValue(offset)}

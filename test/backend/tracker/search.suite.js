@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MAX_NAME_MATCH_COUNT } from '../../../domain/tracker/nameSearch.js';
 import { createSignedInUser } from '../../support/features/accounts.js';
 import { enterSpeaker, trackerFixture } from './support/trackerFixture.js';
 
@@ -64,6 +65,13 @@ test('results come in pages of 30 with the total', async () => {
     [30, 2, 0],
   );
   assert.ok(pages.every(({ total }) => total === 32));
+});
+
+test('a search with too many matches keeps the best ones', async () => {
+  const names = Array.from({ length: MAX_NAME_MATCH_COUNT + 1 }, (_, index) => `Puckett N${index}`);
+  await importNames([...names, 'Zed Puck Young'], names.length + 1);
+  const { items, total } = await fetchBody('/people?q=puck');
+  assert.deepEqual([items[0].name, total], ['Zed Puck Young', MAX_NAME_MATCH_COUNT]);
 });
 
 test('a search for judges leaves out debaters', async () => {
