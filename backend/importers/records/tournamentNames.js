@@ -1,4 +1,4 @@
-import { foldText } from '../../../domain/text/terms.js';
+import { extractWords, foldText } from '../../../domain/text/terms.js';
 import { findYear } from './dates.js';
 
 export const MAX_TOURNAMENT_NAME_LENGTH = 300;
@@ -15,6 +15,11 @@ export function parseTournamentName(name) {
 export function findEditionNumber(name) {
   const match = name.match(/\b(\d{1,3})(?:st|nd|rd|th)\b/i);
   return match ? Number(match[1]) : null;
+}
+
+/** Returns the first word of `name` that is no article or number. It usually names the host. */
+export function findLeadingWord(name) {
+  return extractWords(name).find((word) => word !== 'the' && !/^\d/.test(word));
 }
 
 /** Prefixes `series` to an `edition` that has no name of its own, such as "2019" or "2019 East". */

@@ -32,6 +32,9 @@ describe('a second source beside 5th Alder Open 2020', () => {
     ],
     ['the same name with its own Round 1', 2, createSlate('5th Alder Open 2020', MOTIONS.slice(4))],
     ['the same motions in another year', 2, createSlate('AO 2021', SLATE)],
+    ["the host's event under another name and year", 1, createSlate('Alder Debates 2021', SLATE)],
+    ['the next edition with the same motions', 2, createSlate('5th Alder Open 2021', SLATE)],
+    ["the host's larger event of the next year", 2, createSlate('Alder Debates 2021', MOTIONS)],
     ['the same motions under another edition number', 2, createSlate('9th Birch Cup 2020', SLATE)],
     [
       'a practice event that reuses two motions',
@@ -61,6 +64,14 @@ test('an event whose rows are dated on both sides of New Year is one tournament'
     { tournament: 'Alder Open', round: 'GF', text: MOTIONS[7], date: '2021-01-03' },
   ]);
   assert.equal(tournaments.length, 1);
+});
+
+test("a host's events on different days of consecutive years stay apart", async () => {
+  const { tournaments } = await importSources(
+    createSlate('Alder Open', SLATE, { date: '2020-10-03' }),
+    createSlate('Alder Trials', SLATE, { date: '2021-02-06' }),
+  );
+  assert.equal(tournaments.length, 2);
 });
 
 test('a listing that matches two tournaments joins one and fuses none', async () => {
