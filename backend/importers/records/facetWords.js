@@ -1,4 +1,5 @@
 import { findRegion } from '../../../domain/classification/places.js';
+import { foldText } from '../../../domain/text/terms.js';
 
 // In each table the first matching pattern wins.
 const FORMAT_PATTERNS = [
@@ -24,7 +25,7 @@ const LEVEL_PATTERNS = [
 ];
 
 function findMatchingValue(patterns, text) {
-  const words = text.toLowerCase().replace(/[^a-z\d]+/g, ' ');
+  const words = foldText(text).replace(/[^a-z\d]+/g, ' ');
   return patterns.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
 }
 

@@ -26,17 +26,20 @@ const PLACEHOLDER = new RegExp(
 const CROSS_REFERENCE = /^(?:same as .+|(?:as|see) above)$/;
 // Some sheets record only whether a motion had an infoslide.
 const YES_OR_NO = /^(?:yes|no|y|n|true|false|0|1)$/;
+const SPREADSHEET_ERROR = /^#(?:DIV\/0!|ERROR!|NAME\?|NULL!|NUM!|REF!|VALUE!)$/;
 const MAX_PLACEHOLDER_LENGTH = 40;
 
-/** Returns `value` as trimmed text without what PostgreSQL rejects or a terminal would execute. */
-function toSafeText(value) {
-  const text = String(value ?? '').toWellFormed();
+/** Returns `value` as trimmed NFC text without what PostgreSQL rejects or a terminal would execute. */
+function sanitizeText(value) {
+  const text = String(value ?? '')
+    .toWellFormed()
+    .normalize();
   if (text.search(CONTROL_CHARACTERS) === -1) return text.trim();
   return stripVTControlCharacters(text).replace(CONTROL_CHARACTERS, '').trim();
 }
 
 export function cleanLine(value) {
-  return toSafeText(value).replace(/[ \t\r\n\u00a0]{2,}|[\t\r\n\u00a0]/g, ' ');
+  return sanitizeText(value).replace(/[ \t\r\n\u00a0]{2,}|[\t\r\n\u00a0]/g, ' ');
 }
 
 export function cleanMotionText(value) {
@@ -45,7 +48,7 @@ export function cleanMotionText(value) {
 
 /** Returns the infoslide with its line breaks, or null when it says nothing. */
 export function cleanInfoslide(value) {
-  const text = toSafeText(value).replace(/\r\n?/g, '\n');
+  const text = sanitizeText(value).replace(/\r\n?/g, '\n');
   return isPlaceholder(text) || matchesWords(text, YES_OR_NO) ? null : text;
 }
 
@@ -59,14 +62,14 @@ function matchesWords(text, pattern) {
   );
 }
 
-/** Whether `text` is how people mark an empty cell, such as "-" or "n/a". */
+/** Whether `text` stands for an empty cell, as "-", "n/a" and "#REF!" do. */
 export function isMissingValue(text) {
-  return matchesWords(text, ONLY_MISSING_VALUE);
+  return SPREADSHEET_ERROR.test(text) || matchesWords(text, ONLY_MISSING_VALUE);
 }
 
 export function isPlaceholder(text) {
-  return [ONLY_MISSING_VALUE, PLACEHOLDER, CROSS_REFERENCE].some((pattern) =>
-    matchesWords(text, pattern),
+  return (
+    isMissingValue(text) || matchesWords(text, PLACEHOLDER) || matchesWords(text, CROSS_REFERENCE)
   );
 }
 

@@ -34,7 +34,8 @@ function expandAddress(cell, field) {
   if (field === 'youtube' && /^[\w-]{11}$/.test(cell)) {
     return `https://www.youtube.com/watch?v=${cell}`;
   }
-  if (field === 'vimeo' && /^\d+$/.test(cell)) return `https://vimeo.com/${cell}`;
+  // A numeric column with gaps is often exported as floats.
+  if (field === 'vimeo' && /^\d+(\.0)?$/.test(cell)) return `https://vimeo.com/${parseInt(cell)}`;
   return completeVideoAddress(cell);
 }
 

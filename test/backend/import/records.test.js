@@ -50,6 +50,15 @@ test('treats marks for an empty cell as empty', () => {
   );
 });
 
+test('treats a spreadsheet error as an empty cell', () => {
+  const { infoslide, roundLabel } = getEntry({ infoslide: '#NAME?', round: '#DIV/0!' });
+  assert.deepEqual([infoslide, roundLabel], [null, '']);
+});
+
+test('composes an accent that is stored as a separate character', () => {
+  assert.equal(getEntry({ text: 'THW open cafe\u0301s' }).text, 'THW open caf\u00e9s');
+});
+
 test('does not take a yes or no for an infoslide', () => {
   for (const infoslide of ['Yes', 'no', 'FALSE'])
     assert.equal(getEntry({ infoslide }).infoslide, null);
@@ -119,6 +128,10 @@ test("maps a source's words to facets", () => {
     'Novice',
   ]);
   assert.deepEqual(['IoNA', 'Europe and IONA'].map(mapRegion), ['UK & Ireland', null]);
+});
+
+test('maps a facet typed in full-width letters', () => {
+  assert.equal(mapFormat('ＢＰ'), 'BP');
 });
 
 test('maps each facet value to itself', () => {
