@@ -45,7 +45,7 @@ export function registerImportCommand(program) {
   const command = program
     .command('import')
     .description('add motions or videos to the library; the options fill what an input lacks')
-    .argument('<input...>', 'files, folders, or URLs of files or tabs')
+    .argument('<input...>', 'files, directories, or URLs of files or tabs')
     .option('--tournament <name>', 'the tournament of rows that name none', parseNameOption);
   addTournamentOptions(command)
     .option(

@@ -1,5 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { formatNumber } from '../../domain/display.js';
+import { NUMERIC_ID } from '../../domain/numbers.js';
 import { OperatorError } from '../errors/operatorError.js';
 import { runInTransaction } from '../models/database.js';
 import { runWithRollback } from '../models/library/dryRun.js';
@@ -13,7 +14,7 @@ import { addTournamentOptions, parseNameOption } from './tournamentOptions.js';
 const MAX_LISTED_TOURNAMENTS = 100;
 
 function parseTournamentId(text) {
-  if (!/^\d{1,18}$/.test(text)) {
+  if (!NUMERIC_ID.test(text)) {
     throw new InvalidArgumentError('Find the id with: npm run admin -- tournaments <name>');
   }
   return text;

@@ -1,5 +1,6 @@
 import { InvalidArgumentError } from 'commander';
 import { formatNumber } from '../../domain/display.js';
+import { NUMERIC_ID } from '../../domain/numbers.js';
 import { completeVideoAddress, parseVideoAddress } from '../../domain/videos/videoAddress.js';
 import { createStreamKey } from '../importers/videos/normalizeVideos.js';
 import { listVideoSources } from '../models/videos/videos.js';
@@ -7,7 +8,7 @@ import { removeVideos } from '../services/videos/removeVideos.js';
 import { createCommandAction } from './commandAction.js';
 
 function parseVideoSelector(text) {
-  if (/^\d{1,18}$/.test(text)) return { videoId: text };
+  if (NUMERIC_ID.test(text)) return { videoId: text };
   const playerUrl = parseVideoAddress(completeVideoAddress(text))?.playerUrl;
   if (playerUrl) return { streamKey: createStreamKey(playerUrl) };
   throw new InvalidArgumentError("Expected the video's address, or the id in its page's address.");

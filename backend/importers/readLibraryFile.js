@@ -1,9 +1,21 @@
+import { decodeText } from './files/decodeText.js';
+import { findHeaderDelimiter } from './files/delimitedTable.js';
+import { readTables } from './files/readTables.js';
 import { UnreadableFileError } from './files/unreadableFileError.js';
 import { buildMotionAliases } from './motions/motionColumns.js';
-import { readFileTables, readMotionRecords } from './motions/readMotionFile.js';
+import { readMotionRecords } from './motions/motionRecords.js';
 import { readTableRecords } from './motions/tableRecords.js';
 import { buildVideoAliases, VIDEO_FIELDS } from './videos/videoColumns.js';
 import { readVideoTable } from './videos/videoTable.js';
+
+/** Returns the tables of `file`, or null for a text file that is an outline. */
+async function readFileTables(file, { aliases, columns }) {
+  const isOutline =
+    file.kind === 'text' &&
+    !('motion' in columns || 'video' in columns) &&
+    findHeaderDelimiter(decodeText(file.bytes), aliases) === null;
+  return isOutline ? null : readTables(file, aliases);
+}
 
 function assertVideoColumnsFound(videoContents, columns) {
   for (const field of VIDEO_FIELDS.filter((videoField) => videoField in columns)) {
@@ -19,7 +31,8 @@ function createSkippedTableRecord({ name, rows }) {
 
 /**
  * Returns the { motionRecords, videoRecords } of `file`, parsing it once. Either is null when the
- * file holds none. The options are those of readMotionFile, and `columns` may name VIDEO_FIELDS.
+ * file holds none. `columns` maps fields to unusual headers, and `tournament` is for motions
+ * that name none.
  */
 export async function readLibraryFile(file, { columns = {}, tournament } = {}) {
   const motionColumns = Object.fromEntries(
@@ -33,8 +46,9 @@ export async function readLibraryFile(file, { columns = {}, tournament } = {}) {
   const tables = await readFileTables(file, { aliases, columns });
   const videoContents = tables?.map((table) => readVideoTable(table, columns)) ?? [];
   assertVideoColumnsFound(videoContents, columns);
-  if (!videoContents.some(Boolean))
+  if (!videoContents.some(Boolean)) {
     return { motionRecords: readMotions(tables), videoRecords: null };
+  }
 
   const motionTables = tables.filter(
     (table, index) =>

@@ -1,4 +1,5 @@
 import { TOPICS } from '../facets.js';
+import { sumNumbers } from '../numbers.js';
 import { BP_POSITION_NAMES } from '../positions.js';
 import { BP_POINTS, isLoss, isWin, RESULTS } from './results.js';
 import { tallyDebates } from './tally.js';
@@ -37,10 +38,8 @@ export function buildTopicBreakdown(entries) {
 }
 
 function calculateOverallRate(topics) {
-  const roundCount = topics.reduce((total, { rounds }) => total + rounds, 0);
-  return (
-    topics.reduce((total, topic) => total + getSuccessRate(topic) * topic.rounds, 0) / roundCount
-  );
+  const roundCount = sumNumbers(topics.map(({ rounds }) => rounds));
+  return sumNumbers(topics.map((topic) => getSuccessRate(topic) * topic.rounds)) / roundCount;
 }
 
 /** One bad round is weak evidence, so a below-average topic with several rounds takes priority. */

@@ -1,9 +1,10 @@
+import { sumNumbers } from '../numbers.js';
 import { BP_POINTS, isLoss, isWin, RESULTS } from './results.js';
 
 /** Rounds half up in integers, because (75.35).toFixed(1) is 75.3. Null for no `values`. */
 export function calculateAverage(values, decimalCount) {
   if (values.length === 0) return null;
-  const totalHundredths = values.reduce((total, value) => total + Math.round(value * 100), 0);
+  const totalHundredths = sumNumbers(values.map((value) => Math.round(value * 100)));
   const scale = 10 ** decimalCount;
   return Math.round((totalHundredths * scale) / (100 * values.length)) / scale;
 }
@@ -26,7 +27,7 @@ export function tallyDebates(entries) {
     bestSpeaks: scores.length > 0 ? Math.max(...scores) : null,
     wins: entries.filter(isWin).length,
     losses: entries.filter(isLoss).length,
-    teamPoints: hasPlacings ? points.reduce((total, value) => total + value) : null,
+    teamPoints: hasPlacings ? sumNumbers(points) : null,
     pointsPerRound: calculateAverage(points, 2),
     placings: hasPlacings
       ? [...BP_POINTS.keys()].map((placing) => countEntries(entries, 'result', placing))

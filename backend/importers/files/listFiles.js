@@ -26,7 +26,7 @@ export async function listFiles(inputPath) {
 
   const filePaths = await listDataFiles(inputPath).catch(rethrowFileSystemError);
   if (filePaths.length === 0) {
-    throw new UnreadableFileError('the folder holds no CSV, TSV, xlsx, JSON or text file.');
+    throw new UnreadableFileError('the directory holds no CSV, TSV, xlsx, JSON or text file.');
   }
   return filePaths.sort().map((filePath) => ({
     path: filePath,

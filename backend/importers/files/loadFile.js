@@ -4,7 +4,7 @@ import { assertFileSize, findKindByName } from './fileKinds.js';
 import { UnreadableFileError } from './unreadableFileError.js';
 
 const FILE_SYSTEM_CAUSES = {
-  ENOENT: 'there is no such file or folder.',
+  ENOENT: 'there is no such file or directory.',
   EACCES: 'permission to read it was denied.',
 };
 

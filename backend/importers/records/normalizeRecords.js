@@ -1,35 +1,19 @@
 import { mapTopicLabels } from '../../../domain/classification/topicLabels.js';
+import { formatNumber } from '../../../domain/display.js';
 import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { detectDateOrder, findYear, parseDate } from './dates.js';
-import {
-  cleanField,
-  cleanInfoslide,
-  cleanLine,
-  cleanMotionText,
-  isFragment,
-  isPlaceholder,
-} from './text.js';
+import { createFieldParser } from './fieldParser.js';
+import { cleanInfoslide, cleanLine, cleanMotionText, isFragment, isPlaceholder } from './text.js';
 import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from './tournamentNames.js';
 
-const MAX_MOTION_LENGTH = 2000;
+export const MAX_MOTION_LENGTH = 2000;
 const MAX_INFOSLIDE_LENGTH = 20_000;
-
-// Names, dates and labels repeat on thousands of rows.
-function memoize(parse) {
-  const results = new Map();
-  return (value) => {
-    if (!results.has(value)) results.set(value, parse(cleanField(value)));
-    return results.get(value);
-  };
-}
 
 function describeExcessLength(fieldName, text, maxLength) {
   // String length counts a character outside the Basic Multilingual Plane twice.
   const isTooLong =
     text.length > maxLength && (text.length > 2 * maxLength || [...text].length > maxLength);
-  return isTooLong
-    ? `the ${fieldName} is longer than ${maxLength.toLocaleString('en')} characters`
-    : null;
+  return isTooLong ? `the ${fieldName} is longer than ${formatNumber(maxLength)} characters` : null;
 }
 
 function findSkipReason({ text, infoslide, tournament }) {
@@ -50,11 +34,11 @@ function findSkipReason({ text, infoslide, tournament }) {
 export function normalizeRecords(records, defaults) {
   const dateTexts = [...new Set(records.map((record) => record.date))].map(cleanLine);
   const dateOrder = detectDateOrder(dateTexts);
-  const getDate = memoize((text) => parseDate(text, dateOrder));
-  const getYear = memoize(findYear);
-  const getRound = memoize(parseRoundLabel);
-  const getTopics = memoize((labels) => mapTopicLabels([labels]));
-  const getTournament = memoize((name) =>
+  const getDate = createFieldParser((text) => parseDate(text, dateOrder));
+  const getYear = createFieldParser(findYear);
+  const getRound = createFieldParser(parseRoundLabel);
+  const getTopics = createFieldParser((labels) => mapTopicLabels([labels]));
+  const getTournament = createFieldParser((name) =>
     parseTournamentName(name.replace(/ ?:$/, '') || cleanLine(defaults.tournament)),
   );
 

@@ -40,7 +40,7 @@ export async function readHomePage(session, address) {
 /** Returns each page's { status, content } by name, and under `results` by round sequence. */
 export async function readPublicPages(session, { address, linkedPaths }) {
   const isLinked = ({ path }) => linkedPaths.includes(`/${address.slug}/${path}`);
-  if (!PUBLIC_PAGES.some(isLinked)) throw new TabReadError('noMotions');
+  if (!PUBLIC_PAGES.some(isLinked)) throw new TabReadError('empty');
 
   const apiUrl = `${address.origin}/api/v1/tournaments/${address.slug}/`;
   const readEntry = async (baseUrl, { name, path, parseBody }) => [

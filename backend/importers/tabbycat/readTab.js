@@ -43,6 +43,15 @@ function createPageDigests({ results, ...namedPages }) {
   return Object.fromEntries(digests);
 }
 
+function assertPublicContent(tab) {
+  const { rounds, speakers, judges, parts } = tab;
+  if (rounds.some(({ motions }) => motions.length > 0)) return;
+  if (parts.motions === 'failed') throw new TabReadError('unreachable');
+  if (judges.length > 0 || speakers.some(({ scores }) => scores.length > 0)) return;
+  const hasFailure = [parts.motionStatistics, parts.speakers].includes('failed');
+  throw new TabReadError(hasFailure ? 'unreachable' : 'empty');
+}
+
 /**
  * Reads the public pages of the tab at `address` (from parseTabAddress) through a guarded client.
  * Returns the plain object that docs/tabs.md describes, or throws a TabReadError.
@@ -53,16 +62,10 @@ export async function readTab(httpClient, address) {
   const pages = await readPublicPages(session, homePage);
 
   const rounds = assembleRounds(pages);
-  if (!rounds.some(({ motions }) => motions.length > 0)) {
-    const hasFailure = [pages.motions, pages.motionStatistics].some(
-      ({ status }) => status === 'failed',
-    );
-    throw new TabReadError(hasFailure ? 'unreachable' : 'noMotions');
-  }
   const getTeamKey = createTeamKeyLookup(pages, rounds);
   const speakers = assembleSpeakers(pages, rounds, getTeamKey);
   const date = rounds.find((round) => round.date)?.date ?? null;
-  return {
+  const tab = {
     url: homePage.address.url,
     name: homePage.name,
     year: findTabYear(homePage, date),
@@ -78,4 +81,6 @@ export async function readTab(httpClient, address) {
     parts: describeParts(pages, rounds),
     pageDigests: createPageDigests({ ...pages, home: { status: 'read', content: homePage.name } }),
   };
+  assertPublicContent(tab);
+  return tab;
 }

@@ -3,6 +3,8 @@ import { parseRoundLabel } from '../../../domain/rounds/roundLabel.js';
 import { parseVideoAddress } from '../../../domain/videos/videoAddress.js';
 import { parseDuration } from '../../../domain/videos/videoDuration.js';
 import { findYear } from '../records/dates.js';
+import { createFieldParser } from '../records/fieldParser.js';
+import { MAX_MOTION_LENGTH } from '../records/normalizeRecords.js';
 import { cleanField, cleanMotionText, isPlaceholder } from '../records/text.js';
 import { MAX_TOURNAMENT_NAME_LENGTH, parseTournamentName } from '../records/tournamentNames.js';
 
@@ -10,7 +12,7 @@ const MAX_LENGTHS = Object.entries({
   address: 2000,
   title: 300,
   tournament: MAX_TOURNAMENT_NAME_LENGTH,
-  motion: 2000,
+  motion: MAX_MOTION_LENGTH,
   duration: 30,
 });
 
@@ -19,21 +21,22 @@ export function createStreamKey(playerUrl) {
 }
 
 function cleanRecord(record, defaults) {
+  const address = cleanField(record.address);
   const motion = cleanMotionText(record.motion);
   return {
-    address: cleanField(record.address),
+    address,
+    parsedAddress: parseVideoAddress(address),
     title: cleanField(record.title),
     tournament: cleanField(record.tournament) || cleanField(defaults.tournament),
     year: cleanField(record.year) || cleanField(defaults.year),
-    round: cleanField(record.round),
+    round: record.round,
     motion: isPlaceholder(motion) ? '' : motion,
     duration: cleanField(record.duration),
   };
 }
 
-function findAddressProblem(address) {
+function findAddressProblem({ address, parsedAddress }) {
   if (!address) return 'the address is empty';
-  const parsedAddress = parseVideoAddress(address);
   if (!parsedAddress) return 'the address is not http(s)';
   if (!parsedAddress.playerUrl) return `the ${parsedAddress.provider} link is not to one video`;
   const { username, password } = new URL(address);
@@ -47,33 +50,38 @@ function findSkipReason(record) {
   if (record.duration && parseDuration(record.duration) === null) {
     return `the duration "${record.duration}" is not seconds or h:mm:ss, up to 24 hours`;
   }
-  return findAddressProblem(record.address);
+  return findAddressProblem(record);
 }
 
-function createEntry({ address, title, tournament, year, round, motion, duration }) {
-  const tournamentName = tournament ? parseTournamentName(tournament) : null;
+function createEntry(record, { getTournament, getRound }) {
+  const { address, parsedAddress, title, tournament, year, round, motion, duration } = record;
+  const tournamentName = tournament ? getTournament(tournament) : null;
   return {
-    streamKey: createStreamKey(parseVideoAddress(address).playerUrl),
+    streamKey: createStreamKey(parsedAddress.playerUrl),
     streamUrl: new URL(address).href,
     title: title || null,
     durationSeconds: parseDuration(duration) || null,
     tournamentName: tournament || null,
     tournamentKey: tournamentName?.nameKey ?? null,
     year: tournamentName?.year ?? findYear(year),
-    roundLabel: parseRoundLabel(round).label || null,
+    roundLabel: getRound(round).label || null,
     motionText: motion || null,
   };
 }
 
 /** Returns { entries, skipped: [{ row, reason }] }. What an entry lacks is null. */
 export function normalizeVideoRecords(records, defaults) {
+  const parsers = {
+    getTournament: createFieldParser(parseTournamentName),
+    getRound: createFieldParser(parseRoundLabel),
+  };
   const entries = [];
   const skipped = [];
   for (const record of records) {
     const cleanedRecord = cleanRecord(record, defaults);
     const reason = record.skipReason ?? findSkipReason(cleanedRecord);
     if (reason) skipped.push({ row: record.row, reason });
-    else entries.push(createEntry(cleanedRecord));
+    else entries.push(createEntry(cleanedRecord, parsers));
   }
   return { entries, skipped };
 }

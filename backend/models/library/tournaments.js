@@ -75,12 +75,13 @@ export async function findTournamentsByName(database, text, limit) {
   return rows;
 }
 
-/** Deletes the tournaments that `sourceId` lists and that have no motion. Returns their number. */
+/** Deletes the tournaments of `sourceId` that have no motion and no other tab. Returns their number. */
 export async function deleteEmptyTournaments(database, sourceId) {
   const { rowCount } = await database.query(
     `DELETE FROM tournaments
      WHERE id IN (SELECT tournament_id FROM tournament_listings WHERE source_id = $1)
-       AND NOT EXISTS (SELECT FROM motions WHERE tournament_id = tournaments.id)`,
+       AND NOT EXISTS (SELECT FROM motions WHERE tournament_id = tournaments.id)
+       AND NOT EXISTS (SELECT FROM tabs WHERE tournament_id = tournaments.id AND source_id <> $1)`,
     [sourceId],
   );
   return rowCount;

@@ -1,3 +1,5 @@
+import { IS_WATCHED } from './tabs.js';
+
 /** Makes the tab due now, unless it already has a preview. */
 export async function scheduleImmediateRead(client, tabId) {
   await client.query(
@@ -7,12 +9,15 @@ export async function scheduleImmediateRead(client, tabId) {
   );
 }
 
-/** Makes the tab due in a day while it is imported, and watched or awaiting its people. */
-export async function scheduleDailyRead(client, tabId) {
+/** Makes an imported tab due in a day while it is watched, and else in a week if it has people. */
+export async function scheduleNextRead(client, tabId) {
   await client.query(
-    `UPDATE tabs SET next_read_at = CASE
-       WHEN source_id IS NOT NULL AND greatest(watch_until, people_deadline) > now()
-       THEN now() + interval '1 day' END
+    `UPDATE tabs SET next_read_at = now() + CASE
+       WHEN source_id IS NOT NULL AND ${IS_WATCHED} THEN interval '1 day'
+       WHEN EXISTS (
+         SELECT FROM appearances
+         WHERE tournament_id = tabs.tournament_id AND source_id = tabs.source_id
+       ) THEN interval '7 days' END
      WHERE id = $1`,
     [tabId],
   );

@@ -1,7 +1,10 @@
+// A tab is watched while its final or its approved people are still awaited.
+export const IS_WATCHED = '(greatest(watch_until, people_deadline) > now()) IS TRUE';
+
 const TAB_FIELDS = `id, url, source_id IS NOT NULL AS "isImported",
   (SELECT name FROM sources WHERE sources.id = source_id) AS "sourceName",
   source_id AS "sourceId", tournament_id AS "tournamentId", reviewed_digests AS "reviewedDigests",
-  people_deadline IS NOT NULL AS "needsPeople"`;
+  people_deadline IS NOT NULL AS "needsPeople", ${IS_WATCHED} AS "isWatched"`;
 
 /** Returns the row of the tab at `address`, which it creates if needed and locks. */
 export async function upsertTab(client, { key, url }) {

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { readMotionFile } from '../../importers/motions/readMotionFile.js';
 import { readLibraryFile } from '../../importers/readLibraryFile.js';
 import { cleanLine } from '../../importers/records/text.js';
 import { lockLibrary } from '../../models/library/libraryVersion.js';
@@ -36,19 +35,11 @@ async function importFileMotions(client, file, { sourceName, ...options }) {
 }
 
 /**
- * Imports a file from loadFile or downloadFile inside the caller's transaction. Returns the result of
- * importMotions and the `sourceName`, which is derived from the file unless the caller gives one.
+ * Imports a file from loadFile or downloadFile inside the caller's transaction. Returns { motions,
+ * videos }: the results of importMotions and importVideos, or null for a kind that the file lacks.
+ * `motions.sourceName` is derived from the file unless the caller gives one.
  */
-export async function importMotionFile(client, file, { columns, ...options } = {}) {
-  const records = await readMotionFile(file, { columns, tournament: options.defaults?.tournament });
-  return importFileMotions(client, file, { ...options, records });
-}
-
-/**
- * As importMotionFile, for a file of motions, videos or both. Returns { motions, videos }: the
- * results of importMotionFile and importVideos, or null for a kind that the file does not hold.
- */
-export async function importLibraryFile(client, file, { columns, ...options }) {
+export async function importLibraryFile(client, file, { columns, ...options } = {}) {
   const { sourceName = file.name, defaults } = options;
   const { motionRecords, videoRecords } = await readLibraryFile(file, {
     columns,

@@ -5,7 +5,7 @@ import { insertMotions, updateMotions } from '../../models/library/motions.js';
 import { saveSource } from '../../models/library/sources.js';
 import { insertListings, saveTournaments } from '../../models/library/tournaments.js';
 import { linkStoredVideos } from '../videos/linkVideos.js';
-import { splitIntoBatches } from './batches.js';
+import { writeInBatches } from './writeInBatches.js';
 
 async function assignIds(client, tableName, rows) {
   if (rows.length === 0) return;
@@ -15,21 +15,9 @@ async function assignIds(client, tableName, rows) {
   });
 }
 
-function assignTopics(motions) {
-  for (const motion of motions) {
-    if (!motion.hasSourceTopics) motion.topics = classifyTopics(motion.text, motion.infoslide);
-  }
-}
-
-// PostgreSQL writes one batch while this process classifies the next.
-async function classifyAndWrite(motions, writeBatch) {
-  let pendingWrite;
-  for (const batch of splitIntoBatches(motions)) {
-    assignTopics(batch);
-    await pendingWrite;
-    pendingWrite = writeBatch(batch);
-  }
-  await pendingWrite;
+function assignTopics(motion) {
+  if (!motion.hasSourceTopics) motion.topics = classifyTopics(motion.text, motion.infoslide);
+  return motion;
 }
 
 async function saveTournamentChanges(client, { changedTournaments, addedListings }, sourceId) {
@@ -39,7 +27,7 @@ async function saveTournamentChanges(client, { changedTournaments, addedListings
     'tournaments',
     tournaments.filter(({ id }) => id === null),
   );
-  for (const batch of splitIntoBatches(tournaments)) await saveTournaments(client, batch);
+  await writeInBatches(tournaments, (batch) => saveTournaments(client, batch));
 
   const listingRows = addedListings.map(
     ({ listing: { name, nameKey, year, heldOn }, tournament }) => ({
@@ -51,7 +39,7 @@ async function saveTournamentChanges(client, { changedTournaments, addedListings
       heldOn,
     }),
   );
-  for (const batch of splitIntoBatches(listingRows)) await insertListings(client, batch);
+  await writeInBatches(listingRows, (batch) => insertListings(client, batch));
 }
 
 /** Writes a plan from planImport as a new library version, and gives its new rows their ids. */
@@ -68,11 +56,9 @@ export async function savePlan(client, plan, { source, onProgress }) {
     savedCount += batch.length;
     onProgress?.({ savedCount, totalCount });
   };
-  await classifyAndWrite(plan.addedMotions, createBatchWriter(insertMotions));
-  await classifyAndWrite([...plan.changedMotions], createBatchWriter(updateMotions));
+  await writeInBatches(plan.addedMotions, createBatchWriter(insertMotions), assignTopics);
+  await writeInBatches([...plan.changedMotions], createBatchWriter(updateMotions), assignTopics);
 
-  const placedMotions = [...plan.motionsByRecordIndex.values()];
-  await linkStoredVideos(client, [
-    ...new Set(placedMotions.map(({ tournament }) => tournament.id)),
-  ]);
+  const tournamentIds = Array.from(plan.listedTournaments, ({ id }) => id);
+  await linkStoredVideos(client, tournamentIds);
 }

@@ -1,4 +1,4 @@
-import { groupItems } from '../../../domain/multimap.js';
+import { groupItems, indexItems } from '../../../domain/multimap.js';
 import { matchNamesakes } from '../../../domain/tracker/identity.js';
 import { createInstitutionKeys } from '../../../domain/tracker/names.js';
 import { reserveIds } from '../../models/library/ids.js';
@@ -52,11 +52,12 @@ export async function identifyParticipants(client, participants, tournamentId) {
   const nameKeys = namesakeGroups.map(([{ nameKey }]) => nameKey);
   const candidates = await findCandidatePeople(client, nameKeys, tournamentId);
   // A merged person who matches two differently spelt participants could be either of them.
-  const unambiguousCandidates = [...indexUniqueItems(candidates, ({ id }) => id).values()];
+  const unambiguousCandidates = indexUniqueItems(candidates, ({ id }) => id).values();
+  const candidatesByNameKey = indexItems(unambiguousCandidates, ({ nameKey }) => nameKey);
   const matches = namesakeGroups.flatMap((namesakes) => {
     const people = matchNamesakes(
       namesakes.map((namesake) => ({ institutionKeys: createInstitutionKeys(namesake) })),
-      unambiguousCandidates.filter(({ nameKey }) => nameKey === namesakes[0].nameKey),
+      candidatesByNameKey.get(namesakes[0].nameKey) ?? [],
     );
     return namesakes.map((participant, index) => ({ participant, person: people[index] }));
   });

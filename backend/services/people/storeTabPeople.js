@@ -23,7 +23,10 @@ function selectSourceAppearances(appearances, sourceId) {
   return appearances.filter((appearance) => appearance.sourceId === sourceId);
 }
 
-/** Deletes what the tab no longer shows. Only a page that was read is evidence of that. */
+/**
+ * Deletes what the tab no longer shows, and returns the number of appearances deleted. Only a page
+ * that was read is evidence of a withdrawal.
+ */
 async function deleteWithdrawnData(
   client,
   { parts, absentAppearances, appearances = [], entries = [] },
@@ -41,9 +44,10 @@ async function deleteWithdrawnData(
     client,
     redactedAppearances.map(({ id }) => id),
   );
+  return redactedAppearances.length;
 }
 
-/** Deletes the stored people whom `tab` no longer names, and stores nothing new from it. */
+/** Deletes the stored people whom `tab` no longer names, and returns their number. Stores nothing. */
 export async function deleteUnlistedPeople(client, { tournamentId, sourceId, tab }) {
   const { unpaired } = await matchStoredAppearances(client, {
     tournamentId,
@@ -51,11 +55,12 @@ export async function deleteUnlistedPeople(client, { tournamentId, sourceId, tab
     appearances: await findTournamentAppearances(client, tournamentId),
   });
   const absentAppearances = selectSourceAppearances(unpaired.appearances, sourceId);
-  await deleteWithdrawnData(client, { parts: tab.parts, absentAppearances });
+  const deletedCount = await deleteWithdrawnData(client, { parts: tab.parts, absentAppearances });
   await refreshPeople(
     client,
     absentAppearances.map(({ personId }) => personId),
   );
+  return deletedCount;
 }
 
 /**

@@ -4,7 +4,7 @@ import { listFailedPages } from '../../importers/tabbycat/pageReports.js';
 import { lockLibrary } from '../../models/library/libraryVersion.js';
 import { findSourceByName } from '../../models/library/sources.js';
 import { deleteTabPreview } from '../../models/tabs/previews.js';
-import { scheduleDailyRead } from '../../models/tabs/readSchedule.js';
+import { scheduleNextRead } from '../../models/tabs/readSchedule.js';
 import { settleSubmissions } from '../../models/tabs/submissions.js';
 import {
   clearPeopleDeadline,
@@ -13,7 +13,9 @@ import {
   upsertTab,
 } from '../../models/tabs/tabs.js';
 import { correctTournament } from '../import/correctTournament.js';
+import { importListings } from '../import/importListings.js';
 import { importMotions } from '../import/importMotions.js';
+import { createEmptyListing } from '../import/merge/listings.js';
 import { storeTabPeople } from '../people/storeTabPeople.js';
 
 const UNFINISHED_TAB_WATCH_DAYS = 30;
@@ -31,6 +33,19 @@ function groupMotionIds(records, placements) {
   return motionIds;
 }
 
+/** Adds or finds the tournament of a tab that shows no motion, and returns its id. */
+async function importEmptyTournament(client, { name, year, date, format }, options) {
+  const listing = createEmptyListing({
+    name,
+    year: year ?? options.defaults?.year ?? null,
+    heldOn: date,
+  });
+  const defaults = { ...options.defaults, format };
+  const plan = await importListings(client, [listing], { ...options, defaults });
+  const [tournament] = plan.listedTournaments;
+  return tournament.id;
+}
+
 /**
  * Publishes the motions of `tab`, or of its preview, and settles its submissions as Imported.
  * `defaults` fill the tournament's empty fields and `corrections` overwrite them.
@@ -45,18 +60,19 @@ export async function publishTabMotions(
   const storedTab = await upsertTab(client, address);
   const tabSourceName = storedTab.sourceName ?? sourceName ?? address.key;
   const records = createMotionRecords(tab);
-  const { placements, ...counts } = await importMotions(client, {
+  const options = {
     sourceName: tabSourceName,
     credit,
-    records,
     defaults,
     tournamentId: storedTab.tournamentId,
     // Divisions often share motions, but each has its own tab, level and people.
     excludedTournamentIds: storedTab.tournamentId
       ? []
       : await findOtherTabTournamentIds(client, tab.name),
-  });
-  const { tournamentId } = placements.find(Boolean);
+  };
+  const { placements, ...counts } = await importMotions(client, { ...options, records });
+  const tournamentId =
+    placements.find(Boolean)?.tournamentId ?? (await importEmptyTournament(client, tab, options));
   const tournament = await correctTournament(client, tournamentId, corrections);
   const { id: sourceId } = await findSourceByName(client, tabSourceName);
 
@@ -96,6 +112,6 @@ export async function publishTab(client, tab, options) {
 /** Imports a tab from readTab without review, inside the caller's transaction. */
 export async function importTab(client, tab, options) {
   const result = await publishTab(client, tab, options);
-  await scheduleDailyRead(client, result.tabId);
+  await scheduleNextRead(client, result.tabId);
   return result;
 }

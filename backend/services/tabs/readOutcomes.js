@@ -3,9 +3,13 @@ import {
   ALREADY_IMPORTED_MESSAGE,
   ALREADY_SUBMITTED_MESSAGE,
 } from '../../errors/submissionErrors.js';
-import { listChangedPages, listFailedPages } from '../../importers/tabbycat/pageReports.js';
+import {
+  isReviewedTournament,
+  listChangedPages,
+  listFailedPages,
+} from '../../importers/tabbycat/pageReports.js';
 import { insertPreview } from '../../models/tabs/previews.js';
-import { cancelRead, scheduleDailyRead, scheduleRetry } from '../../models/tabs/readSchedule.js';
+import { cancelRead, scheduleNextRead, scheduleRetry } from '../../models/tabs/readSchedule.js';
 import {
   findPendingSubmissions,
   movePendingSubmissions,
@@ -45,7 +49,7 @@ async function recordSubmittedTab(client, storedTab, tab) {
   await cancelRead(client, tabId);
 }
 
-async function recordImportedTab(client, storedTab, tab) {
+async function recordWatchedTab(client, storedTab, tab) {
   const { id: tabId, tournamentId, sourceId, reviewedDigests, needsPeople } = storedTab;
   const changedPages = listChangedPages(tab, reviewedDigests);
   if (changedPages.length > 0) {
@@ -56,15 +60,29 @@ async function recordImportedTab(client, storedTab, tab) {
     await publishTab(client, tab);
     if (listFailedPages(tab).length > 0 && (await scheduleRetry(client, tabId))) return;
   }
-  await scheduleDailyRead(client, tabId);
+  await scheduleNextRead(client, tabId);
 }
 
-/** Prepares a preview of `tab`, or stores its people if its pages are those that were approved. */
+async function recordRedactions(client, storedTab, tab) {
+  const { id: tabId, tournamentId, sourceId, reviewedDigests } = storedTab;
+  const deletedCount = isReviewedTournament(tab, reviewedDigests)
+    ? await deleteUnlistedPeople(client, { tournamentId, sourceId, tab })
+    : 0;
+  // A respelt name is deleted too, and only an approval stores the new spelling.
+  if (deletedCount > 0) {
+    await insertPreview(client, tabId, createPreview(tab, listChangedPages(tab, reviewedDigests)));
+  }
+  await scheduleNextRead(client, tabId);
+}
+
+/** Prepares a preview of `tab`, stores its approved people, or deletes those whom it has redacted. */
 export function recordTabRead(client, storedTab, tab) {
+  if (!storedTab.isImported) return recordSubmittedTab(client, storedTab, tab);
   // An imported tab keeps its identity when its site redirects to a new address.
-  return storedTab.isImported
-    ? recordImportedTab(client, storedTab, { ...tab, url: storedTab.url })
-    : recordSubmittedTab(client, storedTab, tab);
+  const importedTab = { ...tab, url: storedTab.url };
+  return storedTab.isWatched
+    ? recordWatchedTab(client, storedTab, importedTab)
+    : recordRedactions(client, storedTab, importedTab);
 }
 
 export async function recordTabFailure(client, storedTab, { reason, message }) {
@@ -74,5 +92,5 @@ export async function recordTabFailure(client, storedTab, { reason, message }) {
     reason: message,
     canResubmit: true,
   });
-  await scheduleDailyRead(client, storedTab.id);
+  await scheduleNextRead(client, storedTab.id);
 }

@@ -6,7 +6,7 @@ import { runInTransaction } from '../../models/database.js';
 import { lockLibrary } from '../../models/library/libraryVersion.js';
 import { findTournament } from '../../models/library/tournaments.js';
 import { deleteTabPreview, findPreview } from '../../models/tabs/previews.js';
-import { scheduleDailyRead } from '../../models/tabs/readSchedule.js';
+import { scheduleNextRead } from '../../models/tabs/readSchedule.js';
 import { findPendingSubmissions, settleSubmissions } from '../../models/tabs/submissions.js';
 import { markTabRejected, setPeopleDeadline } from '../../models/tabs/tabs.js';
 import { getConfirmedLevel, publishTabMotions } from './importTab.js';
@@ -91,6 +91,6 @@ export function rejectReview(pool, previewId, reason) {
     await markTabRejected(client, tabId, content.pageDigests);
     await deleteTabPreview(client, tabId);
     await settleSubmissions(client, tabId, { status: 'Rejected', reason });
-    await scheduleDailyRead(client, tabId);
+    await scheduleNextRead(client, tabId);
   });
 }

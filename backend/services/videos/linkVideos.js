@@ -1,19 +1,26 @@
 import { findUnlinkedVideos, saveVideos } from '../../models/videos/videos.js';
-import { splitIntoBatches } from '../import/batches.js';
+import { writeInBatches } from '../import/writeInBatches.js';
 import { findLinks } from './findLinks.js';
 import { buildSearchTerms } from './searchVideos.js';
 
-function applyLink(video, { tournament, motion } = {}) {
-  return {
-    ...video,
-    tournamentId: tournament?.id ?? null,
-    motionId: motion?.id ?? null,
+function applyLink(video, link = {}) {
+  const { tournament, motion } = link;
+  return { ...video, tournamentId: tournament?.id ?? null, motionId: motion?.id ?? null, link };
+}
+
+function createVideoRow({ link: { tournament, motion }, ...video }) {
+  const ownTexts = [
+    video.title,
+    video.tournamentName,
+    video.year,
+    video.roundLabel,
+    video.motionText,
+  ];
+  const linkedTexts = [tournament?.name, tournament?.year, motion?.roundLabel, motion?.text];
+  return Object.assign(video, {
     sortYear: tournament?.year ?? video.year,
-    searchTexts: [
-      ...[video.title, video.tournamentName, video.year, video.roundLabel, video.motionText],
-      ...[tournament?.name, tournament?.year, motion?.roundLabel, motion?.text],
-    ],
-  };
+    searchTerms: buildSearchTerms([...ownTexts, ...linkedTexts]),
+  });
 }
 
 /** Returns `videos` with the ids of their tournaments and motions. `options` are findLinks'. */
@@ -26,14 +33,8 @@ export function hasVideoChanged(video, storedVideo) {
   return Object.keys(storedVideo).some((field) => video[field] !== storedVideo[field]);
 }
 
-export async function saveLinkedVideos(client, videos) {
-  for (const batch of splitIntoBatches(videos)) {
-    const rows = batch.map(({ searchTexts, ...video }) => ({
-      ...video,
-      searchTerms: buildSearchTerms(searchTexts),
-    }));
-    await saveVideos(client, rows);
-  }
+export function saveLinkedVideos(client, videos) {
+  return writeInBatches(videos, (rows) => saveVideos(client, rows), createVideoRow);
 }
 
 /** Links earlier videos to `tournamentIds`, in a transaction that increments the library version. */

@@ -6,21 +6,23 @@ import { loadPage } from '../loadPage.js';
 const MAX_WORD_LENGTH = 100;
 
 // A word's own spelling matches while it is half typed; its term matches plurals and spellings.
-function listWordForms(text) {
-  return extractWords(text).map((word) =>
-    word.length > MAX_WORD_LENGTH
-      ? [word.slice(0, MAX_WORD_LENGTH).toWellFormed()]
-      : [word, convertToTerm(word)],
-  );
+function listWordForms(word) {
+  if (word.length > MAX_WORD_LENGTH) return [word.slice(0, MAX_WORD_LENGTH).toWellFormed()];
+  const term = convertToTerm(word);
+  return term === word ? [term] : [word, term];
 }
 
 /** Returns the terms under which a video described by `texts` is found. */
 export function buildSearchTerms(texts) {
-  return [...new Set(listWordForms([...new Set(texts)].join('\n')).flat())];
+  const terms = new Set();
+  for (const word of extractWords([...new Set(texts)].join('\n'))) {
+    for (const form of listWordForms(word)) terms.add(form);
+  }
+  return [...terms];
 }
 
 export function searchVideos(pool, { q = '', page = 1 }) {
-  const prefixGroups = listWordForms(q).map((forms) => [...new Set(forms)]);
+  const prefixGroups = extractWords(q).map(listWordForms);
   return loadPage(page, async (range) => {
     if (q && prefixGroups.length === 0) return { items: [], total: 0 };
     const [items, total] = await Promise.all([

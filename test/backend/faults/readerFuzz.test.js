@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { findKindByName } from '../../../backend/importers/files/fileKinds.js';
 import { UnreadableFileError } from '../../../backend/importers/files/unreadableFileError.js';
-import { readMotionFile } from '../../../backend/importers/motions/readMotionFile.js';
+import { readLibraryFile } from '../../../backend/importers/readLibraryFile.js';
 import { normalizeRecords } from '../../../backend/importers/records/normalizeRecords.js';
 import { markMatches } from '../../../domain/text/markMatches.js';
 import { createCatalogue } from '../../domain/catalogue/fixtures/catalogues.js';
@@ -66,11 +66,11 @@ for (const [name, contentArbitrary] of Object.entries(CONTENT_ARBITRARIES)) {
     assertProperty(
       fc.asyncProperty(contentArbitrary, async (content) => {
         const file = { name, kind: findKindByName(name), bytes: Buffer.from(content) };
-        const records = await readMotionFile(file).catch((error) => {
-          if (error instanceof UnreadableFileError) return [];
+        const { motionRecords } = await readLibraryFile(file).catch((error) => {
+          if (error instanceof UnreadableFileError) return { motionRecords: [] };
           throw error;
         });
-        const { entries } = normalizeRecords(records, { tournament: name });
+        const { entries } = normalizeRecords(motionRecords, { tournament: name });
         for (const { record, ...entry } of entries) {
           assert.doesNotMatch(JSON.stringify(entry), UNSTORABLE_ESCAPE);
         }

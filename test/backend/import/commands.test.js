@@ -31,7 +31,7 @@ function runCommand(...cliArguments) {
   });
 }
 
-test('imports a folder, reports each file and fails for the unreadable one', async () => {
+test('imports a directory, reports each file and fails for the unreadable one', async () => {
   await writeFiles({
     'mixed/a.json': '{}',
     'mixed/old/b.csv': CSV,

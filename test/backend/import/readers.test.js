@@ -191,6 +191,7 @@ test('refuses a workbook whose uncompressed size is over the limit', async () =>
 describe('an unreadable file names the cause', () => {
   const CASES = [
     ['a.csv', Buffer.from('Motion\nTHW open cafés', 'latin1'), /not UTF-8 text/],
+    ['a.txt', Buffer.from('\ufeffTHW fly', 'utf16le'), /not UTF-8 text/],
     ['a.csv', '', /is empty/],
     ['a.csv', '<!DOCTYPE html><title>Sign in</title>', /web page/],
     ['a.csv', 'Ort,Antrag\nBonn,THW fly', /Ort, Antrag.*--column motion=/],

@@ -2,27 +2,24 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { runInTransaction } from '../../../backend/models/database.js';
 import { correctTournament } from '../../../backend/services/import/correctTournament.js';
-import { importMotionFile } from '../../../backend/services/import/importFile.js';
+import { importLibraryFile } from '../../../backend/services/import/importFile.js';
 import { removeSource } from '../../../backend/services/import/removeSource.js';
 import { importRecords } from '../../support/features/library.js';
 import { setUpLibraryDatabase } from './fixtures/libraryDatabase.js';
+import { createFile } from './fixtures/readContent.js';
 import { createSlate, MOTIONS } from './fixtures/slates.js';
 
 const library = await setUpLibraryDatabase();
 
 function importList(location, texts, options) {
-  const file = {
-    name: 'motions.txt',
-    location,
-    kind: 'text',
-    bytes: Buffer.from(texts.join('\n')),
-  };
-  return runInTransaction(library.pool, (client) => importMotionFile(client, file, options));
+  const file = { ...createFile('motions.txt', texts.join('\n')), location };
+  return runInTransaction(library.pool, (client) => importLibraryFile(client, file, options));
 }
 
 test('another file of the same name is another source', async () => {
   await importList('/a/motions.txt', [MOTIONS[0]]);
-  assert.equal((await importList('/b/motions.txt', [MOTIONS[1]])).sourceName, 'motions.txt (2)');
+  const { motions } = await importList('/b/motions.txt', [MOTIONS[1]]);
+  assert.equal(motions.sourceName, 'motions.txt (2)');
 });
 
 test('a file that is moved, and then edited, stays one source', async () => {
@@ -34,8 +31,8 @@ test('a file that is moved, and then edited, stays one source', async () => {
 
 test('a similar line added to a list is a new motion', async () => {
   await importList('/a/motions.txt', [MOTIONS[0]]);
-  const { addedCount } = await importList('/a/motions.txt', [`${MOTIONS[0]} today`, MOTIONS[0]]);
-  assert.equal(addedCount, 1);
+  const { motions } = await importList('/a/motions.txt', [`${MOTIONS[0]} today`, MOTIONS[0]]);
+  assert.equal(motions.addedCount, 1);
 });
 
 test('a credit can be added later, and outlasts an import without one', async () => {

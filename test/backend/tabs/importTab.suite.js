@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { runInTransaction } from '../../../backend/models/database.js';
+import { removeSource } from '../../../backend/services/import/removeSource.js';
 import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
 import { addMotions } from '../../support/features/library.js';
 import { runCli } from '../../support/processes.js';
@@ -77,6 +79,42 @@ describe('importing a tab', () => {
     await importTournament(schoolsTab, { level: 'School' });
 
     assert.deepEqual(await findImportedTournament(server, openTab.url), expected);
+  });
+});
+
+describe('importing a tab whose motions are not public', () => {
+  function addTournamentWithoutMotions() {
+    const tournament = addTournament(site, { name: `Tern Open ${site.tournaments.length} 2025` });
+    return { tournament, releaseMotions: tournament.replacePage('motions/', 403) };
+  }
+
+  test('stores its people', async () => {
+    const { tournament } = addTournamentWithoutMotions();
+
+    const { format, motionCount, speakerCount } = await importTournament(tournament);
+
+    assert.deepEqual([format, motionCount, speakerCount], ['BP', 0, 16]);
+  });
+
+  test('again adds the motions to the same tournament once they are released', async () => {
+    const { tournament, releaseMotions } = addTournamentWithoutMotions();
+    const { id } = await importTournament(tournament);
+    releaseMotions();
+
+    const stored = await importTournament(tournament);
+
+    assert.deepEqual([stored.id, stored.motionCount], [id, 5]);
+  });
+
+  test('keeps its people when the file that supplied its motions is removed', async () => {
+    const { tournament } = addTournamentWithoutMotions();
+    const records = [{ tournament: tournament.name, text: 'THW tax kites' }];
+    await addMotions(server, records, { sourceName: 'Tern motions' });
+    assert.equal((await importTournament(tournament)).motionCount, 1);
+
+    await runInTransaction(server.pool, (client) => removeSource(client, 'Tern motions'));
+
+    assert.equal((await findImportedTournament(server, tournament.url)).speakerCount, 16);
   });
 });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { generateTournament } from '../../../dev/server/standIns/tabSite/generateTournament.js';
 import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
 import { createSignedInUser } from '../../support/features/accounts.js';
 import { addTournament, importLoopbackTab, withholdRound } from '../../support/features/tabs.js';
@@ -104,6 +105,17 @@ describe('deciding a review', () => {
 
     const stored = await findImportedTournament(server, url);
     assert.deepEqual(stored, { ...stored, ...details, motionCount: 5, speakerCount: 16 });
+  });
+
+  test('publishes the people of a tab whose motions are not public', async () => {
+    const { url, replacePage } = addTournament(site);
+    replacePage('motions/', 403);
+    const { review } = await server.prepareReview(url);
+
+    await server.approveReview(review, { level: 'Open' });
+    await server.runJobs();
+
+    assert.equal((await findImportedTournament(server, url)).speakerCount, 16);
   });
 
   for (const level of ['School', null]) {
@@ -260,7 +272,7 @@ describe('a tab imported before its final', () => {
     assert.equal(await server.findReview(url), undefined);
   });
 
-  test('is no longer read after 30 days', async () => {
+  test('no longer returns to review after 30 days', async () => {
     const { url, releaseFinal } = await importUnfinishedTab();
     await server.advanceTime(url, '31 days');
     releaseFinal();
@@ -268,5 +280,43 @@ describe('a tab imported before its final', () => {
     await server.advanceTime(url, '1 day');
 
     assert.equal(await server.findReview(url), undefined);
+  });
+});
+
+describe('a finished tab', () => {
+  async function importFinishedTab() {
+    const tournament = addTournament(site);
+    await importLoopbackTab(server, tournament.url, { level: 'Open' });
+    return tournament;
+  }
+
+  test('loses a speaker who is redacted months later', async () => {
+    const { url, teams } = await importFinishedTab();
+    await server.advanceTime(url, '90 days');
+    teams[0].speakers[0].isRedacted = true;
+
+    await server.advanceTime(url, '7 days');
+
+    assert.equal((await findImportedTournament(server, url)).speakerCount, 15);
+  });
+
+  test('returns to review when a name is respelt', async () => {
+    const { url, teams } = await importFinishedTab();
+    teams[0].speakers[0].name = 'Respelt Name';
+
+    await server.advanceTime(url, '7 days');
+
+    assert.deepEqual((await server.findReview(url)).changedPages, ['Speaker tab']);
+  });
+
+  test('keeps its people when another tournament takes its address', async () => {
+    const tournament = await importFinishedTab();
+    const { url, slug, name } = tournament;
+    const expected = await findImportedTournament(server, url);
+    Object.assign(tournament, generateTournament({ slug: 'next-edition' }), { slug, name });
+
+    await server.advanceTime(url, '7 days');
+
+    assert.deepEqual(await findImportedTournament(server, url), expected);
   });
 });

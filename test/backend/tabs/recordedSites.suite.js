@@ -42,7 +42,7 @@ describe('reading a recorded Tabbycat site', NEEDS_REFERENCE_DATA, () => {
   test('a site with no public page is refused after one request', async (testContext) => {
     const site = await startRecordedSite(testContext, 'bp-private');
 
-    await assert.rejects(readLoopbackTab(`${site.origin}/trials/`), { reason: 'noMotions' });
+    await assert.rejects(readLoopbackTab(`${site.origin}/trials/`), { reason: 'empty' });
     assert.equal(site.requests.length, 1);
   });
 

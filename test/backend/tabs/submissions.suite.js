@@ -146,7 +146,7 @@ describe('the job that reads a submitted tab', () => {
 
   test('lets the user resubmit a tab that it rejected', async () => {
     const tournament = addTournament(site);
-    const restorePage = tournament.replacePage('motions/', 403);
+    const restorePage = tournament.replacePage('', 404);
     await submitAndRead(tournament.url);
     restorePage();
 

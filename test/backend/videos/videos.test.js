@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, beforeEach, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { findKindByName } from '../../../backend/importers/files/fileKinds.js';
 import { runInTransaction } from '../../../backend/models/database.js';
 import { readLibraryVersion } from '../../../backend/models/library/snapshot.js';
 import { correctTournament } from '../../../backend/services/import/correctTournament.js';
@@ -10,6 +9,7 @@ import { importLibraryFile } from '../../../backend/services/import/importFile.j
 import { addMotions } from '../../support/features/library.js';
 import { runCli } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
+import { createFile } from '../import/fixtures/readContent.js';
 
 const FIXTURE_PATH = fileURLToPath(new URL('fixtures/videos.csv', import.meta.url));
 const FIXTURE = await readFile(FIXTURE_PATH);
@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 function importContent(name, content, options = {}) {
-  const file = { name, location: name, kind: findKindByName(name), bytes: Buffer.from(content) };
+  const file = createFile(name, content);
   return runInTransaction(server.pool, (client) => importLibraryFile(client, file, options));
 }
 
@@ -79,8 +79,14 @@ test('importing again changes nothing', async () => {
   await importContent('videos.csv', FIXTURE);
   const version = await readLibraryVersion(server.pool);
   const { videos } = await importContent('videos.csv', FIXTURE);
-  assert.deepEqual([videos.addedCount, videos.existingCount], [0, 3]);
+  assert.deepEqual([videos.addedCount, videos.existingCount, videos.linkedCount], [0, 3, 2]);
   assert.deepEqual(await readLibraryVersion(server.pool), version);
+});
+
+test('a corrected round moves a video to its motion', async () => {
+  await importVideo({ tournament: ALDER, round: 'R1' });
+  const { motionId } = await importVideo({ round: 'GF' });
+  assert.equal(motionId, placements[1].motionId);
 });
 
 test('another form of the address corrects the video and keeps its other details', async () => {

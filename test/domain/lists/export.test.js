@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import Papa from 'papaparse';
-import { readMotionFile } from '../../../backend/importers/motions/readMotionFile.js';
+import { readLibraryFile } from '../../../backend/importers/readLibraryFile.js';
 import {
   createCsvFileName,
   formatListAsCsv,
@@ -28,9 +28,9 @@ it('guards every cell that a spreadsheet would evaluate', () => {
 
 it('exports CSV that the importer reads back unchanged', async () => {
   const bytes = Buffer.from(formatListAsCsv({ motions: MOTIONS }));
-  const records = await readMotionFile({ name: 'list.csv', kind: 'delimited', bytes });
+  const { motionRecords } = await readLibraryFile({ name: 'list.csv', kind: 'delimited', bytes });
   const selectTexts = ({ text, infoslide }) => ({ text, infoslide });
-  assert.deepEqual(records.map(selectTexts), MOTIONS.map(selectTexts));
+  assert.deepEqual(motionRecords.map(selectTexts), MOTIONS.map(selectTexts));
 });
 
 it('formats a list as numbered text with origins and infoslides', () => {

@@ -1,5 +1,6 @@
 import { groupItems } from '../../../../domain/multimap.js';
 import { extractTerms } from '../../../../domain/text/terms.js';
+import { parseTournamentName } from '../../../importers/records/tournamentNames.js';
 import { createRecordKey, createSignatures } from './fingerprints.js';
 
 export function hasFirstRound(motions) {
@@ -56,6 +57,11 @@ function createListing(entries) {
     motions,
     signatures: motions.flatMap((motion) => motion.signatures),
   };
+}
+
+/** Returns the listing of a tournament whose motions are not public. */
+export function createEmptyListing({ name, year, heldOn }) {
+  return { ...parseTournamentName(name), year, heldOn, entries: [], motions: [], signatures: [] };
 }
 
 /** Groups normalised entries into listings. A listing is one source's account of one tournament. */

@@ -72,6 +72,7 @@ function addListing(plan, index, tournament, listing) {
  */
 export function planImport({ listings, tournaments, pinnedTournament, sourceId, defaults }) {
   const plan = {
+    listedTournaments: new Set(),
     addedListings: [],
     addedMotions: [],
     changedMotions: new Set(),
@@ -79,15 +80,14 @@ export function planImport({ listings, tournaments, pinnedTournament, sourceId, 
     motionsByRecordIndex: new Map(),
   };
   const index = createTournamentIndex(tournaments, sourceId);
-  const fileTournaments = new Set();
   for (const listing of listings) {
     const previousTournament = index.findByListing(listing);
     const tournament =
       pinnedTournament ??
       previousTournament ??
-      findMatchingTournament(listing, index, fileTournaments) ??
+      findMatchingTournament(listing, index, plan.listedTournaments) ??
       createTournament(listing.name);
-    fileTournaments.add(tournament);
+    plan.listedTournaments.add(tournament);
 
     if (!previousTournament) addListing(plan, index, tournament, listing);
     if (fillTournamentFields(tournament, listing, defaults))

@@ -1,9 +1,7 @@
 import path from 'node:path';
 import { MAX_HEADER_ROW } from '../files/columns.js';
 import { decodeText } from '../files/decodeText.js';
-import { findHeaderDelimiter } from '../files/delimitedTable.js';
 import { findKindByName } from '../files/fileKinds.js';
-import { readTables } from '../files/readTables.js';
 import { UnreadableFileError } from '../files/unreadableFileError.js';
 import { completeEditionName } from '../records/tournamentNames.js';
 import { fillGroupedRounds, fillGroupedTournaments } from './groupedRecords.js';
@@ -49,16 +47,10 @@ function completeTableRecords(records, { table, file, tournament }) {
   return fillTournament(records, tournament ?? getTableTitle(tableName, file));
 }
 
-/** Returns the tables of `file`, or null for a text file that is an outline. */
-export async function readFileTables(file, { aliases, columns }) {
-  const isOutline =
-    file.kind === 'text' &&
-    !('motion' in columns || 'video' in columns) &&
-    findHeaderDelimiter(decodeText(file.bytes), aliases) === null;
-  return isOutline ? null : readTables(file, aliases);
-}
-
-/** As readMotionFile, for the `tables` that readFileTables returned. */
+/**
+ * Returns the motion records of `file`, whose `tables` are null for an outline. A record that names
+ * no tournament gets `tournament`, else the name of its sheet, else that of the file.
+ */
 export function readMotionRecords(file, tables, { columns, tournament }) {
   if (!tables) {
     const records = readOutlineRecords(decodeText(file.bytes));
@@ -78,13 +70,4 @@ export function readMotionRecords(file, tables, { columns, tournament }) {
       ? completeTableRecords(contents[index].records, { table, file, tournament })
       : [{ row: table.rows[0].row, skipReason: `"${table.name}" has no motion column` }],
   );
-}
-
-/**
- * Returns the motion records of `file`. `columns` maps fields to unusual headers. A record that
- * names no tournament gets `tournament`, else the name of its sheet, else that of the file.
- */
-export async function readMotionFile(file, { columns = {}, tournament } = {}) {
-  const tables = await readFileTables(file, { aliases: buildMotionAliases(columns), columns });
-  return readMotionRecords(file, tables, { columns, tournament });
 }
