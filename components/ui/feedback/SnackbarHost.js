@@ -2,6 +2,7 @@ import { useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnackbarState } from '../../../context/SnackbarContext';
+import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { RADII } from '../../../styles/metrics';
 import Button from '../buttons/Button';
@@ -11,6 +12,7 @@ import Typography from '../text/Typography';
 export default function SnackbarHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   const hostId = useId();
   const { snackbar, activeHostId, registerHost, dismiss } = useSnackbarState();
   useEffect(() => registerHost(hostId), [registerHost, hostId]);
@@ -24,12 +26,14 @@ export default function SnackbarHost() {
   }
   return (
     <View style={[styles.layer, { top: insets.top + 4 }]}>
-      <View role="alert" style={styles.snackbar}>
+      <View role="alert" style={[styles.snackbar, isNarrow && styles.stacked]}>
         <View style={styles.content}>
-          <Icon
-            name={isError ? 'alert-circle' : 'checkmark-circle'}
-            color={isError ? 'danger' : 'success'}
-          />
+          {!isNarrow && (
+            <Icon
+              name={isError ? 'alert-circle' : 'checkmark-circle'}
+              color={isError ? 'danger' : 'success'}
+            />
+          )}
           <Typography variant="label" style={styles.message}>
             {message}
           </Typography>
@@ -61,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: '0 6px 24px rgba(5, 5, 16, 0.35)',
     pointerEvents: 'box-none',
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -70,5 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 8,
     pointerEvents: 'none',
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 }));

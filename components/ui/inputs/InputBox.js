@@ -21,7 +21,14 @@ export default function InputBox({ icon, trailing, hasError, onFocus, onBlur, st
     onBlur?.(event);
   }
   return (
-    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        props.readOnly && styles.readOnly,
+        isFocused && styles.focused,
+        hasError && styles.invalid,
+      ]}
+    >
       {icon && <Icon name={icon} size={20} color="faint" style={styles.icon} />}
       <TextInput
         aria-invalid={hasError}
@@ -47,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
+  readOnly: { borderColor: colors.hairline, backgroundColor: 'transparent' },
   focused: {
     borderColor: colors.accent,
     outlineColor: colors.accent,

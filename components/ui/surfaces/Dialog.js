@@ -1,21 +1,35 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import useIsShortWindow from '../../../hooks/useIsShortWindow';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { RADII } from '../../../styles/metrics';
 import Typography from '../text/Typography';
 import Overlay from './Overlay';
 
-/** A small centred dialog, open for as long as it is mounted. */
-export default function Dialog({ title, onClose, children }) {
+const MAX_WIDTH = 420;
+const PADDING = 22;
+const GAP = 14;
+
+/** A small centred dialog, open for as long as it is mounted. `footer` holds its buttons. */
+export default function Dialog({ title, footer, onClose, children }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isShort = useIsShortWindow();
+  // In a short window, a pinned footer and the keyboard would leave no room for a field.
+  const isFooterPinned = Boolean(footer) && !isShort;
   return (
     <Overlay label={title} onClose={onClose}>
-      <View style={styles.panel}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <View style={[styles.panel, { maxWidth: MAX_WIDTH * fontScale }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, isFooterPinned && styles.contentAboveFooter]}
+        >
           <Typography role="heading" variant="title">
             {title}
           </Typography>
           {children}
+          {!isFooterPinned && footer}
         </ScrollView>
+        {isFooterPinned && <View style={styles.footer}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -24,12 +38,13 @@ export default function Dialog({ title, onClose, children }) {
 const useStyles = createThemedStyles((colors) => ({
   panel: {
     width: '90%',
-    maxWidth: 400,
-    maxHeight: '85%',
+    maxHeight: '90%',
     borderRadius: RADII.hero,
     borderWidth: 1,
     borderColor: colors.accentBorder,
     backgroundColor: colors.card,
   },
-  content: { gap: 14, padding: 22 },
+  content: { gap: GAP, padding: PADDING },
+  contentAboveFooter: { paddingBottom: 4 },
+  footer: { padding: PADDING, paddingTop: GAP },
 }));

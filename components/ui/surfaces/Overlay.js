@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useFocusRestoration from '../../../hooks/useFocusRestoration';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import SnackbarHost from '../feedback/SnackbarHost';
 
@@ -9,6 +10,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 export default function Overlay({ label, onClose, style, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useFocusRestoration();
   return (
     <Modal
       transparent

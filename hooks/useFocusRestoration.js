@@ -1,0 +1,2 @@
+/** On phones, the system restores the focus after a modal closes. */
+export default function useFocusRestoration() {}
