@@ -18,7 +18,7 @@ export default function EmailCodeFlow({ icon, title, message, submitLabel, succe
     <AccountFormLayout
       icon="mail-unread-outline"
       title="Check your email"
-      message={`Your ${CODE_LENGTH}-digit code works for ${CODE_LIFETIME_MINUTES} minutes. If you can't see it, look in your spam folder.`}
+      message={`Enter the ${CODE_LENGTH}-digit code sent to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
     >
       <SetPasswordForm
         email={email}

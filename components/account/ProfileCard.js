@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatNumber } from '../../domain/display.js';
 import useSavedLists from '../../hooks/saved/useSavedLists';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { Button, ButtonRow, Card, Icon, StatStrip, Typography } from '../ui';
 
@@ -18,19 +19,27 @@ function ListTotals() {
   );
 }
 
-function ProfileHeader({ initial, title, caption }) {
+function Avatar({ initial }) {
   const styles = useStyles();
   return (
+    <View aria-hidden style={styles.avatar}>
+      {initial ? (
+        <Typography variant="title" color="onSelected" maxFontSizeMultiplier={1.3}>
+          {initial}
+        </Typography>
+      ) : (
+        <Icon name="person" size={24} color="onSelected" />
+      )}
+    </View>
+  );
+}
+
+function ProfileHeader({ initial, title, caption }) {
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  return (
     <View style={styles.header}>
-      <View aria-hidden style={styles.avatar}>
-        {initial ? (
-          <Typography variant="title" color="onSelected" maxFontSizeMultiplier={1.3}>
-            {initial}
-          </Typography>
-        ) : (
-          <Icon name="person" size={24} color="onSelected" />
-        )}
-      </View>
+      {!hasLargeText && <Avatar initial={initial} />}
       <View style={styles.text}>
         <Typography variant="heading">{title}</Typography>
         <Typography variant="caption" color="secondary">

@@ -10,14 +10,14 @@ export default function SignOutRow() {
         icon="log-out-outline"
         label={isSyncing ? 'Syncing your lists…' : 'Sign out'}
         trailing={false}
-        disabled={isSyncing}
+        aria-busy={isSyncing}
         onPress={requestSignOut}
       />
       {status === 'confirming' && (
         <ConfirmDialog
           isDestructive
           title="Some changes aren't synced"
-          message="Your latest changes to your lists are only on this device. If you sign out now, they will be lost."
+          message="If you sign out now, your latest changes to your lists will be lost."
           cancelLabel="Stay signed in"
           confirmLabel="Sign out anyway"
           onConfirm={confirmSignOut}

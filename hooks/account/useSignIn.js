@@ -21,9 +21,10 @@ export default function useSignIn(path, successMessage) {
   return async function signIn(credentials) {
     const body = { ...credentials, deviceId: await getDeviceId() };
     const session = await api.request('POST', path, { body });
+    // Shown first, so that a failure to store the session can replace it.
+    showSnackbar({ message: successMessage ?? `Signed in as ${session.user.email}` });
     await startSession(session);
     setEmailDraft('');
-    showSnackbar({ message: successMessage ?? `Signed in as ${session.user.email}` });
     // The user may have gone back while the request was pending.
     if (!navigation.isFocused()) return;
     const { routes, index } = navigation.getState();

@@ -19,6 +19,8 @@ export default function useSignOut() {
   }
 
   async function requestSignOut() {
+    // The control stays enabled meanwhile, since a disabled one loses the keyboard focus.
+    if (status === 'syncing') return;
     setStatus('syncing');
     if (await syncBeforeSignOut()) await confirmSignOut();
     else setStatus('confirming');

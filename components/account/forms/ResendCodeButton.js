@@ -1,15 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../../context/ServicesContext';
 import { useShowSnackbar } from '../../../context/SnackbarContext';
+import useExclusiveMutation from '../../../hooks/useExclusiveMutation';
 import { Button } from '../../ui';
 
 export default function ResendCodeButton({ email }) {
   const { api } = useServices();
   const showSnackbar = useShowSnackbar();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending } = useExclusiveMutation({
     mutationFn: () => api.request('POST', '/auth/code', { body: { email } }),
-    onSuccess: () =>
-      showSnackbar({ message: 'Code requested. If none arrives, use a recent one or try later.' }),
+    onSuccess: () => showSnackbar({ message: 'Code requested. Recent ones still work.' }),
     onError: ({ message }) => showSnackbar({ tone: 'error', message }),
   });
   return (

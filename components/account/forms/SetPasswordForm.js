@@ -34,6 +34,7 @@ export default function SetPasswordForm({ email, submitLabel, successMessage, on
         control={form.control}
         name="code"
         label="Code"
+        hint="No email yet? Look in your spam folder."
         icon="keypad-outline"
         inputMode="numeric"
         autoComplete="one-time-code"

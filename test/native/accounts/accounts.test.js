@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDeviceId } from '../../../services/account/deviceId';
 import { readStoredSession } from '../../../services/account/sessionStorage';
 import { createApiClient } from '../../../services/apiClient';
 import { renderApp } from '../support/renderApp';
@@ -128,4 +129,35 @@ test('a role granted since the last launch is shown and stored', async () => {
   });
   await screen.findByText('Signed in as a moderator');
   await waitFor(async () => expect((await readStoredSession()).user.isModerator).toBe(true));
+});
+
+test('the code step shows the whole address that the code went to', async () => {
+  await storeSession();
+  await renderApp({ path: 'reset-password' });
+  fireEvent.press(await screen.findByRole('button', { name: 'I already have a code' }));
+  expect(await screen.findByText(`sent to ${TEST_USER.email}`, { exact: false })).toBeOnTheScreen();
+});
+
+describe('device storage', () => {
+  test.each(['{"formatVersion":1,"val', '{"formatVersion":1,"value":{"token":7}}'])(
+    'the damaged session %j reads as signed out',
+    async (text) => {
+      await AsyncStorage.setItem('session', text);
+      expect(await readStoredSession()).toBeNull();
+    },
+  );
+
+  test('a damaged device id is replaced', async () => {
+    await AsyncStorage.setItem('deviceId', 'damaged text');
+    expect(await getDeviceId()).toBe('random-uuid');
+  });
+
+  test('a sign-in with full storage warns that it will not be remembered', async () => {
+    const rejectWrite = () => Promise.reject(new Error('No space left on device'));
+    await AsyncStorage.setItem.withImplementation(rejectWrite, async () => {
+      await submitSignIn(() => SESSION);
+      await screen.findByRole('button', { name: 'Sign out' });
+    });
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  });
 });
