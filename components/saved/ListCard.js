@@ -1,12 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/display.js';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { RADII } from '../../styles/metrics';
 import { Card, Icon, Typography } from '../ui';
 
 function ListCard({ list, isSelected, onPress }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const summary = list.description ?? list.motions[0]?.text;
   return (
     <Card
@@ -17,9 +19,11 @@ function ListCard({ list, isSelected, onPress }) {
       onPress={() => onPress(list.id)}
     >
       <View style={styles.header}>
-        <View style={styles.iconBackground}>
-          <Icon name="bookmark" size={20} color="accentText" />
-        </View>
+        {!hasLargeText && (
+          <View style={styles.iconBackground}>
+            <Icon name="bookmark" size={20} color="accentText" />
+          </View>
+        )}
         <View style={styles.title}>
           <Typography variant="cardTitle">{list.name}</Typography>
           <Typography variant="caption" color="faint">

@@ -11,13 +11,26 @@ export default function ListFormDialog({ list, onSubmit, onClose }) {
     resolver: zodResolver(listDetailsSchema),
     defaultValues: { name: list?.name ?? '', description: list?.description ?? '' },
   });
+  const title = list ? 'Edit list' : 'New list';
   const submitForm = handleSubmit((details) => onSubmit(details));
+  const requestClose = formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose;
 
+  if (isConfirmingDiscard) {
+    const resumeEditing = () => setIsConfirmingDiscard(false);
+    return (
+      <Dialog title={title} onClose={resumeEditing}>
+        <InlineConfirmation onConfirm={onClose} onCancel={resumeEditing} />
+      </Dialog>
+    );
+  }
+  const footer = (
+    <ButtonRow>
+      <Button variant="outline" label="Cancel" onPress={requestClose} />
+      <Button label={list ? 'Save' : 'Create'} onPress={submitForm} />
+    </ButtonRow>
+  );
   return (
-    <Dialog
-      title={list ? 'Edit list' : 'New list'}
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-    >
+    <Dialog title={title} footer={footer} onClose={requestClose}>
       <FormField
         autoFocus
         control={control}
@@ -27,14 +40,6 @@ export default function ListFormDialog({ list, onSubmit, onClose }) {
         onSubmitEditing={submitForm}
       />
       <FormField multiline control={control} name="description" label="Description (optional)" />
-      {isConfirmingDiscard ? (
-        <InlineConfirmation onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      ) : (
-        <ButtonRow>
-          <Button variant="outline" label="Cancel" onPress={onClose} />
-          <Button label={list ? 'Save' : 'Create'} onPress={submitForm} />
-        </ButtonRow>
-      )}
     </Dialog>
   );
 }

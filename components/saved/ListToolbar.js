@@ -9,13 +9,19 @@ import { ConfirmDialog, Icon, Touchable, Typography } from '../ui';
 import ListFormDialog from './ListFormDialog';
 import ShareListSheet from './sharing/ShareListSheet';
 
-const MIN_BUTTON_WIDTH = 64;
+const MIN_PAIR_WIDTH = 130;
+
+/** Buttons wrap in pairs, so that none is left alone on a row. */
+function ButtonPair({ children }) {
+  const styles = useStyles();
+  const flexBasis = MIN_PAIR_WIDTH * useWindowDimensions().fontScale;
+  return <View style={[styles.pair, { flexBasis }]}>{children}</View>;
+}
 
 function ToolbarButton({ icon, iconColor = 'accentText', label, ...props }) {
   const styles = useStyles();
-  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable aria-label={`${label} list`} style={[styles.button, { flexBasis }]} {...props}>
+    <Touchable aria-label={`${label} list`} style={styles.button} {...props}>
       <Icon name={icon} color={iconColor} />
       <Typography variant="badge">{label}</Typography>
     </Touchable>
@@ -39,20 +45,24 @@ export default function ListToolbar({ list, onDelete }) {
   }
   return (
     <View style={styles.toolbar}>
-      <ToolbarButton icon="create-outline" label="Edit" onPress={() => setOpenDialog('edit')} />
-      <ToolbarButton
-        icon="swap-vertical"
-        label="Reorder"
-        disabled={list.motions.length < 2}
-        onPress={() => navigation.navigate('ReorderList', { listId: list.id })}
-      />
-      <ToolbarButton icon="share-outline" label="Share" onPress={() => setOpenDialog('share')} />
-      <ToolbarButton
-        icon="trash-outline"
-        iconColor="danger"
-        label="Delete"
-        onPress={() => setOpenDialog('delete')}
-      />
+      <ButtonPair>
+        <ToolbarButton icon="create-outline" label="Edit" onPress={() => setOpenDialog('edit')} />
+        <ToolbarButton
+          icon="swap-vertical"
+          label="Reorder"
+          disabled={list.motions.length < 2}
+          onPress={() => navigation.navigate('ReorderList', { listId: list.id })}
+        />
+      </ButtonPair>
+      <ButtonPair>
+        <ToolbarButton icon="share-outline" label="Share" onPress={() => setOpenDialog('share')} />
+        <ToolbarButton
+          icon="trash-outline"
+          iconColor="danger"
+          label="Delete"
+          onPress={() => setOpenDialog('delete')}
+        />
+      </ButtonPair>
       {openDialog === 'edit' && (
         <ListFormDialog list={list} onSubmit={saveDetails} onClose={closeDialog} />
       )}
@@ -73,12 +83,12 @@ export default function ListToolbar({ list, onDelete }) {
 
 const useStyles = createThemedStyles((colors) => ({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginBottom: 4 },
+  pair: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 8 },
   button: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 4,
     paddingVertical: 10,
-    paddingHorizontal: 6,
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.hairline,

@@ -1,19 +1,25 @@
-import useOpenTab from '../../hooks/saved/useOpenTab';
+import useListState from '../../hooks/saved/useListState';
+import useOpenTab from '../../hooks/useOpenTab';
 import { ScrollContent } from '../layout';
-import { EmptyState } from '../ui';
+import { EmptyState, Skeleton } from '../ui';
 import LoadedLists from './LoadedLists';
 
 export default function MissingList({ title = "This list isn't on this device" }) {
   const openTab = useOpenTab();
+  const { isFirstSyncPending } = useListState();
   return (
     <ScrollContent>
       <LoadedLists>
-        <EmptyState
-          icon="help-circle-outline"
-          title={title}
-          message="It may have been deleted, or belong to an account that isn't signed in."
-          action={{ label: 'See your lists', onPress: () => openTab('Saved') }}
-        />
+        {isFirstSyncPending ? (
+          <Skeleton cardCount={2} />
+        ) : (
+          <EmptyState
+            icon="help-circle-outline"
+            title={title}
+            message="It may have been deleted, or belong to an account that isn't signed in."
+            action={{ label: 'See your lists', onPress: () => openTab('Saved') }}
+          />
+        )}
       </LoadedLists>
     </ScrollContent>
   );

@@ -37,8 +37,17 @@ function findItem(list, motionId) {
   return list.items.find((item) => getItemKey(item) === motionId);
 }
 
-export function createList({ id, name, description = null }, now) {
-  return { id, name, description, createdAt: now, updatedAt: now, deletedAt: null, items: [] };
+/** A copy of a list passes the original's `createdAt`, by which lists are sorted. */
+export function createList({ id, name, description = null, createdAt }, now) {
+  return {
+    id,
+    name,
+    description,
+    createdAt: createdAt ?? now,
+    updatedAt: now,
+    deletedAt: null,
+    items: [],
+  };
 }
 
 export function updateListDetails(list, { name, description }, now) {

@@ -51,9 +51,9 @@ function createListActions({ store, scheduler }, showSnackbar) {
   function createLists(drafts, message) {
     const ownerId = getOwnerId();
     const now = store.createTimestamp(ownerId);
-    const changes = drafts.map(({ name, description, motions = [] }) =>
+    const changes = drafts.map(({ name, description, createdAt, motions = [] }) =>
       edits.addMotions(
-        edits.createList({ id: createUuid(), name, description }, now),
+        edits.createList({ id: createUuid(), name, description, createdAt }, now),
         motions,
         now,
       ),

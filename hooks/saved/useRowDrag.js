@@ -60,6 +60,17 @@ export default function useRowDrag({ rowCount, rowHeight, onDrop }) {
     grabbedRowRef.current = { row, index };
   }, []);
 
+  /** Scrolls the shortest distance that shows the whole row at `index`. */
+  const revealRow = useCallback(
+    (index) => {
+      const { height, scrollOffset } = viewportRef.current;
+      const rowTop = index * rowHeight;
+      const offset = Math.min(Math.max(scrollOffset, rowTop + rowHeight - height), rowTop);
+      listRef.current.scrollToOffset({ offset, animated: false });
+    },
+    [rowHeight],
+  );
+
   function resetGrabbedRow() {
     grabbedRowRef.current = null;
     return false;
@@ -99,6 +110,7 @@ export default function useRowDrag({ rowCount, rowHeight, onDrop }) {
     drag,
     animatedRowTop,
     grabRow,
+    revealRow,
     containerProps: {
       onLayout: recordHeight,
       onStartShouldSetResponderCapture: resetGrabbedRow,

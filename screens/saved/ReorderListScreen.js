@@ -9,7 +9,10 @@ export default function ReorderListScreen({ route }) {
   const list = useSavedList(route.params.listId);
   const goBack = useGoBack();
   return (
-    <Page title="Reorder" footer={list && <Button label="Done" onPress={goBack} />}>
+    <Page
+      title="Reorder"
+      actions={list && <Button isCompact variant="plain" label="Done" onPress={goBack} />}
+    >
       {list ? <ReorderableMotions list={list} /> : <MissingList />}
     </Page>
   );

@@ -7,15 +7,15 @@ import LoadedLists from '../../components/saved/LoadedLists';
 import OtherAccountLists from '../../components/saved/status/OtherAccountLists';
 import StorageBanners from '../../components/saved/status/StorageBanners';
 import SyncStatus from '../../components/saved/status/SyncStatus';
-import { Button, EmptyState } from '../../components/ui';
-import useListActions from '../../hooks/saved/useListActions';
-import useSavedLists from '../../hooks/saved/useSavedLists';
-import useIsTablet from '../../hooks/useIsTablet';
+import { Button, EmptyState, Skeleton } from '../../components/ui';
 import { useSavedListsContext } from '../../context/SavedListsContext';
+import useListActions from '../../hooks/saved/useListActions';
+import useListState from '../../hooks/saved/useListState';
+import useIsTablet from '../../hooks/useIsTablet';
 
 export default function SavedScreen({ navigation, route }) {
   const isTablet = useIsTablet();
-  const lists = useSavedLists();
+  const { lists, isFirstSyncPending } = useListState();
   const { scheduler } = useSavedListsContext();
   const { createLists } = useListActions();
   const [isCreating, setIsCreating] = useState(false);
@@ -37,6 +37,14 @@ export default function SavedScreen({ navigation, route }) {
   }
 
   const newListAction = { icon: 'add', label: 'New list', onPress: () => setIsCreating(true) };
+  const emptyState = (
+    <EmptyState
+      icon="bookmark-outline"
+      title="Create your first list"
+      message="Gather motions for a training block or a tournament. Lists work offline, too."
+      action={{ variant: 'main', ...newListAction }}
+    />
+  );
   const listPane = (
     <CardList
       data={lists}
@@ -52,30 +60,27 @@ export default function SavedScreen({ navigation, route }) {
         <ListCard list={item} isSelected={isTablet && item === selectedList} onPress={openList} />
       )}
       ListEmptyComponent={
-        <EmptyState
-          icon="bookmark-outline"
-          title="Create your first list"
-          message="Gather motions for a training block or a tournament. Lists work offline, too."
-          action={{ variant: 'main', ...newListAction }}
-        />
+        <LoadedLists>{isFirstSyncPending ? <Skeleton cardCount={2} /> : emptyState}</LoadedLists>
       }
     />
   );
   return (
     <Page
       title="Saved"
-      actions={selectedList && <Button isCompact variant="plain" {...newListAction} />}
+      actions={
+        (selectedList || isFirstSyncPending) && (
+          <Button isCompact variant="plain" {...newListAction} />
+        )
+      }
     >
-      <LoadedLists>
-        {selectedList ? (
-          <SplitView
-            list={listPane}
-            detail={<ListContents key={selectedList.id} list={selectedList} />}
-          />
-        ) : (
-          listPane
-        )}
-      </LoadedLists>
+      {selectedList ? (
+        <SplitView
+          list={listPane}
+          detail={<ListContents key={selectedList.id} list={selectedList} />}
+        />
+      ) : (
+        listPane
+      )}
       {isCreating && <ListFormDialog onSubmit={createList} onClose={() => setIsCreating(false)} />}
     </Page>
   );

@@ -3,7 +3,7 @@ import { CardList, Page } from '../../components/layout';
 import MotionCard from '../../components/motions/MotionCard';
 import ListHeading from '../../components/saved/ListHeading';
 import OpenInAppButton from '../../components/saved/sharing/OpenInAppButton';
-import { Button, EmptyState, QueryContent } from '../../components/ui';
+import { Button, EmptyState, QueryContent, RefreshFailureBanner } from '../../components/ui';
 import useListActions from '../../hooks/saved/useListActions';
 import useSharedList from '../../hooks/saved/useSharedList';
 
@@ -24,10 +24,13 @@ export default function SharedListScreen({ navigation, route }) {
   }
 
   const header = list && (
-    <ListHeading list={list} detail="Read-only">
-      <Button icon="bookmark-outline" label="Save a copy" onPress={saveCopy} />
-      <OpenInAppButton token={token} />
-    </ListHeading>
+    <>
+      <RefreshFailureBanner query={query} />
+      <ListHeading list={list} detail="Read-only">
+        <Button icon="bookmark-outline" label="Save a copy" onPress={saveCopy} />
+        <OpenInAppButton token={token} />
+      </ListHeading>
+    </>
   );
   return (
     <Page title="Shared list">

@@ -15,10 +15,12 @@ export function createListStore(files) {
 
   function publishSnapshot() {
     const entries = [...entryStore.listEntries(), ...unstoredEntries.values()];
+    const hasSynced = Boolean(entryStore.getValue(buildAccountKey(status.userId)));
     snapshot = {
       ...status,
       ...buildListSnapshot(entries, status.userId, snapshot),
-      hasSynced: Boolean(entryStore.getValue(buildAccountKey(status.userId))),
+      hasSynced,
+      isFirstSyncPending: Boolean(status.userId) && !hasSynced && !status.syncError,
       hasFailedWrite: [...failedKeys].some((key) => unstoredEntries.has(key)),
     };
     for (const listener of listeners) listener();

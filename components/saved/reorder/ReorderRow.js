@@ -4,14 +4,13 @@ import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { TYPE_SCALE } from '../../../styles/typeScale';
 import { Card, Icon, IconButton, Typography } from '../../ui';
 
-const LINE_COUNT = 3;
 const ROW_GAP = 10;
 const CARD_BORDER_HEIGHT = 2;
 const TEXT_PADDING = 24;
 
 /** Dragging needs rows of one height, which grows with the text size. */
-export function computeRowHeight(fontScale) {
-  const textHeight = Math.ceil(LINE_COUNT * TYPE_SCALE.label.lineHeight * fontScale) + TEXT_PADDING;
+export function computeRowHeight(lineCount, fontScale) {
+  const textHeight = Math.ceil(lineCount * TYPE_SCALE.label.lineHeight * fontScale) + TEXT_PADDING;
   return Math.max(textHeight, 2 * MIN_TOUCH_SIZE) + CARD_BORDER_HEIGHT + ROW_GAP;
 }
 
@@ -20,6 +19,7 @@ function ReorderRow({
   index,
   rowCount,
   rowHeight,
+  lineCount,
   isPlaceholder,
   isLifted,
   onMove,
@@ -56,7 +56,7 @@ function ReorderRow({
             onPress={() => onMove(motion, index + 1)}
           />
         </View>
-        <Typography variant="label" numberOfLines={LINE_COUNT} style={styles.text}>
+        <Typography variant="label" numberOfLines={lineCount} style={styles.text}>
           <Typography variant="label" color="faint">{`${index + 1}. `}</Typography>
           {motion.text}
         </Typography>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: ROW_GAP / 2 },
   placeholder: { opacity: 0 },
   card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, padding: 0 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   handle: {
     alignSelf: 'stretch',
     alignItems: 'center',

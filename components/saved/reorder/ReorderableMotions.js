@@ -9,8 +9,12 @@ import {
 } from 'react-native';
 import useListActions from '../../../hooks/saved/useListActions';
 import useRowDrag from '../../../hooks/saved/useRowDrag';
+import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
 import { CONTENT_COLUMN } from '../../../styles/metrics';
 import ReorderRow, { computeRowHeight } from './ReorderRow';
+
+const LINE_COUNT = 3;
+const NARROW_LINE_COUNT = 5;
 
 function previewOrder(motions, { row, targetIndex }) {
   const orderedMotions = motions.filter(({ id }) => id !== row.id);
@@ -20,7 +24,8 @@ function previewOrder(motions, { row, targetIndex }) {
 
 export default function ReorderableMotions({ list }) {
   const { moveMotion } = useListActions();
-  const rowHeight = computeRowHeight(useWindowDimensions().fontScale);
+  const lineCount = useIsNarrowLayout() ? NARROW_LINE_COUNT : LINE_COUNT;
+  const rowHeight = computeRowHeight(lineCount, useWindowDimensions().fontScale);
   const rowCount = list.motions.length;
 
   const moveToIndex = useCallback(
@@ -32,13 +37,20 @@ export default function ReorderableMotions({ list }) {
     },
     [list, moveMotion],
   );
-  const { drag, animatedRowTop, grabRow, containerProps, listProps } = useRowDrag({
+  const { drag, animatedRowTop, grabRow, revealRow, containerProps, listProps } = useRowDrag({
     rowCount,
     rowHeight,
     onDrop: moveToIndex,
   });
+  const moveAndRevealRow = useCallback(
+    (motion, targetIndex) => {
+      moveToIndex(motion, targetIndex);
+      revealRow(targetIndex);
+    },
+    [moveToIndex, revealRow],
+  );
 
-  const rowProps = { rowCount, rowHeight, onMove: moveToIndex, onGrab: grabRow };
+  const rowProps = { rowCount, rowHeight, lineCount, onMove: moveAndRevealRow, onGrab: grabRow };
   return (
     <View style={styles.container} {...containerProps}>
       <FlatList

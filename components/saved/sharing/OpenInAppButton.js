@@ -1,15 +1,4 @@
-import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
-import { Button } from '../../ui';
-
-const MOBILE_USER_AGENT = /Android|iPhone|iPad/;
-
-/** In a phone's browser, hands a share link to the installed app. */
-export default function OpenInAppButton({ token }) {
-  if (Platform.OS !== 'web' || !MOBILE_USER_AGENT.test(navigator.userAgent)) return null;
-  const deepLink = `${Constants.expoConfig.scheme}://shared/${encodeURIComponent(token)}`;
-  return (
-    <Button isCompact variant="plain" label="Open in the app" onPress={() => openURL(deepLink)} />
-  );
+/** Only the web build offers to open a link in the app. */
+export default function OpenInAppButton() {
+  return null;
 }

@@ -1,12 +1,18 @@
 import { useState } from 'react';
 import useShareLink from '../../../hooks/saved/useShareLink';
-import { Banner, Button, ButtonRow, Card, InlineConfirmation, Typography } from '../../ui';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  InlineConfirmation,
+  RetryBanner,
+  Typography,
+} from '../../ui';
 import SendLinkButton from './SendLinkButton';
 
-function ErrorBanner({ error, action }) {
-  const message =
-    error.status === 404 ? "This list hasn't reached your account yet." : error.message;
-  return <Banner tone="danger" message={message} action={action} />;
+function describeError(error) {
+  return error.status === 404 ? "This list hasn't reached your account yet." : error.message;
 }
 
 export default function ShareLink({ listId }) {
@@ -31,15 +37,16 @@ export default function ShareLink({ listId }) {
   }
   if (query.isLoadingError) {
     return (
-      <ErrorBanner
+      <RetryBanner
         error={query.error}
-        action={{ label: 'Retry', onPress: () => query.refetch() }}
+        message={describeError(query.error)}
+        onRetry={query.refetch}
       />
     );
   }
   return (
     <>
-      {mutation.isError && <ErrorBanner error={mutation.error} />}
+      {mutation.isError && <Banner tone="danger" message={describeError(mutation.error)} />}
       {url ? (
         <>
           <Card>

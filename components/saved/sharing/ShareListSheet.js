@@ -47,12 +47,14 @@ export default function ShareListSheet({ list, onClose }) {
             icon="copy-outline"
             label="Copy as text"
             description="Numbered, with infoslides"
+            trailing={false}
             onPress={() => copyText(formatListAsText(list), 'List copied')}
           />
           <Row
             icon="grid-outline"
             label="Export as CSV"
             description="For a spreadsheet"
+            trailing={false}
             onPress={exportCsv}
           />
         </RowGroup>

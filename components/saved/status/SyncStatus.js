@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSavedListsContext } from '../../../context/SavedListsContext';
 import useListState from '../../../hooks/saved/useListState';
-import { Banner, Icon, Typography } from '../../ui';
+import { Banner, Icon, RetryBanner, Typography } from '../../ui';
 
 function describeSyncError(error) {
   if (error.isOffline) return "You're offline. Your lists will sync when you reconnect.";
@@ -27,15 +27,8 @@ export default function SyncStatus() {
     );
   }
   if (syncError) {
-    const action = { label: 'Retry', onPress: scheduler.syncLists };
-    return (
-      <Banner
-        tone="gold"
-        icon="cloud-offline-outline"
-        message={describeSyncError(syncError)}
-        action={action}
-      />
-    );
+    const message = describeSyncError(syncError);
+    return <RetryBanner error={syncError} message={message} onRetry={scheduler.syncLists} />;
   }
   const isSynced = hasSynced && !hasUnsentChanges;
   return (

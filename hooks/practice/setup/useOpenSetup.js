@@ -1,4 +1,4 @@
-import useOpenTab from '../../saved/useOpenTab';
+import useOpenTab from '../../useOpenTab';
 
 export const CLEARED_SETUP_PARAMS = { topic: undefined, listId: undefined };
 

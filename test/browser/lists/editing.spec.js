@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { buildMotionIds } from '../../support/features/lists.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton } from '../support/locators.js';
@@ -31,7 +32,11 @@ test.describe('with the service worker', () => {
       await expect(getListCard(page, 'Training Week 1')).toContainText('2 motions');
       await getListCard(page, 'Training Week 1').click();
       await getButton(page, 'Remove from list').first().click();
-      await expect(getButton(page, 'Undo')).toBeVisible();
+      // The snackbar appears only once the removal is stored.
+      await getButton(page, 'Undo').waitFor();
+      await expect(
+        page.getByTestId('list-contents').getByText('1 motion', { exact: true }),
+      ).toBeVisible();
 
       await waitForServiceWorker(page);
       await context.setOffline(true);
@@ -77,6 +82,23 @@ test.describe('on a touch screen', () => {
   });
 });
 
+test('the focus returns to its button after a dialog with a text field closes', async ({
+  page,
+}) => {
+  await page.goto('/saved');
+  await getButton(page, 'New list').press('Enter');
+  await getButton(page, 'Cancel').press('Enter');
+  await expect(getButton(page, 'New list')).toBeFocused();
+});
+
+test('a motion that is moved by keyboard stays in view', async ({ page, backend }) => {
+  const { list } = await signInWithList(page, backend, { motionIds: buildMotionIds(15) });
+  await page.goto(`/saved/${list.id}/reorder`);
+  await getButton(page, 'Move down').first().focus();
+  for (let moveCount = 0; moveCount < 11; moveCount += 1) await page.keyboard.press('Enter');
+  await expect(page.getByRole('group', { name: '12. THW adopt proposal 0' })).toBeInViewport();
+});
+
 test('a list downloads as CSV', async ({ page, backend }) => {
   const { list } = await signInWithList(page, backend, { motionIds: ['1'] });
   await page.goto(`/saved/${list.id}`);
@@ -99,6 +121,7 @@ test('a share link offers a copy without an account until it is revoked', async 
   await getButton(page, 'Share list').click();
   await getButton(page, 'Create link').click();
   await getButton(page, 'Copy link').click();
+  await page.getByText('Link copied').waitFor();
   const url = await page.evaluate(() => navigator.clipboard.readText());
 
   const visitorPage = await browser.newPage();

@@ -14,6 +14,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 const LIST = buildList({ motionIds: ['1', '2', '3'] });
 const LIST_PATH = `saved/${LIST.id}`;
+const SHARED_LIST = { name: 'From a coach', description: null, items: [buildMotion('1')] };
+const REVOKED_LINK_REPLY = { status: 404, error: { code: 'not_found', message: 'Link revoked.' } };
 
 function storeList(ownerId, list) {
   return createListStore(createFileStore('lists')).applyChange(ownerId, list);
@@ -80,6 +82,15 @@ describe('editing', () => {
     expect(screen.getByText('For the seniors')).toBeOnTheScreen();
   });
 
+  test('Cancel asks before it discards a typed description', async () => {
+    await renderGuestList(LIST_PATH);
+    await pressButton('Edit list');
+    fireEvent.changeText(screen.getByLabelText('Description (optional)'), 'For the seniors');
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Description (optional)')).toHaveDisplayValue('For the seniors');
+  });
+
   test('a list is deleted after confirmation', async () => {
     await renderGuestList(LIST_PATH);
     await pressButton('Delete list');
@@ -108,7 +119,9 @@ describe('editing', () => {
     await renderGuestList(`saved/${list.id}/motions/${motion.id}`, list);
     expect(await screen.findByText('Stored context')).toBeOnTheScreen();
   });
+});
 
+describe('sharing', () => {
   test('the CSV export goes to the share sheet', async () => {
     await renderGuestList(LIST_PATH);
     await pressButton('Share list');
@@ -128,19 +141,59 @@ describe('editing', () => {
   });
 
   test("a revoked link shows the server's refusal", async () => {
-    const refusal = { status: 404, error: { code: 'not_found', message: 'Link revoked.' } };
-    await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': () => refusal } });
+    await renderApp({
+      path: 'shared/abc',
+      routes: { 'GET /shared-lists/abc': () => REVOKED_LINK_REPLY },
+    });
+    expect(await screen.findByText('Link revoked.')).toBeOnTheScreen();
+  });
+
+  test('a shared list says so when its link is revoked while it is open', async () => {
+    const handleRequest = jest.fn(() => REVOKED_LINK_REPLY).mockReturnValueOnce(SHARED_LIST);
+    await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': handleRequest } });
+    await screen.findByText(SHARED_LIST.name);
+    await act(async () => fireEvent(screen.getByText(SHARED_LIST.name), 'refresh'));
     expect(await screen.findByText('Link revoked.')).toBeOnTheScreen();
   });
 
   test('a share link opens as a deep link', async () => {
-    const sharedList = { name: 'From a coach', description: null, items: [buildMotion('1')] };
-    await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': () => sharedList } });
+    await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': () => SHARED_LIST } });
     expect(await screen.findByRole('heading', { name: 'From a coach' })).toBeOnTheScreen();
   });
 });
 
+describe('damaged list data', () => {
+  const DAMAGED_PATH = `document/lists/guest_pending_${LIST.id}`;
+
+  beforeEach(async () => {
+    storedFiles.set(DAMAGED_PATH, 'damaged text');
+    await renderApp({ path: 'saved' });
+    await pressButton('Review');
+  });
+
+  test('is exported as it was stored', async () => {
+    await pressButton('Export the data');
+    expect(storedFiles.get(shareAsync.mock.lastCall[0])).toBe('damaged text');
+  });
+
+  test('is deleted on request', async () => {
+    await pressButton('Discard it');
+    expect(storedFiles.has(DAMAGED_PATH)).toBe(false);
+  });
+});
+
 describe('accounts', () => {
+  test.each([
+    ['Saved', 'saved'],
+    ['a list', LIST_PATH],
+  ])('%s shows a skeleton during the first sync', async (_, path) => {
+    const handleSync = jest.fn(() => new Promise(() => {}));
+    await storeSession();
+    await renderApp({ path, routes: { 'POST /lists/sync': handleSync } });
+    await waitFor(() => expect(handleSync).toHaveBeenCalled());
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
   test('lists stay visible after a 401', async () => {
     const handleSync = () => ({
       status: 401,
@@ -174,6 +227,16 @@ describe('accounts', () => {
     await pressButton('Review');
     await pressButton('Move to my account');
     await waitFor(() => expect([...listsById.values()]).toMatchObject([{ name: LIST.name }]));
+  });
+
+  test("another account's lists keep their creation times when moved", async () => {
+    const { handleSync, listsById } = createFakeListServer();
+    await renderSignedIn({ path: 'saved', listOwnerId: 'other', handleSync });
+    await pressButton('Review');
+    await pressButton('Move to my account');
+    await waitFor(() =>
+      expect([...listsById.values()]).toMatchObject([{ createdAt: LIST.createdAt }]),
+    );
   });
 
   test('signing out takes the synced lists off the device', async () => {
