@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { countActiveFilters } from '../../domain/motionFilters.js';
-import createThemedStyles from '../../styles/createThemedStyles';
-import { GUTTER, RADII } from '../../styles/metrics';
-import { Chip, IconButton } from '../ui';
+import { GUTTER } from '../../styles/metrics';
+import { Chip } from '../ui';
 import { MAIN_FILTER_GROUPS } from './filterGroups';
 import FilterSheet, { MORE_FILTERS_SECTION } from './FilterSheet';
 
@@ -16,7 +15,6 @@ function describeSelection(options, values = []) {
 
 /** One chip a facet, showing what is chosen. Each opens the Filter sheet at its facet. */
 export default function FilterBar({ filters, motionQuery, onChange }) {
-  const styles = useStyles();
   const [openSection, setOpenSection] = useState(null);
   const otherFilterCount =
     countActiveFilters(filters) - countActiveFilters(filters, MAIN_FILTER_NAMES);
@@ -26,13 +24,22 @@ export default function FilterBar({ filters, motionQuery, onChange }) {
     onChange(nextFilters);
   }
   return (
-    <View style={styles.bar}>
+    <>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        style={styles.bar}
         contentContainerStyle={styles.chips}
       >
+        <Chip
+          isIconOnly
+          icon="options-outline"
+          label="More filters"
+          detail={otherFilterCount}
+          isSelected={otherFilterCount > 0}
+          onPress={() => setOpenSection(MORE_FILTERS_SECTION)}
+        />
         {MAIN_FILTER_GROUPS.map(({ name, title, options }) => (
           <Chip
             key={name}
@@ -44,14 +51,6 @@ export default function FilterBar({ filters, motionQuery, onChange }) {
           />
         ))}
       </ScrollView>
-      <IconButton
-        icon="options-outline"
-        label={otherFilterCount > 0 ? `More filters, ${otherFilterCount} chosen` : 'More filters'}
-        size={22}
-        color={otherFilterCount > 0 ? 'onSelected' : 'text'}
-        style={[styles.moreButton, otherFilterCount > 0 && styles.activeMoreButton]}
-        onPress={() => setOpenSection(MORE_FILTERS_SECTION)}
-      />
       {openSection && (
         <FilterSheet
           filters={filters}
@@ -61,18 +60,12 @@ export default function FilterBar({ filters, motionQuery, onChange }) {
           onClose={() => setOpenSection(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, marginLeft: -GUTTER },
-  chips: { gap: 8, paddingLeft: GUTTER },
-  moreButton: {
-    borderRadius: RADII.field,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.card,
-  },
-  activeMoreButton: { borderColor: colors.selected, backgroundColor: colors.selected },
-}));
+// The row extends into the gutters, so that chips scroll off the edge of the screen.
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, marginHorizontal: -GUTTER },
+  chips: { gap: 6, paddingHorizontal: GUTTER },
+});

@@ -1,6 +1,7 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { formatCount, joinDetails } from '../../domain/display.js';
 import { useFacetCounts } from '../../hooks/library/useLibraryQueries';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import { Button, ButtonRow, Sheet } from '../ui';
 import ContentFilter from './ContentFilter';
 import FacetFilter from './FacetFilter';
@@ -8,57 +9,50 @@ import { MAIN_FILTER_GROUPS, WORDING_FILTER_GROUP } from './filterGroups';
 import YearFilter from './YearFilter';
 
 export const MORE_FILTERS_SECTION = 'more';
+const SECTION_NAMES = [...MAIN_FILTER_GROUPS.map(({ name }) => name), MORE_FILTERS_SECTION];
+
+function FilterSection({ name, ...props }) {
+  const group = MAIN_FILTER_GROUPS.find((candidate) => candidate.name === name);
+  if (group) return <FacetFilter group={group} {...props} />;
+  return (
+    <>
+      <YearFilter {...props} />
+      <ContentFilter {...props} />
+      <FacetFilter group={WORDING_FILTER_GROUP} {...props} />
+    </>
+  );
+}
 
 /** Edits a draft of `filters` with live counts. The section named `firstSection` comes first. */
-export default function FilterSheet({
-  filters,
-  motionQuery = {},
-  firstSection = 'format',
-  onApply,
-  onClose,
-}) {
+export default function FilterSheet({ filters, motionQuery = {}, firstSection, onApply, onClose }) {
+  const hasLargeText = useHasLargeText();
   const [draft, setDraft] = useState(filters);
   const { data: counts } = useFacetCounts({
     ...draft,
     q: motionQuery.q,
     searchIn: motionQuery.searchIn,
   });
+  const sectionNames = [firstSection, ...SECTION_NAMES.filter((name) => name !== firstSection)];
 
-  const sectionProps = {
-    filters: draft,
-    counts,
-    onChange: (changes) => setDraft({ ...draft, ...changes }),
-  };
-  const sections = {
-    ...Object.fromEntries(
-      MAIN_FILTER_GROUPS.map((group) => [
-        group.name,
-        <FacetFilter key={group.name} group={group} {...sectionProps} />,
-      ]),
-    ),
-    [MORE_FILTERS_SECTION]: (
-      <Fragment key={MORE_FILTERS_SECTION}>
-        <YearFilter {...sectionProps} />
-        <ContentFilter {...sectionProps} />
-        <FacetFilter group={WORDING_FILTER_GROUP} {...sectionProps} />
-      </Fragment>
-    ),
-  };
-  const { [firstSection]: leadingSection, ...otherSections } = sections;
-
+  // With large text, the total would wrap the pinned footer over most of the sheet.
+  const total = counts && !hasLargeText && formatCount(counts.total, 'motion');
   const footer = (
     <ButtonRow>
-      <Button variant="outline" label="Reset" onPress={() => setDraft({})} />
-      <Button
-        label={joinDetails(['Apply', counts && formatCount(counts.total, 'motion')])}
-        onPress={() => onApply(draft)}
-      />
+      <Button isCompact variant="outline" label="Reset" onPress={() => setDraft({})} />
+      <Button isCompact label={joinDetails(['Apply', total])} onPress={() => onApply(draft)} />
     </ButtonRow>
   );
   return (
     <Sheet title="Filters" footer={footer} onClose={onClose}>
-      {leadingSection}
-      {Object.values(otherSections)}
+      {sectionNames.map((name) => (
+        <FilterSection
+          key={name}
+          name={name}
+          filters={draft}
+          counts={counts}
+          onChange={(changes) => setDraft({ ...draft, ...changes })}
+        />
+      ))}
     </Sheet>
   );
 }

@@ -8,8 +8,11 @@ import RunningRoundBar from '../practice/RunningRoundBar';
 import ActionBar from './ActionBar';
 import TitleBar from './TitleBar';
 
-/** The frame of every screen: insets, title bar, keyboard avoidance and a pinned `footer`. */
-export default function Page({ title, leading, actions, footer, children }) {
+/**
+ * The frame of every screen: insets, title bar, keyboard avoidance and a pinned `footer`.
+ * `titleBar` replaces the standard bar of `title` and `actions`, and false omits it.
+ */
+export default function Page({ title, actions, titleBar, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -22,7 +25,7 @@ export default function Page({ title, leading, actions, footer, children }) {
   return (
     <View role="main" style={[styles.page, safeArea]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <TitleBar title={title} isTab={isTab} leading={leading} actions={actions} />
+        {titleBar ?? <TitleBar title={title} isTab={isTab} actions={actions} />}
         <NewMotionsBanner />
         <View style={styles.fill}>{children}</View>
         {footer && <ActionBar>{footer}</ActionBar>}

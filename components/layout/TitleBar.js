@@ -8,12 +8,12 @@ import { IconButton, Typography } from '../ui';
 const MAX_TITLE_SCALE = 1.3;
 
 /** A tab has a large leading title; a pushed screen has Back and a centred one. */
-export default function TitleBar({ title, isTab, leading, actions }) {
+export default function TitleBar({ title, isTab, actions }) {
   const goBack = useGoBack();
   const isShort = useIsShortWindow();
   return (
     <View style={[styles.bar, isTab && styles.tabBar, isShort && styles.shortBar]}>
-      {isTab ? leading : <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
+      {!isTab && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
       <Typography
         role="heading"
         variant={isTab ? 'display' : 'heading'}

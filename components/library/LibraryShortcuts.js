@@ -1,49 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { WrapRow } from '../layout';
-import { Card, Icon, Typography } from '../ui';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII, TABLET_MIN_WIDTH } from '../../styles/metrics';
+import { Icon, Touchable, Typography } from '../ui';
 
 const SHORTCUTS = [
-  { route: 'Tournaments', label: 'Tournaments', icon: 'trophy-outline', color: 'gold' },
-  {
-    route: 'DraftCheck',
-    label: 'Has this been set?',
-    icon: 'checkmark-done-outline',
-    color: 'teal',
-  },
-  { route: 'AutoMotion', label: 'AutoMotion', icon: 'sparkles-outline', color: 'accentText' },
+  { routeName: 'Tournaments', label: 'Tournaments', icon: 'trophy-outline', color: 'gold' },
+  { routeName: 'DraftCheck', label: 'Has this been set?', icon: 'checkmark-done', color: 'teal' },
+  { routeName: 'AutoMotion', label: 'AutoMotion', icon: 'sparkles-outline', color: 'accentText' },
 ];
 
 export default function LibraryShortcuts() {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLabels = width >= TABLET_MIN_WIDTH * fontScale;
   return (
-    <WrapRow style={styles.row}>
-      {SHORTCUTS.map(({ route, label, icon, color }) => (
-        <Card
-          key={route}
+    <View style={styles.row}>
+      {SHORTCUTS.map(({ routeName, label, icon, color }) => (
+        <Touchable
+          key={routeName}
           role="link"
           aria-label={label}
-          onPress={() => navigation.navigate(route)}
-          style={styles.shortcut}
+          onPress={() => navigation.navigate(routeName)}
+          style={[styles.shortcut, hasLabels && styles.labelled]}
         >
-          <Icon name={icon} size={20} color={color} />
-          <Typography variant="badge" align="center">
-            {label}
-          </Typography>
-        </Card>
+          <Icon name={icon} color={color} />
+          {hasLabels && <Typography variant="chip">{label}</Typography>}
+        </Touchable>
       ))}
-    </WrapRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6 },
+  row: { flexDirection: 'row' },
   shortcut: {
-    flexGrow: 1,
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    paddingVertical: 9,
-    paddingHorizontal: 2,
-    borderRadius: 14,
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADII.banner,
   },
+  labelled: { gap: 8, paddingHorizontal: 12 },
 });

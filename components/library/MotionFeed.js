@@ -3,14 +3,15 @@ import { useCallback, useEffect, useRef } from 'react';
 import useMotionFeed from '../../hooks/library/useMotionFeed';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
 import useIsTablet from '../../hooks/useIsTablet';
-import { PagedList, SearchBar, SplitView } from '../layout';
+import { PagedList, SplitView } from '../layout';
+import DownloadOffer from '../libraryDownload/DownloadOffer';
 import MotionCard from '../motions/MotionCard';
 import MotionDetail from '../motions/MotionDetail';
 import FeedHeader from './FeedHeader';
 import NoMotions from './NoMotions';
 
-/** The Motions tab's search field, filters and results, and on a tablet the selected motion. */
-export default function MotionFeed({ search }) {
+/** The Motions tab's filters and results under its `searchBar`, and on a tablet the selected motion. */
+export default function MotionFeed({ search, searchBar }) {
   const isTablet = useIsTablet();
   const feed = useMotionFeed(search.motionQuery);
   const openMotion = useOpenMotion();
@@ -23,25 +24,29 @@ export default function MotionFeed({ search }) {
   }, [serializedQuery]);
 
   const { highlight } = feed;
+  const offersDownload = !search.motionQuery.q && !search.hasFilters && !feed.isCached;
   const isInfoslideSearch = Boolean(search.motionQuery.searchIn);
   const selectedId = isTablet ? (search.selectedId ?? feed.items[0]?.id) : undefined;
   const showMotion = isTablet ? search.selectMotion : openMotion;
   const renderMotion = useCallback(
-    ({ item }) => (
-      <MotionCard
-        motion={item}
-        highlight={highlight}
-        showsInfoslideExcerpt={isInfoslideSearch}
-        isSelected={item.id === selectedId}
-        onPress={showMotion}
-      />
+    ({ item, index }) => (
+      <>
+        <MotionCard
+          motion={item}
+          highlight={highlight}
+          showsInfoslideExcerpt={isInfoslideSearch}
+          isSelected={item.id === selectedId}
+          onPress={showMotion}
+        />
+        {index === 0 && offersDownload && <DownloadOffer />}
+      </>
     ),
-    [highlight, isInfoslideSearch, selectedId, showMotion],
+    [highlight, isInfoslideSearch, selectedId, showMotion, offersDownload],
   );
 
   const list = (
     <>
-      <SearchBar label="Search motions" value={search.text} onChangeText={search.changeText} />
+      {searchBar}
       <PagedList
         ref={listRef}
         testID="motion-feed"

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { countActiveFilters } from '../../domain/motionFilters.js';
 import { EmptyState } from '../ui';
 
 export default function NoMotions({ search }) {
   const navigation = useNavigation();
-  const hasFilters = countActiveFilters(search.filters) > 0;
+  const { hasFilters } = search;
   if (!hasFilters && !search.motionQuery.q) {
     return (
       <EmptyState

@@ -1,19 +1,21 @@
 import { StyleSheet } from 'react-native';
+import { MIN_SEARCH_LENGTH } from '../../domain/catalogue/limits.js';
 import { formatCount } from '../../domain/display.js';
-import { countActiveFilters } from '../../domain/motionFilters.js';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import { WrapRow } from '../layout';
 import { Button, Chip, IconButton, Typography } from '../ui';
 
 function describeResults(total, isTooShort) {
-  if (isTooShort) return 'Type at least 2 characters';
+  if (isTooShort) return `Type at least ${MIN_SEARCH_LENGTH} characters`;
   return total === undefined ? '' : formatCount(total, 'motion');
 }
 
 /** The number of results, with the controls that change which ones are shown first. */
 export default function ResultSummary({ search, total }) {
+  const hasLargeText = useHasLargeText();
   const isRandom = Boolean(search.motionQuery.seed);
   // With no results, the empty state has its own Clear filters.
-  const canClearFilters = countActiveFilters(search.filters) > 0 && total !== 0;
+  const canClearFilters = search.hasFilters && total !== 0;
   return (
     <WrapRow style={styles.row}>
       <Typography
@@ -46,6 +48,7 @@ export default function ResultSummary({ search, total }) {
         role="switch"
         icon="shuffle"
         label="Random feed"
+        isIconOnly={hasLargeText || canClearFilters}
         isSelected={isRandom}
         onPress={search.toggleRandomFeed}
       />

@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLibraryDownload } from '../../context/LibraryContext';
 import { joinDetails } from '../../domain/display.js';
 import useDownloadSize from '../../hooks/library/useDownloadSize';
 import useStoredSetting from '../../hooks/useStoredSetting';
+import { CARD_GAP } from '../../styles/metrics';
 import { Banner } from '../ui';
 import DownloadStatus from './DownloadStatus';
 
@@ -12,8 +14,20 @@ const OFFER_ANSWERED_SETTING = {
   isValid: (value) => typeof value === 'boolean',
 };
 
-function OfferBanner({ onAccept, onDismiss }) {
+function DownloadNotice({ onAccept, onDismiss }) {
+  const { copy, progress, failedStep } = useLibraryDownload();
   const size = useDownloadSize();
+  if (copy) {
+    return (
+      <Banner
+        tone="teal"
+        icon="checkmark-circle-outline"
+        message="The whole library now works offline."
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  if (progress !== null || failedStep) return <DownloadStatus onDismiss={onDismiss} />;
   return (
     <Banner
       icon="cloud-download-outline"
@@ -24,7 +38,7 @@ function OfferBanner({ onAccept, onDismiss }) {
   );
 }
 
-/** Offers the library download until the user answers, then follows that download to its end. */
+/** Offers the library download, and follows it, until it succeeds or the user dismisses it. */
 export default function DownloadOffer() {
   const { copy, isOpening, downloadCopy } = useLibraryDownload();
   const {
@@ -33,23 +47,28 @@ export default function DownloadOffer() {
     isLoaded,
   } = useStoredSetting(OFFER_ANSWERED_SETTING);
   const [isAccepted, setIsAccepted] = useState(false);
+  const isPending = isLoaded && !isOpening && !isAnswered;
+
+  // Removing the copy later must not bring the offer back.
+  useEffect(() => {
+    if (copy && isPending) setIsAnswered(true);
+  }, [copy, isPending, setIsAnswered]);
 
   function acceptOffer() {
     setIsAccepted(true);
-    setIsAnswered(true);
     downloadCopy();
   }
-  if (isAccepted && !copy) return <DownloadStatus />;
-  if (isAccepted) {
-    return (
-      <Banner
-        tone="teal"
-        icon="checkmark-circle-outline"
-        message="The whole library now works offline."
-        onDismiss={() => setIsAccepted(false)}
-      />
-    );
+  function dismissOffer() {
+    setIsAccepted(false);
+    setIsAnswered(true);
   }
-  if (!isLoaded || isOpening || isAnswered || copy) return null;
-  return <OfferBanner onAccept={acceptOffer} onDismiss={() => setIsAnswered(true)} />;
+  const isVisible = copy ? isAccepted : isPending;
+  if (!isVisible) return null;
+  return (
+    <View style={styles.offer}>
+      <DownloadNotice onAccept={acceptOffer} onDismiss={dismissOffer} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ offer: { marginTop: CARD_GAP } });

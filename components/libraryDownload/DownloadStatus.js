@@ -22,16 +22,16 @@ function DownloadProgress({ progress }) {
 }
 
 /** Shows a download's progress or its failure. */
-export default function DownloadStatus() {
+export default function DownloadStatus({ onDismiss }) {
   const { progress, failedStep, downloadCopy } = useLibraryDownload();
   if (progress !== null) return <DownloadProgress progress={progress} />;
   if (!failedStep) return null;
   return (
     <Banner
       tone="danger"
-      icon="alert-circle-outline"
       message={FAILURE_MESSAGES[failedStep]}
       action={{ label: 'Retry', onPress: downloadCopy }}
+      onDismiss={onDismiss}
     />
   );
 }

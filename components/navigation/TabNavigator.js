@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import MotionsScreen from '../../screens/library/MotionsScreen';
+import ScreenBoundary from '../recovery/ScreenBoundary';
 import DeferredScreen from './DeferredScreen';
 import { TAB_ROUTES } from './routes';
 import SkipToTabs from './SkipToTabs';
@@ -7,6 +8,14 @@ import TabBar from './TabBar';
 import wrapScreen from './wrapScreen';
 
 const Tabs = createBottomTabNavigator();
+
+function MotionsTab() {
+  return (
+    <ScreenBoundary>
+      <MotionsScreen />
+    </ScreenBoundary>
+  );
+}
 
 export default function TabNavigator() {
   return (
@@ -22,7 +31,7 @@ export default function TabNavigator() {
           <Tabs.Screen
             key={name}
             name={name}
-            component={name === 'Motions' ? MotionsScreen : DeferredScreen}
+            component={name === 'Motions' ? MotionsTab : DeferredScreen}
             options={{ title }}
           />
         ))}

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { createSeed } from '../../domain/catalogue/shuffle.js';
+import { countActiveFilters } from '../../domain/motionFilters.js';
 import useSearchText from '../useSearchText';
 import useMotionFilters from './useMotionFilters';
 
@@ -28,6 +29,7 @@ export default function useMotionSearch() {
     changeText,
     isTooShort,
     filters,
+    hasFilters: countActiveFilters(filters) > 0,
     setFilters,
     selectedId: selectedId || undefined,
     selectMotion,

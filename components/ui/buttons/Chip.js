@@ -54,7 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     paddingVertical: 8,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: RADII.field,
     borderWidth: 1,
     borderColor: colors.hairline,
