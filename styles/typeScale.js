@@ -39,7 +39,7 @@ export const TYPE_SCALE = StyleSheet.create({
 export const MAX_FONT_SCALES = {
   hero: 1.3,
   display: 1.3,
-  motion: 1.35,
+  motion: 1.3,
   title: 1.6,
   heading: 1.75,
   cardTitle: 1.75,

@@ -8,6 +8,7 @@ import { TAB_ROUTES } from './routes';
 
 // The longest label at font scale 1, with the space that separates it from its neighbours.
 const LABEL_WIDTH = 58;
+const INLINE_ICON_WIDTH = 44;
 const MAX_LABEL_SCALE = 1.4;
 
 export default function TabBar({ state, navigation, insets }) {
@@ -15,7 +16,8 @@ export default function TabBar({ state, navigation, insets }) {
   const { width } = useWindowDimensions();
   const isTrackerHidden = useIsTrackerHidden();
   const isCompact = useIsShortWindow();
-  const fittingLabelScale = Math.max(width / TAB_ROUTES.length / LABEL_WIDTH, 1);
+  const availableWidth = width / TAB_ROUTES.length - (isCompact ? INLINE_ICON_WIDTH : 0);
+  const fittingLabelScale = Math.max(availableWidth / LABEL_WIDTH, 1);
   const safeArea = {
     paddingLeft: insets.left,
     paddingRight: insets.right,

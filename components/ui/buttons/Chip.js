@@ -4,6 +4,8 @@ import Icon from '../text/Icon';
 import Typography from '../text/Typography';
 import Touchable from './Touchable';
 
+const EN_SPACE = '\u2002';
+
 /** With role "checkbox", "radio" or "switch", a selected chip shows a tick before its label. */
 export default function Chip({
   label,
@@ -20,6 +22,12 @@ export default function Chip({
   const leadingIcon = isCheckable && isSelected && !isIconOnly ? 'checkmark' : icon;
   const color = isSelected ? 'onSelected' : 'text';
   const detailColor = isSelected ? 'onSelected' : 'faint';
+  // Nested in the label, so that the two wrap as one text.
+  const detailText = Boolean(detail) && (
+    <Typography variant="caption" color={detailColor}>
+      {detail}
+    </Typography>
+  );
   return (
     <Touchable
       role={role}
@@ -29,14 +37,13 @@ export default function Chip({
       {...props}
     >
       {leadingIcon && <Icon name={leadingIcon} size={isIconOnly ? 20 : 16} color={color} />}
-      {!isIconOnly && (
+      {isIconOnly ? (
+        detailText
+      ) : (
         <Typography variant="chip" color={color} style={styles.label}>
           {label}
-        </Typography>
-      )}
-      {Boolean(detail) && (
-        <Typography variant="caption" color={detailColor}>
-          {detail}
+          {detailText && EN_SPACE}
+          {detailText}
         </Typography>
       )}
       {trailingIcon && <Icon name={trailingIcon} size={14} color={detailColor} />}

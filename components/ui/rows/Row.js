@@ -18,6 +18,8 @@ export default function Row({
   ...props
 }) {
   const isNarrow = useIsNarrowLayout();
+  // A radio's icon shows its state; any other is decoration.
+  const hasIcon = Boolean(icon) && (!isNarrow || props.role === 'radio');
   const Container = props.onPress ? Touchable : View;
   const hasChevron = Boolean(props.onPress) && trailing === undefined;
   const valueAndControl = (
@@ -31,8 +33,8 @@ export default function Row({
     </>
   );
   return (
-    <Container style={styles.row} {...props}>
-      {icon && !isNarrow && <Icon name={icon} color={iconColor} />}
+    <Container style={[styles.row, isNarrow && hasChevron && styles.narrowRow]} {...props}>
+      {hasIcon && <Icon name={icon} color={iconColor} />}
       <ReflowRow trailing={valueAndControl} style={styles.content}>
         <Typography variant="label" color={labelColor}>
           {label}
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: RADII.group,
   },
+  narrowRow: { gap: 4, paddingRight: 6 },
   content: { flex: 1 },
   value: { maxWidth: '50%' },
 });

@@ -20,8 +20,8 @@ const useStyles = createThemedStyles((colors) => ({
   list: { padding: 16, borderRadius: RADII.card, borderColor: colors.hairline },
   hero: {
     gap: 14,
-    paddingVertical: 24,
-    paddingHorizontal: 20,
+    paddingVertical: 20,
+    paddingHorizontal: 16,
     borderRadius: RADII.hero,
     borderColor: colors.accentBorder,
   },

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useIsShortWindow from '../../../hooks/useIsShortWindow';
 import useIsTablet from '../../../hooks/useIsTablet';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { CARD_GAP, GUTTER, RADII } from '../../../styles/metrics';
@@ -11,10 +12,17 @@ import Overlay from './Overlay';
 export default function Sheet({ title, footer, onClose, children }) {
   const styles = useStyles();
   const isTablet = useIsTablet();
+  const isShort = useIsShortWindow();
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose} style={!isTablet && styles.bottomAligned}>
-      <View style={[styles.panel, isTablet ? styles.centred : { paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.panel,
+          isShort && styles.fullHeight,
+          isTablet ? styles.centred : { paddingBottom: insets.bottom },
+        ]}
+      >
         <View style={styles.header}>
           <Typography role="heading" variant="title" style={styles.title}>
             {title}
@@ -42,6 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.accentBorder,
     backgroundColor: colors.page,
   },
+  fullHeight: { maxHeight: '100%' },
   centred: { borderRadius: RADII.hero },
   header: {
     flexDirection: 'row',
@@ -53,6 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   title: { flex: 1 },
   content: { gap: CARD_GAP, padding: GUTTER, paddingTop: 6 },
   footer: {
+    gap: 8,
     paddingVertical: 12,
     paddingHorizontal: GUTTER,
     borderTopWidth: 1,
