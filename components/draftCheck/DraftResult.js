@@ -29,8 +29,13 @@ function MatchRow({ draftText, motion }) {
 /** One draft's verdict and nearest motions, with the words that differ marked. */
 export default function DraftResult({ result: { text, verdict, matches } }) {
   const isMatched = verdict !== 'new';
-  const [shownCount, setShownCount] = useState(isMatched ? 1 : 0);
-  const hiddenCount = matches.length - shownCount;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const collapsedCount = isMatched ? 1 : 0;
+  const shownCount = isExpanded ? matches.length : collapsedCount;
+  const extraCount = matches.length - collapsedCount;
+  const expandLabel = isMatched
+    ? `Show ${extraCount} more`
+    : `Show ${formatCount(extraCount, 'nearest motion')}`;
   return (
     <Card testID="draft-result">
       <WrapRow>
@@ -47,16 +52,13 @@ export default function DraftResult({ result: { text, verdict, matches } }) {
           ))}
         </RowGroup>
       )}
-      {hiddenCount > 0 && (
+      {extraCount > 0 && (
         <Button
           isCompact
           variant="plain"
-          label={
-            isMatched
-              ? `Show ${hiddenCount} more`
-              : `Show ${formatCount(hiddenCount, 'nearest motion')}`
-          }
-          onPress={() => setShownCount(matches.length)}
+          aria-expanded={isExpanded}
+          label={isExpanded ? 'Show fewer' : expandLabel}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
     </Card>

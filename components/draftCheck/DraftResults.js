@@ -11,7 +11,7 @@ export default function DraftResults({ check, onRetry }) {
     return (
       <EmptyState
         icon="checkmark-done-outline"
-        title="Catch a repeat before teams do"
+        title="Catch repeats early"
         message="Each draft is compared with every motion in the library, rewordings included."
       />
     );

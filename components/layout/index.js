@@ -1,6 +1,7 @@
 export { default as ActionBar } from './ActionBar';
 export { default as CardList } from './CardList';
 export { default as Columns } from './Columns';
+export { default as EmptyPane } from './EmptyPane';
 export { default as Page } from './Page';
 export { default as PagedList } from './PagedList';
 export { default as ScrollContent } from './ScrollContent';

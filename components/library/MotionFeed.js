@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import useMotionFeed from '../../hooks/library/useMotionFeed';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
 import useIsTablet from '../../hooks/useIsTablet';
-import { PagedList, SplitView } from '../layout';
+import { EmptyPane, PagedList, SplitView } from '../layout';
 import DownloadOffer from '../libraryDownload/DownloadOffer';
 import MotionCard from '../motions/MotionCard';
 import MotionDetail from '../motions/MotionDetail';
@@ -66,13 +66,15 @@ export default function MotionFeed({ search, searchBar }) {
       />
     </>
   );
-  const detail = selectedId && (
+  const detail = selectedId ? (
     <MotionDetail
       key={selectedId}
       motionId={selectedId}
       preview={feed.items.find(({ id }) => id === selectedId)}
       highlight={highlight}
     />
+  ) : (
+    <EmptyPane icon="library-outline" />
   );
   return <SplitView list={list} detail={detail} />;
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_SEARCH_LENGTH } from '../../domain/catalogue/limits.js';
 import { formatCount } from '../../domain/display.js';
 import useHasLargeText from '../../hooks/useHasLargeText';
@@ -10,28 +10,17 @@ function describeResults(total, isTooShort) {
   return total === undefined ? '' : formatCount(total, 'motion');
 }
 
-/** The number of results, with the controls that change which ones are shown first. */
-export default function ResultSummary({ search, total }) {
+function FeedControls({ search }) {
   const hasLargeText = useHasLargeText();
   const isRandom = Boolean(search.motionQuery.seed);
-  // With no results, the empty state has its own Clear filters.
-  const canClearFilters = search.hasFilters && total !== 0;
   return (
-    <WrapRow style={styles.row}>
-      <Typography
-        testID="result-count"
-        aria-live="polite"
-        variant="chip"
-        color="secondary"
-        style={styles.count}
-      >
-        {describeResults(total, search.isTooShort)}
-      </Typography>
-      {canClearFilters && (
+    <View style={styles.controls}>
+      {search.hasFilters && (
         <Button
           isCompact
           variant="plain"
-          label="Clear filters"
+          label={hasLargeText ? 'Clear' : 'Clear filters'}
+          aria-label="Clear filters"
           onPress={() => search.setFilters({})}
         />
       )}
@@ -48,10 +37,28 @@ export default function ResultSummary({ search, total }) {
         role="switch"
         icon="shuffle"
         label="Random feed"
-        isIconOnly={hasLargeText || canClearFilters}
+        isIconOnly={hasLargeText || search.hasFilters || search.isTooShort}
         isSelected={isRandom}
         onPress={search.toggleRandomFeed}
       />
+    </View>
+  );
+}
+
+/** The number of results, with the controls that change which ones are shown first. */
+export default function ResultSummary({ search, total }) {
+  return (
+    <WrapRow style={styles.row}>
+      <Typography
+        testID="result-count"
+        aria-live="polite"
+        variant="chip"
+        color="secondary"
+        style={styles.count}
+      >
+        {describeResults(total, search.isTooShort)}
+      </Typography>
+      {total !== 0 && <FeedControls search={search} />}
     </WrapRow>
   );
 }
@@ -59,4 +66,5 @@ export default function ResultSummary({ search, total }) {
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', gap: 4 },
   count: { flexGrow: 1, flexShrink: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -5,7 +5,7 @@ import { useOpenMotion } from '../../hooks/library/useOpenMotion';
 import SideBalance from '../balance/SideBalance';
 import { ScrollContent, Section } from '../layout';
 import OfflineBanner from '../library/OfflineBanner';
-import { QueryContent, Row, RowGroup } from '../ui';
+import { QueryContent, RetryBanner, Row, RowGroup } from '../ui';
 import WatchRoundButton from '../videos/WatchRoundButton';
 import MotionActions from './MotionActions';
 import MotionCard from './MotionCard';
@@ -55,6 +55,13 @@ export default function MotionDetail({ motionId, preview, highlight }) {
       <MotionActions motion={motion} />
       {videoId && <WatchRoundButton videoId={videoId} />}
       <TournamentLinks title="Set at" motions={[motion]} />
+      {query.isLoadingError && (
+        <RetryBanner
+          error={query.error}
+          message="Couldn't load results and similar motions."
+          onRetry={query.refetch}
+        />
+      )}
       {balance && <SideBalance balance={balance} />}
       {alsoSetAt.length > 0 && <TournamentLinks title="Also set at" motions={alsoSetAt} />}
       {similar.length > 0 && (

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatCount, joinDetails } from '../../domain/display.js';
 import { formatTournamentTitle } from '../../domain/motionText.js';
 import FacetBadges from '../motions/FacetBadges';
@@ -13,15 +14,17 @@ function TournamentCard({ tournament, isSelected, onPress }) {
       aria-current={isSelected}
       isSelected={isSelected}
       onPress={() => onPress(id)}
+      style={styles.card}
     >
       <Typography variant="cardTitle">{formatTournamentTitle(name, year)}</Typography>
-      <FacetBadges format={format} level={level}>
-        <Typography variant="caption" color="faint">
-          {joinDetails([region, formatCount(motionCount, 'motion')])}
-        </Typography>
-      </FacetBadges>
+      <Typography variant="caption" color="faint">
+        {joinDetails([region, formatCount(motionCount, 'motion')])}
+      </Typography>
+      <FacetBadges format={format} level={level} style={styles.badges} />
     </Card>
   );
 }
 
 export default memo(TournamentCard);
+
+const styles = StyleSheet.create({ card: { gap: 6 }, badges: { gap: 6, marginTop: 6 } });

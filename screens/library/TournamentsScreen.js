@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
-import { Page, PagedList, SearchBar, SplitView } from '../../components/layout';
+import { EmptyPane, Page, PagedList, SearchBar, SplitView } from '../../components/layout';
 import OfflineBanner from '../../components/library/OfflineBanner';
+import NoTournaments from '../../components/tournaments/NoTournaments';
 import TournamentCard from '../../components/tournaments/TournamentCard';
 import TournamentRounds from '../../components/tournaments/TournamentRounds';
-import { EmptyState, Typography } from '../../components/ui';
+import { Typography } from '../../components/ui';
 import { formatCount } from '../../domain/display.js';
 import { useTournamentSearch } from '../../hooks/library/useLibraryQueries';
 import useIsTablet from '../../hooks/useIsTablet';
@@ -29,25 +30,11 @@ export default function TournamentsScreen({ navigation, route }) {
 
   const header = query.total > 0 && (
     <>
-      {query.data.pages[0].isCached && <OfflineBanner onRetry={query.refetch} />}
+      {query.data.pages.some((page) => page.isCached) && <OfflineBanner onRetry={query.refetch} />}
       <Typography aria-live="polite" variant="chip" color="secondary">
         {formatCount(query.total, 'tournament')}
       </Typography>
     </>
-  );
-  const empty = searchText ? (
-    <EmptyState
-      icon="trophy-outline"
-      title="No tournaments match"
-      message="Try part of the name, or a year."
-      action={{ label: 'Show all tournaments', onPress: () => changeText('') }}
-    />
-  ) : (
-    <EmptyState
-      icon="trophy-outline"
-      title="No tournaments yet"
-      action={{ label: 'Contribute a tab', onPress: () => navigation.navigate('Contribute') }}
-    />
   );
   const list = (
     <>
@@ -60,7 +47,9 @@ export default function TournamentsScreen({ navigation, route }) {
       <PagedList
         query={query}
         header={header}
-        empty={empty}
+        empty={
+          <NoTournaments isSearching={searchText !== ''} onClearSearch={() => changeText('')} />
+        }
         renderItem={({ item }) => (
           <TournamentCard
             tournament={item}
@@ -71,12 +60,14 @@ export default function TournamentsScreen({ navigation, route }) {
       />
     </>
   );
+  const detail = selectedId ? (
+    <TournamentRounds key={selectedId} tournamentId={selectedId} />
+  ) : (
+    <EmptyPane icon="trophy-outline" />
+  );
   return (
     <Page title="Tournaments">
-      <SplitView
-        list={list}
-        detail={selectedId && <TournamentRounds key={selectedId} tournamentId={selectedId} />}
-      />
+      <SplitView list={list} detail={detail} />
     </Page>
   );
 }
