@@ -46,10 +46,15 @@ async function findBestMatchIds(database, { terms, role }) {
 }
 
 function buildMatchCondition({ terms, role }, bindValue) {
-  const conditions = terms.map(
-    ({ substring, typoKeys }) =>
-      `(search_text LIKE ${bindValue(`%${substring}%`)} OR typo_keys && ${bindValue(typoKeys)})`,
-  );
+  const hasOnlyInitials = terms.every(({ word }) => word.length === 1);
+  const conditions = terms.map(({ word, substring, typoKeys }) => {
+    // Unlike LIKE, strpos uses no index, so a longer word selects the rows instead of an initial.
+    const hasSubstring =
+      word.length === 1 && !hasOnlyInitials
+        ? `strpos(search_text, ${bindValue(substring)}) > 0`
+        : `search_text LIKE ${bindValue(`%${substring}%`)}`;
+    return `(${hasSubstring} OR typo_keys && ${bindValue(typoKeys)})`;
+  });
   if (role) conditions.push(`${bindValue(role)} = ANY (roles)`);
   return conditions.join(' AND ');
 }
