@@ -2,10 +2,11 @@ import { InvalidArgumentError, Option } from 'commander';
 import { formatNumber } from '../../domain/display.js';
 import { NUMERIC_ID } from '../../domain/numbers.js';
 import { OperatorError } from '../errors/operatorError.js';
+import { extractTournamentWords } from '../importers/records/tournamentNames.js';
 import { runInTransaction } from '../models/database.js';
 import { runWithRollback } from '../models/library/dryRun.js';
 import { listSources } from '../models/library/sources.js';
-import { findTournamentsByName } from '../models/library/tournaments.js';
+import { findTournamentsByWords } from '../models/library/tournaments.js';
 import { correctTournament } from '../services/import/correctTournament.js';
 import { removeSource } from '../services/import/removeSource.js';
 import { createCommandAction } from './commandAction.js';
@@ -45,13 +46,20 @@ async function runRemoveSource({ pool }, sourceName, { dryRun }) {
 }
 
 async function printTournaments({ pool }, text) {
-  const tournaments = await findTournamentsByName(pool, text, MAX_LISTED_TOURNAMENTS);
+  const words = extractTournamentWords(text);
+  const tournaments = await findTournamentsByWords(pool, words, MAX_LISTED_TOURNAMENTS);
   console.log(
     tournaments.map(formatTournament).join('\n') || 'No tournament has that in its name.',
   );
 }
 
 async function runCorrectTournament({ pool }, tournamentId, { unknown = [], ...values }) {
+  const conflictingField = unknown.find((field) => field in values);
+  if (conflictingField) {
+    throw new OperatorError(
+      `Give --${conflictingField} or --unknown ${conflictingField}, not both.`,
+    );
+  }
   const corrections = { ...values, ...Object.fromEntries(unknown.map((field) => [field, null])) };
   if (Object.keys(corrections).length === 0) {
     throw new OperatorError(

@@ -17,9 +17,9 @@ async function readFileTables(file, { aliases, columns }) {
   return isOutline ? null : readTables(file, aliases);
 }
 
-function assertVideoColumnsFound(videoContents, columns) {
-  for (const field of VIDEO_FIELDS.filter((videoField) => videoField in columns)) {
-    if (!videoContents.some((content) => content?.fields.includes(field))) {
+function assertVideoColumnsFound(videoContents, columns, fields) {
+  for (const field of fields) {
+    if (field in columns && !videoContents.some((content) => content?.fields.includes(field))) {
       throw new UnreadableFileError(`it has no table of videos with a column "${columns[field]}".`);
     }
   }
@@ -45,7 +45,7 @@ export async function readLibraryFile(file, { columns = {}, tournament } = {}) {
   const aliases = { ...buildVideoAliases(columns), ...motionAliases };
   const tables = await readFileTables(file, { aliases, columns });
   const videoContents = tables?.map((table) => readVideoTable(table, columns)) ?? [];
-  assertVideoColumnsFound(videoContents, columns);
+  assertVideoColumnsFound(videoContents, columns, VIDEO_FIELDS);
   if (!videoContents.some(Boolean)) {
     return { motionRecords: readMotions(tables), videoRecords: null };
   }
@@ -54,6 +54,9 @@ export async function readLibraryFile(file, { columns = {}, tournament } = {}) {
     (table, index) =>
       videoContents[index]?.isMotionTable !== false && readTableRecords(table, motionAliases),
   );
+  if (motionTables.length === 0) {
+    assertVideoColumnsFound(videoContents, columns, Object.keys(motionColumns));
+  }
   return {
     motionRecords: motionTables.length > 0 ? readMotions(motionTables) : null,
     videoRecords: tables.flatMap((table, index) => {

@@ -3,11 +3,16 @@ import { findYear } from './dates.js';
 
 export const MAX_TOURNAMENT_NAME_LENGTH = 300;
 
+/** Returns the words and numbers of `name`, without case, accents or "the". */
+export function extractTournamentWords(name) {
+  const words = foldText(name).match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+  return words.filter((word) => word !== 'the');
+}
+
 /** Returns { name, year, nameKey }. The key ignores case, punctuation, word order and the year. */
 export function parseTournamentName(name) {
   const year = findYear(name);
-  const words = foldText(name).match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
-  const keyWords = words.filter((word) => word !== 'the' && word !== String(year));
+  const keyWords = extractTournamentWords(name).filter((word) => word !== String(year));
   return { name, year, nameKey: keyWords.sort().join(' ') || name };
 }
 

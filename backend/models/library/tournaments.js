@@ -64,13 +64,15 @@ export async function insertListings(database, listings) {
   );
 }
 
-/** Returns up to `limit` tournaments with `text` in one of their names, newest first. */
-export async function findTournamentsByName(database, text, limit) {
+/** Returns up to `limit` tournaments with all `words` in one listed name and year, newest first. */
+export async function findTournamentsByWords(database, words, limit) {
   const { rows } = await database.query(
     `SELECT ${TOURNAMENT_FIELDS} FROM tournaments
-     WHERE strpos(lower(array_to_string(name || other_names, ' ')), lower($1)) > 0
+     WHERE id IN (
+       SELECT tournament_id FROM tournament_listings WHERE concat_ws(' ', name_key, year) LIKE ALL ($1)
+     )
      ORDER BY year DESC NULLS LAST, name LIMIT $2`,
-    [text, limit],
+    [words.map((word) => `%${word}%`), limit],
   );
   return rows;
 }

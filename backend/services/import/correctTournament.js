@@ -12,8 +12,9 @@ import { linkStoredVideos } from '../videos/linkVideos.js';
 function applyCorrections(tournament, { name = tournament.name, ...values }) {
   const corrections = Object.entries(values).filter(([, value]) => value !== undefined);
   // A date from the wrong year would still sort the tournament by it.
-  if (values.year !== undefined && values.year !== tournament.year)
+  if (values.year !== undefined && values.year !== tournament.year) {
     corrections.push(['heldOn', null]);
+  }
 
   const origins = corrections.map(([field]) => [field, 'operator']);
   return {

@@ -11,7 +11,8 @@ export async function removeSource(client, sourceName) {
   const source = await findSourceByName(client, sourceName);
   if (!source) {
     throw new OperatorError(
-      `There is no source "${sourceName}". List them with: npm run admin -- sources`,
+      `There is no source "${sourceName}". List them with "npm run admin -- sources". ` +
+        'For videos, use remove-video-source.',
     );
   }
   await deleteSourcePeople(client, source.id);

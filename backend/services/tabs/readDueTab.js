@@ -34,9 +34,11 @@ export async function readDueTab({ pool, clients, logger }) {
     await commitOutcome(pool, dueTab.id, recordTabRead, tab);
   } catch (error) {
     const isExpected = error instanceof TabReadError;
-    if (isExpected)
+    if (isExpected) {
       logger.warn({ tabId: dueTab.id, reason: error.reason }, 'Tab could not be read');
-    else logger.error({ tabId: dueTab.id, err: error }, 'Unhandled error while reading a tab');
+    } else {
+      logger.error({ tabId: dueTab.id, err: error }, 'Unhandled error while reading a tab');
+    }
     // An unexpected error also gets a day of retries, so that no submission stays Pending forever.
     await commitOutcome(
       pool,

@@ -123,6 +123,27 @@ test('admin removes a source', async () => {
   assert.deepEqual((await library.readState()).motions, []);
 });
 
+test('a dry run that npm consumed removes nothing', async () => {
+  await importRecords(library.pool, createSlate('Alder Open', MOTIONS), { sourceName: 'A' });
+  const { stderr } = await runScript('backend/cli.js', ['admin', 'remove-source', 'A'], {
+    DATABASE_URL: library.url,
+    npm_config_dry_run: 'true',
+  });
+  assert.match(stderr, /npm consumed the option --dry-run/);
+  assert.equal((await library.readState()).motions.length, MOTIONS.length);
+});
+
+test('admin finds a tournament whatever the accents and word order', async () => {
+  await importRecords(library.pool, createSlate('São Paulo IV', MOTIONS, { year: 2019 }));
+  assert.match((await runCommand('admin', 'tournaments', '2019 sao paul')).stdout, /São Paulo IV/);
+});
+
+test('admin refuses to both set and clear a field', async () => {
+  const options = ['--year', '2020', '--unknown', 'year'];
+  const { stderr } = await runCommand('admin', 'correct-tournament', '1', ...options);
+  assert.match(stderr, /not both/);
+});
+
 test('admin corrects a tournament', async () => {
   const records = createSlate('Adler Open', MOTIONS, { region: 'Asia' });
   const [{ tournamentId }] = (await importRecords(library.pool, records)).placements;

@@ -12,6 +12,7 @@ const SAME_TOURNAMENTS = [
   ['DSNPD%2022', 'Damodaram Sanjivayya%2022'],
   ['Gemini Cup', 'Gemini Cup%2021'],
   ['Axiom Debate Cup%2020', 'Axiom Debate Open%2020'],
+  ['McGill NAUDC%2022', 'McGill North American%2021'],
 ];
 const DIFFERENT_TOURNAMENTS = [
   ['HWS Round Robin%2020', 'HWS Round Robin%2021'],

@@ -193,6 +193,11 @@ test('a chosen column makes a file one of videos', async () => {
   assert.equal((await listVideos()).items[0].title, 'Das Finale');
 });
 
+test('a chosen column that a video file lacks is refused', async () => {
+  const columns = { motion: 'Antrag' };
+  await assert.rejects(importContent('videos.csv', FIXTURE, { columns }), /column "Antrag"/);
+});
+
 test('searches titles, tournaments, rounds and motions by word prefix', async () => {
   await importContent('videos.csv', FIXTURE);
   const expectedTotals = { 'sao tome': 1, 'ald 2024': 2, 'grand final': 1, capital: 1, "%'\\": 0 };

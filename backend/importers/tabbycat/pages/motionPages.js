@@ -56,8 +56,9 @@ function readRounds(html, { roundSelector, nameSelector, readItem }) {
     rounds.length > MAX_ROUND_COUNT ||
     rounds.some(({ motions }) => motions.length > MAX_MOTIONS_PER_ROUND) ||
     JSON.stringify(rounds).length > MAX_TOTAL_TEXT_LENGTH;
-  if (isOversized)
+  if (isOversized) {
     throw new PageFormatError('The page exceeds the limit of rounds, motions or text');
+  }
   return rounds;
 }
 

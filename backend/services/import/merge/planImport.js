@@ -50,8 +50,9 @@ function mergeMotions(plan, index, tournament, listing) {
       motion.recordKeys = [...motion.recordKeys, listed.recordKey];
       markChanged(motion);
     }
-    for (const { recordIndex } of listed.entries)
+    for (const { recordIndex } of listed.entries) {
       plan.motionsByRecordIndex.set(recordIndex, motion);
+    }
   }
   alignRoundOrders(tournament.motions, listing.entries).forEach(markChanged);
 }
@@ -90,8 +91,9 @@ export function planImport({ listings, tournaments, pinnedTournament, sourceId, 
     plan.listedTournaments.add(tournament);
 
     if (!previousTournament) addListing(plan, index, tournament, listing);
-    if (fillTournamentFields(tournament, listing, defaults))
+    if (fillTournamentFields(tournament, listing, defaults)) {
       plan.changedTournaments.add(tournament);
+    }
     mergeMotions(plan, index, tournament, listing);
   }
   return plan;
