@@ -16,26 +16,33 @@ import { buildTournamentIndex } from './tournamentIndex.js';
  * It resolves once motion texts can be searched. The infoslide and similarity indexes are built
  * afterwards, and the methods that need them wait, so no result depends on when it was asked for.
  * `textIndexParts` is what exportTextIndex gave for the same snapshot, and saves most of the time.
+ * Builds that share one WeakMap as `tokensByRow` tokenize a row object that they share only once.
  */
 export async function buildCatalogue(
   snapshot,
-  { slicer = createTimeSlicer(), textIndexParts } = {},
+  { slicer = createTimeSlicer(), textIndexParts, tokensByRow } = {},
 ) {
-  const { rows, motions, indexesById, allRows } = await buildMotionTable(snapshot, slicer);
+  const { rows, motions, allRows, findMotionIndex, findTournamentIndex } = await buildMotionTable(
+    snapshot,
+    slicer,
+  );
   const textIndex = textIndexParts
     ? await importTermIndex(textIndexParts, slicer)
-    : await buildTermIndex(rows, (row) => row.text, slicer);
+    : await buildTermIndex({ rows, getText: (row) => row.text, tokensByRow }, slicer);
   const facetIndex = await buildFacetIndex({ rows, motions, textIndex }, slicer);
-  const tournamentIndex = await buildTournamentIndex({ snapshot, motions }, slicer);
+  const tournamentIndex = await buildTournamentIndex(
+    { snapshot, motions, findTournamentIndex },
+    slicer,
+  );
   const randomOrder = await buildRandomOrder(motions, slicer);
 
   const similarityIndexPromise = buildSimilarityIndex({ motions, textIndex }, slicer);
   const infoslideIndexPromise = similarityIndexPromise.then(() =>
-    buildTermIndex(rows, (row) => row.infoslide, slicer),
+    buildTermIndex({ rows, getText: (row) => row.infoslide }, slicer),
   );
 
   async function getMotionDetail(id) {
-    const index = indexesById.get(id);
+    const index = findMotionIndex(id);
     if (index === undefined) return null;
     const textKey = createTextKey(motions[index].text);
     const similarityIndex = await similarityIndexPromise;
@@ -89,9 +96,9 @@ export async function buildCatalogue(
     }),
     searchTournaments: tournamentIndex.searchTournaments,
     listRounds: tournamentIndex.listRounds,
-    getMotion: (id) => motions[indexesById.get(id)] ?? null,
+    getMotion: (id) => motions[findMotionIndex(id)] ?? null,
     getSnapshot: () => snapshot,
-    getSnapshotRow: (id) => rows[indexesById.get(id)],
+    getSnapshotRow: (id) => rows[findMotionIndex(id)],
     exportTextIndex: () => exportTermIndex(textIndex, slicer),
     hasMotionText,
     getMotionDetail,

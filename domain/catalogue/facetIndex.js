@@ -1,6 +1,6 @@
 import { FORMATS, LEVELS, REGIONS, TOPICS, UNKNOWN_FACET_VALUE, WORDINGS } from '../facets.js';
 import { Bitset } from './rowSets/bitset.js';
-import { intersectRowSets, mergeRowSets } from './rowSets/rowSets.js';
+import { createUnionBitset, intersectRowSets, mergeRowSets } from './rowSets/rowSets.js';
 import { classifyWording } from './wording.js';
 
 // These values are counted even where no motion has them. A year is listed only where one does.
@@ -82,8 +82,9 @@ export async function buildFacetIndex({ motions, rows, textIndex }, slicer) {
 
   function countFacet(name, rowSet) {
     const counts = Object.fromEntries(LISTED_VALUES_BY_FACET[name].map((value) => [value, 0]));
-    for (const [value, valueRowSet] of facets[name]) {
-      const count = intersectRowSets([rowSet, valueRowSet]).length;
+    const bitset = createUnionBitset([rowSet], motions.length);
+    for (const [value, valueBitset] of facets[name]) {
+      const count = bitset.countSharedRows(valueBitset);
       if (count > 0) counts[value] = count;
     }
     return counts;

@@ -1,3 +1,4 @@
+import { buildIdIndex } from './idIndex.js';
 import { Bitset } from './rowSets/bitset.js';
 
 function createMotion(row, tournament) {
@@ -20,16 +21,14 @@ function createMotion(row, tournament) {
 
 /** Builds the motions of `snapshot` and their lookups. `motions[i]` comes from `rows[i]`. */
 export async function buildMotionTable({ tournaments, motions: rows }, slicer) {
-  const tournamentsById = new Map();
-  await slicer.forEach(tournaments, (tournament) => tournamentsById.set(tournament.id, tournament));
+  const findTournamentIndex = await buildIdIndex(tournaments, slicer);
+  const findMotionIndex = await buildIdIndex(rows, slicer);
 
   const motions = [];
-  const indexesById = new Map();
   const allRows = new Bitset(rows.length);
   await slicer.forEach(rows, (row, index) => {
-    motions.push(createMotion(row, tournamentsById.get(row.tournamentId)));
-    indexesById.set(row.id, index);
+    motions.push(createMotion(row, tournaments[findTournamentIndex(row.tournamentId)]));
     allRows.add(index);
   });
-  return { rows, motions, indexesById, allRows };
+  return { rows, motions, allRows, findMotionIndex, findTournamentIndex };
 }

@@ -22,6 +22,8 @@ const COLUMNS_BY_TABLE = {
   ],
 };
 const TABLES = Object.keys(COLUMNS_BY_TABLE);
+// Written as numbers, because JSON.parse puts short strings in V8's string table (see idIndex.js).
+const ID_COLUMNS = new Set(['id', 'tournamentId', 'videoId']);
 
 /** `code` is 'unsupported_version' (the app needs an update) or 'corrupt' (cut off or damaged). */
 class SnapshotFormatError extends Error {
@@ -30,6 +32,14 @@ class SnapshotFormatError extends Error {
     this.name = 'SnapshotFormatError';
     this.code = code;
   }
+}
+
+function encodeValue(column, value) {
+  return value !== null && ID_COLUMNS.has(column) ? Number(value) : value;
+}
+
+function decodeValue(column, value) {
+  return typeof value === 'number' && ID_COLUMNS.has(column) ? String(value) : value;
 }
 
 /** Yields `snapshot` as lines of JSON: a header with the row counts, then batches of rows. */
@@ -45,7 +55,7 @@ export function* serializeSnapshot(snapshot) {
     for (let start = 0; start < snapshot[table].length; start += ROWS_PER_LINE) {
       const rows = snapshot[table]
         .slice(start, start + ROWS_PER_LINE)
-        .map((row) => COLUMNS_BY_TABLE[table].map((column) => row[column]));
+        .map((row) => COLUMNS_BY_TABLE[table].map((column) => encodeValue(column, row[column])));
       yield `${JSON.stringify({ table, rows })}\n`;
     }
   }
@@ -75,7 +85,7 @@ function appendBatch(rowsByTable, { table, rows }) {
   for (const values of rows) {
     const row = {};
     COLUMNS_BY_TABLE[table].forEach((column, columnIndex) => {
-      row[column] = values[columnIndex];
+      row[column] = decodeValue(column, values[columnIndex]);
     });
     rowsByTable[table].push(row);
   }

@@ -11,23 +11,25 @@ function getSearchText({ name, otherNames, year }) {
   return [name, ...otherNames, year].join(' ');
 }
 
-export async function buildTournamentIndex({ snapshot, motions }, slicer) {
-  const motionIndexesByTournamentId = new Map();
-  await slicer.forEach(motions, (motion, index) => {
-    appendValue(motionIndexesByTournamentId, motion.tournamentId, index);
+export async function buildTournamentIndex({ snapshot, motions, findTournamentIndex }, slicer) {
+  const motionIndexesByTournament = new Map();
+  await slicer.forEach(motions, ({ tournamentId }, index) => {
+    appendValue(motionIndexesByTournament, findTournamentIndex(tournamentId), index);
   });
-  const getMotionIndexes = (id) => motionIndexesByTournamentId.get(id) ?? [];
+  const getMotionIndexes = (id) => motionIndexesByTournament.get(findTournamentIndex(id)) ?? [];
 
-  const tournamentsById = new Map();
+  const tournaments = [];
   const nameWordCounts = [];
   await slicer.forEach(snapshot.tournaments, ({ id, name, year, region, format, level }) => {
     const motionCount = getMotionIndexes(id).length;
-    tournamentsById.set(id, { id, name, year, region, format, level, motionCount });
+    tournaments.push({ id, name, year, region, format, level, motionCount });
     nameWordCounts.push(name.split(/[ -]/).length);
   });
-  const tournaments = [...tournamentsById.values()];
   const allIndexes = [...tournaments.keys()];
-  const nameIndex = await buildTermIndex(snapshot.tournaments, getSearchText, slicer);
+  const nameIndex = await buildTermIndex(
+    { rows: snapshot.tournaments, getText: getSearchText },
+    slicer,
+  );
 
   /** Names are often shortened ("cam iv"), so every word also matches as a prefix. */
   function searchTournaments({ q = '', page } = {}) {
@@ -56,7 +58,7 @@ export async function buildTournamentIndex({ snapshot, motions }, slicer) {
   }
 
   function listRounds(id) {
-    const tournament = tournamentsById.get(id);
+    const tournament = tournaments[findTournamentIndex(id)];
     if (!tournament) return null;
     const motionsByLabel = new Map();
     for (const index of getMotionIndexes(id)) {

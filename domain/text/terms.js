@@ -4,6 +4,8 @@ import { normalizeSpelling } from './spellings.js';
 import { APOSTROPHES, ASCII_WORD, INVISIBLE_CHARACTERS, UNICODE_WORD } from './wordPatterns.js';
 
 const MAX_CACHED_TERMS = 200_000;
+// In V8 a longer substring refers to its whole text, so caching it would keep a draft in memory.
+const MAX_CACHED_WORD_LENGTH = 12;
 
 // The backtick is excluded from plain text because it is typed as an apostrophe.
 const NON_PLAIN_CHARACTER = /[^\t\n\r -_a-~]/;
@@ -51,7 +53,7 @@ export function convertToTerm(word) {
   if (term === undefined) {
     if (termsByWord.size === MAX_CACHED_TERMS) termsByWord.clear();
     term = normalizeSpelling(convertToSingular(word));
-    termsByWord.set(word, term);
+    if (word.length <= MAX_CACHED_WORD_LENGTH) termsByWord.set(word, term);
   }
   return term;
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { buildCatalogue } from '../../../domain/catalogue/buildCatalogue.js';
 import { createTimeSlicer } from '../../../domain/catalogue/timeSlices.js';
 import { readLibraryVersion, readSnapshot } from '../../models/library/snapshot.js';
-import { clearMotionJsonCache } from './motionPageJson.js';
+import { clearMotionJsonCache, fillMotionJsonCache } from './motionPageJson.js';
 
 const POLL_INTERVAL_MS = 100;
 const RETRY_INTERVAL_MS = 2000;
@@ -24,6 +24,7 @@ function areRowsEqual(row, otherRow) {
  */
 export async function startLibraryWatcher({ pool, logger }) {
   const runExclusively = pLimit(1);
+  const tokensByRow = new WeakMap();
   let catalogue;
   let isFailing = false;
   let isStopped = false;
@@ -39,9 +40,11 @@ export async function startLibraryWatcher({ pool, logger }) {
     // Memory peaks during a rebuild, while two catalogues exist.
     clearMotionJsonCache();
     const snapshot = await readSnapshot(pool, reuseUnchangedRow);
-    catalogue = await buildCatalogue(snapshot, { slicer: createTimeSlicer(SLICER_OPTIONS) });
+    const slicer = createTimeSlicer(SLICER_OPTIONS);
+    catalogue = await buildCatalogue(snapshot, { slicer, tokensByRow });
     // The new catalogue already answers. Waiting keeps two builds from overlapping.
     await catalogue.waitUntilIndexed();
+    await fillMotionJsonCache(catalogue, slicer);
   }
 
   async function reloadIfChanged() {

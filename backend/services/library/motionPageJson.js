@@ -18,6 +18,12 @@ function getMotionJson(motion) {
   return json;
 }
 
+/** Serializes every motion now, so that the first searches after a build are as fast as the rest. */
+export function fillMotionJsonCache(catalogue, slicer) {
+  const rows = catalogue.getSnapshot().motions;
+  return slicer.forEach(rows, ({ id }) => getMotionJson(catalogue.getMotion(id)));
+}
+
 /**
  * Returns a page of motions as UTF-8 JSON in a latin1 string, one character a byte, which a socket
  * takes without encoding it or allocating a Buffer. Serializing 30 motions costs more than finding

@@ -64,6 +64,15 @@ export class Bitset {
     return result;
   }
 
+  countSharedRows({ words: otherWords }) {
+    const { words } = this;
+    let count = 0;
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex += 1) {
+      if (words[wordIndex] !== 0) count += countBits(words[wordIndex] & otherWords[wordIndex]);
+    }
+    return count;
+  }
+
   slice(start, end) {
     const { words } = this;
     const indexes = [];

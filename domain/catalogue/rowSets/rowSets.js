@@ -48,7 +48,7 @@ export function subtractRowSet(rowSet, otherSet) {
   return rowSet.filter((index) => !isExcluded(index));
 }
 
-function createUnionBitset(rowSets, rowCount) {
+export function createUnionBitset(rowSets, rowCount) {
   const union = new Bitset(rowCount);
   for (const rowSet of rowSets) {
     if (rowSet instanceof Bitset) union.addAll(rowSet);

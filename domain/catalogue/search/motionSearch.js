@@ -44,11 +44,10 @@ export function createMotionSearch({
   async function sampleMotions(query = {}) {
     const { page = 1, seed = randomOrder.createFeedSeed() } = query;
     const { rowSet, highlight } = await findMotions(query);
-    const feedRows = randomOrder.excludeLaterMotions(rowSet, seed);
-    const leadingIndexes = randomOrder.selectFirst(feedRows, page * PAGE_SIZE, seed);
+    const leadingIndexes = randomOrder.selectFirst(rowSet, page * PAGE_SIZE, seed);
     return {
       ...createPage(motions, leadingIndexes, page),
-      total: feedRows.length,
+      total: randomOrder.countFeedRows(rowSet, seed),
       highlight,
       seed: String(seed),
     };

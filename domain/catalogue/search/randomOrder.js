@@ -18,22 +18,31 @@ export async function buildRandomOrder(motions, slicer) {
     return `${createSeed()}-upto-${maxId}`;
   }
 
-  function excludeLaterMotions(rowSet, seed) {
-    const seedMaxId = Number(SEED_WITH_MAX_ID.exec(seed)?.[1] ?? maxId);
-    return seedMaxId < maxId ? rowSet.filter((index) => ids[index] <= seedMaxId) : rowSet;
+  function getSeedMaxId(seed) {
+    return Number(SEED_WITH_MAX_ID.exec(seed)?.[1] ?? maxId);
+  }
+
+  function countFeedRows(rowSet, seed) {
+    const seedMaxId = getSeedMaxId(seed);
+    if (seedMaxId >= maxId) return rowSet.length;
+    return rowSet.length - rowSet.filter((index) => ids[index] > seedMaxId).length;
   }
 
   /** Returns at least the first `count` indexes of `rowSet` in the order of `seed`. */
   function selectFirst(rowSet, count, seed) {
+    const seedMaxId = getSeedMaxId(seed);
     const getRank = createRandomRanker(seed);
+    const selectBelowRank = (maxRank) =>
+      rowSet.filter((index) => getRank(ids[index]) < maxRank && ids[index] <= seedMaxId);
+
     // Ranks are uniform in [0, 1), so only the few below a threshold need sorting.
     for (let maxRank = (2 * count) / rowSet.length; ; maxRank *= 2) {
-      const selectedIndexes = rowSet.filter((index) => getRank(ids[index]) < maxRank);
-      if (selectedIndexes.length >= count || maxRank >= 1) {
-        return selectedIndexes.sort((left, right) => getRank(ids[left]) - getRank(ids[right]));
+      const indexes = selectBelowRank(maxRank);
+      if (indexes.length >= count || maxRank >= 1) {
+        return indexes.sort((left, right) => getRank(ids[left]) - getRank(ids[right]));
       }
     }
   }
 
-  return { createFeedSeed, excludeLaterMotions, selectFirst };
+  return { createFeedSeed, countFeedRows, selectFirst };
 }

@@ -26,12 +26,12 @@ export function createVocabulary() {
     return entry;
   }
 
-  /** Counts one occurrence of `word` and returns its term. */
+  /** Counts one occurrence of `word` and returns its entry. */
   function addWord(word) {
     const entry =
       entriesByWord.get(word) ?? addEntry({ word, term: convertToTerm(word), count: 0 });
     entry.count += 1;
-    return entry.term;
+    return entry;
   }
 
   /** Returns the entries whose word or term starts with `prefix`. */

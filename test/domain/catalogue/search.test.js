@@ -147,3 +147,8 @@ describe('a tournament search', () => {
     });
   }
 });
+
+test('another way to write the number of an id finds no motion', async () => {
+  const catalogue = await createCatalogue(['THW fly']);
+  assert.deepEqual(['01', '1e0', ' 1'].map(catalogue.getMotion), [null, null, null]);
+});

@@ -37,8 +37,8 @@ test('a download in format 1 can be read', async () => {
   const lines = [
     '{"formatVersion":1,"version":7,"updatedAt":"2026-03-01T10:00:00.000Z","rowCounts":{"sources":1,"tournaments":1,"motions":1}}\n',
     '{"table":"sources","rows":[["Club archive",null,1]]}\n',
-    '{"table":"tournaments","rows":[["1","Cup 1",[],2020,"BP","Open","Asia"]]}\n',
-    '{"table":"motions","rows":[["1","1","",0,"THW fly","Wings.",[],null,"4"]]}\n',
+    '{"table":"tournaments","rows":[[1,"Cup 1",[],2020,"BP","Open","Asia"]]}\n',
+    '{"table":"motions","rows":[[1,1,"",0,"THW fly","Wings.",[],null,4]]}\n',
   ];
   const tournament = { year: 2020, format: 'BP', level: 'Open', region: 'Asia' };
   assert.deepEqual(
