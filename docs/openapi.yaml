@@ -500,7 +500,10 @@ paths:
               required: [topicAreas, format, level, count]
               properties:
                 topicAreas:
-                  { type: array, minItems: 1, items: { $ref: '#/components/schemas/Topic' } }
+                  type: array
+                  minItems: 1
+                  maxItems: 20
+                  items: { $ref: '#/components/schemas/Topic' }
                 format: { enum: [BP, AsiansAustrals, WorldSchools, CP] }
                 level: { $ref: '#/components/schemas/Level' }
                 count: { type: integer, minimum: 1, maximum: 10 }

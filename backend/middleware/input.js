@@ -6,11 +6,14 @@ import { assertWithinJsonLimits } from './jsonLimits.js';
 const UNSTORABLE_TEXT_MESSAGE = 'The text contains a character that cannot be stored.';
 
 // PostgreSQL rejects NUL in text, and lone surrogates in jsonb.
-function rejectUnstorableText(key, value) {
-  if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
-    throw new SyntaxError(UNSTORABLE_TEXT_MESSAGE);
-  }
-  return value;
+function hasUnstorableText(value) {
+  if (typeof value === 'string') return value.includes('\0') || !value.isWellFormed();
+  return value instanceof Object && Object.values(value).some(hasUnstorableText);
+}
+
+function rejectUnstorableBody(request, response, next) {
+  if (hasUnstorableText(request.body)) throw createInvalidInputError(UNSTORABLE_TEXT_MESSAGE);
+  next();
 }
 
 function verifyBody(request, response, bytes, charset) {
@@ -20,17 +23,12 @@ function verifyBody(request, response, bytes, charset) {
 
 /** Parses a JSON body of at most `limit`. Mount it on each route, after authentication. */
 export function parseJsonBody(limit = '32kb') {
-  const parseBody = express.json({ limit, verify: verifyBody, reviver: rejectUnstorableText });
-  return (request, response, next) => {
-    parseBody(request, response, (error) => {
-      const isUnstorable = error?.message === UNSTORABLE_TEXT_MESSAGE;
-      next(isUnstorable ? createInvalidInputError(UNSTORABLE_TEXT_MESSAGE) : error);
-    });
-  };
+  return [express.json({ limit, verify: verifyBody }), rejectUnstorableBody];
 }
 
 export function rejectNulInUrl(request, response, next) {
-  next(request.url.includes('%00') ? createInvalidInputError(UNSTORABLE_TEXT_MESSAGE) : undefined);
+  if (request.url.includes('%00')) throw createInvalidInputError(UNSTORABLE_TEXT_MESSAGE);
+  next();
 }
 
 /** Returns `value` parsed by the zod `schema`, or throws a 400 that names the first bad field. */

@@ -1,10 +1,10 @@
 import { Router } from 'express';
 import {
   argumentRequestSchema,
-  historyQuerySchema,
   motionRequestSchema,
   reportSchema,
 } from '../../domain/schemas/ai.js';
+import { pageQuerySchema } from '../../domain/schemas/library.js';
 import { requireUser } from '../middleware/authentication.js';
 import { parseInput, parseJsonBody } from '../middleware/input.js';
 import { requireSubscriber } from '../middleware/subscription.js';
@@ -36,7 +36,7 @@ export function createAiRouter(dependencies) {
   });
 
   router.get('/ai/motions', signedInOnly, async (request, response) => {
-    const { page } = parseInput(historyQuerySchema, request.query);
+    const { page } = parseInput(pageQuerySchema, request.query);
     response.json(await getHistoryPage(pool, request.user.id, page));
   });
 

@@ -6,7 +6,6 @@ import {
   SIDE_LABELS,
 } from '../ai/options.js';
 import { LEVELS, TOPICS } from '../facets.js';
-import { motionQuerySchema } from './library.js';
 
 const MAX_REPORT_NOTE_LENGTH = 1000;
 
@@ -18,11 +17,11 @@ export const argumentRequestSchema = z.object({
 
 export const motionRequestSchema = z.object({
   topicAreas: z
-    .array(z.enum(TOPICS, { error: `Choose topic areas from: ${TOPICS.join(', ')}.` }), {
-      error: 'Choose at least one topic area.',
-    })
+    .array(z.unknown(), { error: 'Choose at least one topic area.' })
     .min(1)
-    .overwrite((topics) => [...new Set(topics)]),
+    .max(TOPICS.length, 'Choose each topic area once.')
+    .pipe(z.array(z.enum(TOPICS, { error: `Choose topic areas from: ${TOPICS.join(', ')}.` })))
+    .transform((topics) => [...new Set(topics)]),
   format: z.enum(GENERATION_FORMATS, {
     error: `Choose a format from: ${GENERATION_FORMATS.join(', ')}.`,
   }),
@@ -32,8 +31,6 @@ export const motionRequestSchema = z.object({
     .min(1)
     .max(MAX_GENERATED_MOTIONS),
 });
-
-export const historyQuerySchema = motionQuerySchema.pick({ page: true });
 
 export const reportFormSchema = z.object({
   reason: z.enum(Object.keys(REPORT_REASON_LABELS), { error: 'Choose what is wrong.' }),

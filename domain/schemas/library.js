@@ -57,24 +57,27 @@ export const motionQuerySchema = z.object({
     .optional(),
 });
 
+export const pageQuerySchema = z.object({ page: pageSchema.default(1) });
+
 export const tournamentQuerySchema = z.object({
   q: searchTextSchema.optional(),
   page: pageSchema,
 });
 
+const draftSchema = z
+  .string({ error: 'Each draft must be text.' })
+  .trim()
+  .min(1, 'A draft cannot be empty.')
+  .max(MAX_DRAFT_LENGTH, `A draft can have up to ${MAX_DRAFT_LENGTH} characters.`);
+
 export const draftCheckSchema = z.object(
   {
+    // The count is checked first, because zod collects an issue for every invalid element.
     texts: z
-      .array(
-        z
-          .string({ error: 'Each draft must be text.' })
-          .trim()
-          .min(1, 'A draft cannot be empty.')
-          .max(MAX_DRAFT_LENGTH, `A draft can have up to ${MAX_DRAFT_LENGTH} characters.`),
-        { error: 'Paste at least one draft.' },
-      )
+      .array(z.unknown(), { error: 'Paste at least one draft.' })
       .min(1)
-      .max(MAX_DRAFT_COUNT, `You can check up to ${MAX_DRAFT_COUNT} drafts at a time.`),
+      .max(MAX_DRAFT_COUNT, `You can check up to ${MAX_DRAFT_COUNT} drafts at a time.`)
+      .pipe(z.array(draftSchema)),
   },
   { error: 'Paste at least one draft.' },
 );

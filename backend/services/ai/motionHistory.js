@@ -16,7 +16,7 @@ export async function addCloseMatches({ library }, motions) {
   });
 }
 
-export function getHistoryPage(pool, userId, page = 1) {
+export function getHistoryPage(pool, userId, page) {
   return loadPage(page, async (range) => {
     const [items, total] = await Promise.all([
       listGeneratedMotions(pool, userId, range),
