@@ -10,6 +10,10 @@ const SOCKET_ERROR_CODES = new Set([
 ]);
 // SQLSTATE classes: connection exception, insufficient resources, server shutdown or start-up.
 const UNAVAILABLE_SQLSTATE = /^(08|53|57P)/;
+const AUTHORIZATION_SQLSTATE = /^28/;
+const FOREIGN_KEY_VIOLATION = '23503';
+const INSUFFICIENT_PRIVILEGE = '42501';
+export const UNDEFINED_DATABASE = '3D000';
 // pg raises these without a code.
 const DRIVER_MESSAGE =
   /^(Connection terminated|timeout exceeded when|Query read timeout|Client has encountered a conn)/;
@@ -29,6 +33,11 @@ export function isDatabaseUnavailable(error) {
   );
 }
 
+/** Returns whether `error` comes from a write for a user who was deleted during the request. */
+export function isDeletedUserViolation(error) {
+  return error.code === FOREIGN_KEY_VIOLATION && error.constraint.endsWith('_user_id_fkey');
+}
+
 /** Returns advice for a connection or permission failure, or null for any other error. */
 export function describeDatabaseFailure(error) {
   if (isDatabaseUnavailable(error)) {
@@ -38,17 +47,17 @@ export function describeDatabaseFailure(error) {
       'or set DATABASE_URL in .env to the address of a running server.',
     ].join('\n');
   }
-  if (/^28/.test(error.code ?? '') || error.message.startsWith('SASL')) {
+  if (AUTHORIZATION_SQLSTATE.test(error.code ?? '') || error.message.startsWith('SASL')) {
     return [`PostgreSQL refused the login (${error.message}).`, ...CREATE_ROLE_ADVICE].join('\n');
   }
-  if (error.code === '42501') {
+  if (error.code === INSUFFICIENT_PRIVILEGE) {
     return [
       `The PostgreSQL role lacks a permission (${error.message}).`,
       'It must own the database, or be allowed to create it:',
       `  sudo -u postgres psql -c 'ALTER ROLE "<role>" CREATEDB'`,
     ].join('\n');
   }
-  if (error.code === '3D000') {
+  if (error.code === UNDEFINED_DATABASE) {
     return `PostgreSQL says that ${error.message}. Create it with createdb, or correct DATABASE_URL.`;
   }
   return null;

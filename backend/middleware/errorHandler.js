@@ -1,3 +1,4 @@
+import { createUnauthenticatedError } from '../errors/accountErrors.js';
 import {
   ApiError,
   createDatabaseUnavailableError,
@@ -5,7 +6,7 @@ import {
   createInvalidInputError,
   createTooLargeError,
 } from '../errors/apiError.js';
-import { isDatabaseUnavailable } from '../errors/databaseErrors.js';
+import { isDatabaseUnavailable, isDeletedUserViolation } from '../errors/databaseErrors.js';
 
 function convertToApiError(error, logger) {
   if (error instanceof ApiError) return error;
@@ -14,6 +15,7 @@ function convertToApiError(error, logger) {
   if (error.status >= 400 && error.status < 500) {
     return createInvalidInputError('The request could not be read.');
   }
+  if (isDeletedUserViolation(error)) return createUnauthenticatedError();
   if (isDatabaseUnavailable(error)) {
     logger.warn({ err: error }, 'Database unavailable');
     return createDatabaseUnavailableError();

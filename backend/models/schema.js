@@ -1,11 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { UNDEFINED_DATABASE } from '../errors/databaseErrors.js';
 import { CONNECTION_TIMEOUT_MS } from './database.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const MIGRATIONS_TABLE = 'schema_migrations';
-const UNDEFINED_DATABASE = '3D000';
 const UNDEFINED_TABLE = '42P01';
 // A concurrent CREATE DATABASE fails with duplicate_database or unique_violation.
 const DUPLICATE_DATABASE_CODES = ['42P04', '23505'];

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, test } from 'node:test';
+import { deleteUser } from '../../../backend/models/accounts/users.js';
 import { endGrant } from '../../../backend/models/entitlement/entitlements.js';
 import { createErrorReply, createOutputReply } from '../../../dev/server/standIns/model/replies.js';
 import { createSubscriber } from '../../support/features/entitlements.js';
@@ -10,6 +11,7 @@ import {
   requestMotions,
   startServerWithModel,
 } from '../../support/features/modelServer.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const LIBRARY_TEXT = 'THW tax empty holiday homes in coastal towns';
 const FERRY_TEXT = 'This House would nationalise the ferries';
@@ -183,6 +185,15 @@ describe('AutoMotion', async () => {
       404,
     );
     assert.equal((await requestArguments(server, otherUser, { motionId: id })).status, 404);
+  });
+
+  test('a request whose account is deleted while the model works answers 401', async () => {
+    model.setMode('stall');
+    const response = requestMotions(server, user);
+    await waitUntil(() => model.requests.length === 1);
+    await deleteUser(server.pool, user.id);
+    model.setMode('answer');
+    assert.equal((await response).status, 401);
   });
 
   test('history stays readable after expiry', async () => {
