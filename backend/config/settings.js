@@ -7,6 +7,8 @@ import { MODEL_SETTINGS } from './modelSettings.js';
 import { STORE_SETTINGS } from './storeSettings.js';
 import { TRACKER_SETTINGS } from './trackerSettings.js';
 
+const PUBLIC_URL_MESSAGE = 'must be an origin with no path, such as https://crossbench.example.org';
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string({ error: 'is required, for example postgresql://user:password@host/crossbench' })
@@ -20,7 +22,10 @@ const settingsSchema = z.object({
     .min(1)
     .max(64)
     .default(Math.min(availableParallelism(), 4)),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: PUBLIC_URL_MESSAGE, abort: true })
+    .regex(/^https?:\/\/[^/?#@]+\/?$/, PUBLIC_URL_MESSAGE)
+    .optional(),
   TRUST_PROXY: z.coerce
     .number({ error: 'must be the number of proxies in front of the server' })
     .int()

@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { SETTING_NAMES } from '../../../backend/config/settings.js';
+import { parseSettings, SETTING_NAMES } from '../../../backend/config/settings.js';
 import { createTestDatabase } from '../../support/database.js';
 import { PROJECT_DIRECTORY, runScript, startProductionServer } from '../../support/processes.js';
 
@@ -31,6 +31,14 @@ test('an invalid setting is named without a stack trace', async () => {
   assert.equal(exitCode, 1);
   assert.match(stderr, /PORT:/);
   assert.doesNotMatch(stderr, /\n\s+at /);
+});
+
+test('a PUBLIC_URL with a path, whose share links would not open, is refused', () => {
+  const environment = {
+    DATABASE_URL: 'postgresql:///unused',
+    PUBLIC_URL: 'https://crossbench.test/app',
+  };
+  assert.throws(() => parseSettings(environment), /PUBLIC_URL: must be an origin/);
 });
 
 test('an unreachable database gets advice without a stack trace', async () => {
