@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
-import { createSubscriber } from '../../support/features/entitlements.js';
 import { assertProperty } from '../../support/properties.js';
 import { startApiServer } from './support/apiServer.js';
 import { callOperation } from './support/callOperation.js';
-import { badValueArbitrary, BODY_CORRUPTIONS, MALFORMED_URL_TEXTS } from './support/badValues.js';
+import {
+  BAD_VALUE_ARBITRARIES,
+  BODY_CORRUPTIONS,
+  MALFORMED_URL_TEXTS,
+} from './support/badValues.js';
 import {
   getField,
   hasLimit,
@@ -14,55 +18,58 @@ import {
   replaceField,
 } from './support/inputFields.js';
 import { getOperation, OPERATIONS } from './support/operations.js';
-import { buildValidInput } from './support/validInputs.js';
-
-const RUNS_PER_FIELD = 5;
+import { prepareInput } from './support/validInputs.js';
 
 const server = await startApiServer();
 after(() => server.close());
 
-/** Returns a valid input from a new user who has every role and has used no rate limit. */
-async function prepareInput(operation) {
-  await server.pool.query('DELETE FROM rate_limits');
-  const user = await createSubscriber(server, { isModerator: true, password: 'test password' });
-  return buildValidInput(server, operation, user);
-}
-
-function assertNoServerError({ status, body }) {
-  assert.ok(status < 500, server.logLines.slice(-2).join(''));
+function assertNoServerError({ status, body }, inputDescription) {
+  assert.ok(status < 500, [inputDescription, ...server.logLines.slice(-2)].join('\n'));
   // Either refusal would mean that the input never reached the route's own code.
   assert.ok(!['unauthenticated', 'rate_limited'].includes(body.error?.code), body.error?.code);
 }
 
 function defineFieldTests(operation, fields) {
-  test('answers a bad value in any field without a server error', async () => {
-    let validInput = await prepareInput(operation);
-    const keyPathArbitrary = fc.constantFrom(...fields.map(({ keyPath }) => keyPath));
-    const property = fc.asyncProperty(
-      keyPathArbitrary,
-      badValueArbitrary,
-      async (keyPath, value) => {
-        const response = await callOperation(
-          server,
-          operation,
-          replaceField(validInput, keyPath, value),
-        );
-        assertNoServerError(response);
-        const hasConsumedInput = operation.method !== 'GET' && response.status < 300;
-        if (hasConsumedInput) validInput = await prepareInput(operation);
-      },
+  test('answers each kind of bad value in each field without a server error', async () => {
+    const caseArbitraries = fields.flatMap(({ keyPath }) =>
+      Object.values(BAD_VALUE_ARBITRARIES).map((arbitrary) =>
+        arbitrary.map((value) => ({ keyPath, value })),
+      ),
     );
-    await assertProperty(property, { numRuns: RUNS_PER_FIELD * fields.length, unbiased: true });
+    const property = fc.asyncProperty(fc.tuple(...caseArbitraries), async (cases) => {
+      let validInput = await prepareInput(server, operation);
+      for (const { keyPath, value } of cases) {
+        const input = replaceField(validInput, keyPath, value);
+        const response = await callOperation(server, operation, input);
+        assertNoServerError(response, `${keyPath.join('.')}=${fc.stringify(value)}`);
+        const hasConsumedInput = operation.method !== 'GET' && response.status < 300;
+        if (hasConsumedInput) validInput = await prepareInput(server, operation);
+      }
+    });
+    await assertProperty(property, { numRuns: 1, unbiased: true, endOnFailure: true });
+  });
+}
+
+function defineIgnoredInputTests(operation) {
+  test('ignores a parameter or a body that it does not take', async () => {
+    const validInput = await prepareInput(server, operation);
+    const { status } = await callOperation(server, operation, {
+      ...validInput,
+      query: { ...validInput.query, 'extra[][toString]': ['9'.repeat(400), {}] },
+      rawBody: operation.method === 'GET' ? undefined : '['.repeat(100_000),
+    });
+    assert.equal(status, operation.successStatus);
   });
 }
 
 function defineUrlTests(operation, urlFields) {
   test('answers a malformed URL encoding without a server error', async () => {
-    const validInput = await prepareInput(operation);
+    const validInput = await prepareInput(server, operation);
     const input = replaceField(validInput, urlFields[0].keyPath, 'placeholder');
     for (const text of MALFORMED_URL_TEXTS) {
       assertNoServerError(
         await callOperation(server, operation, { ...input, encodeValue: () => text }),
+        text,
       );
     }
   });
@@ -70,7 +77,7 @@ function defineUrlTests(operation, urlFields) {
 
 function defineLimitTests(operation, limitedFields) {
   test('answers 400 just past each documented limit', async () => {
-    const validInput = await prepareInput(operation);
+    const validInput = await prepareInput(server, operation);
     for (const { keyPath, schema } of limitedFields) {
       for (const [keyword, value] of listLimitViolations(schema, getField(validInput, keyPath))) {
         const { body } = await callOperation(
@@ -86,7 +93,7 @@ function defineLimitTests(operation, limitedFields) {
 
 function defineBodyTests(operation) {
   test('answers 400 to a malformed body', async () => {
-    const validInput = await prepareInput(operation);
+    const validInput = await prepareInput(server, operation);
     for (const [description, corruptBody] of Object.entries(BODY_CORRUPTIONS)) {
       const input = { ...validInput, ...corruptBody(JSON.stringify(validInput.body)) };
       assert.equal((await callOperation(server, operation, input)).status, 400, description);
@@ -94,7 +101,7 @@ function defineBodyTests(operation) {
   });
 
   test(`accepts at most ${operation.maxBodyBytes} bytes`, async () => {
-    const validInput = await prepareInput(operation);
+    const validInput = await prepareInput(server, operation);
     const statuses = [];
     for (const byteCount of [operation.maxBodyBytes + 1, operation.maxBodyBytes]) {
       const rawBody = Buffer.alloc(byteCount, ' ');
@@ -107,15 +114,15 @@ function defineBodyTests(operation) {
 
 for (const operation of OPERATIONS) {
   const fields = listInputFields(operation);
-  if (fields.length === 0) continue;
   const urlFields = fields.filter(({ keyPath }) => keyPath[0] !== 'body');
   const limitedFields = fields.filter(({ schema }) => hasLimit(schema));
 
   describe(operation.name, () => {
-    defineFieldTests(operation, fields);
+    if (fields.length > 0) defineFieldTests(operation, fields);
     if (urlFields.length > 0) defineUrlTests(operation, urlFields);
     if (limitedFields.length > 0) defineLimitTests(operation, limitedFields);
     if (operation.maxBodyBytes) defineBodyTests(operation);
+    else defineIgnoredInputTests(operation);
   });
 }
 
@@ -123,7 +130,7 @@ describe('a JSON body', () => {
   const operation = getOperation('POST /lists/sync');
 
   async function sendExtraProperty(value) {
-    const input = replaceField(await prepareInput(operation), ['body', 'extra'], value);
+    const input = replaceField(await prepareInput(server, operation), ['body', 'extra'], value);
     return (await callOperation(server, operation, input)).status;
   }
 
@@ -131,16 +138,28 @@ describe('a JSON body', () => {
     assert.equal(await sendExtraProperty(Array(1_000_000).fill(0)), 413);
   });
 
+  test('is measured after decompression', async () => {
+    const { status } = await callOperation(server, getOperation('POST /auth/code'), {
+      rawBody: gzipSync(Buffer.alloc(1_000_000, ' ')),
+      headers: { 'Content-Encoding': 'gzip' },
+    });
+    assert.equal(status, 413);
+  });
+
   test('may hold any number of brackets inside a string', async () => {
     assert.equal(await sendExtraProperty(`\\"${'['.repeat(100)}`), 200);
   });
+});
+
+test('a URL over 16 kB answers 431', async () => {
+  assert.equal((await server.request('GET', `/motions?q=${'a'.repeat(16_384)}`)).status, 431);
 });
 
 // The other rate limits are tested with their features.
 for (const [name, limit] of Object.entries({ 'POST /lists/sync': 600, 'POST /ai/reports': 50 })) {
   test(`${name} answers 429 after ${limit} requests`, async () => {
     const operation = getOperation(name);
-    const input = await prepareInput(operation);
+    const input = await prepareInput(server, operation);
     await callOperation(server, operation, input);
     await server.pool.query('UPDATE rate_limits SET points = $1', [limit - 1]);
     const lastAllowed = await callOperation(server, operation, input);

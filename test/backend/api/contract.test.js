@@ -6,10 +6,12 @@ import { FORMATS, LEVELS, REGIONS, TOPICS, WORDINGS } from '../../../domain/face
 import { motionQuerySchema } from '../../../domain/schemas/library.js';
 import { createSignedInUser } from '../../support/features/accounts.js';
 import { createSubscriber } from '../../support/features/entitlements.js';
+import { startTestServer } from '../../support/server.js';
+import { startDatabaseProxy } from '../faults/support/databaseProxy.js';
 import { startApiServer } from './support/apiServer.js';
 import { callOperation } from './support/callOperation.js';
 import { getOperation, OPERATIONS } from './support/operations.js';
-import { buildValidInput } from './support/validInputs.js';
+import { buildValidInput, prepareInput } from './support/validInputs.js';
 
 // The refusal of each caller, by the access that the OpenAPI file declares. The others succeed.
 const REFUSALS_BY_ACCESS = {
@@ -28,6 +30,7 @@ const OTHER_USER_REFUSALS = {
   'GET /ai/motions/{id}': 404,
   'POST /ai/reports': 404,
 };
+const IN_MEMORY_PATH = /^\/(motions|tournaments|library|tracker\/availability)/;
 const PRIVATE_COLLECTIONS = ['GET /ai/motions', 'GET /submissions'];
 
 const server = await startApiServer();
@@ -131,3 +134,32 @@ for (const operation of OPERATIONS) {
     }
   });
 }
+
+test('in a database outage', async (context) => {
+  const proxy = await startDatabaseProxy(server.settings.DATABASE_URL);
+  const proxiedServer = await startTestServer({
+    environment: { DATABASE_URL: proxy.url },
+    createClients: () => server.clients,
+  });
+  context.after(async () => {
+    await proxiedServer.close();
+    await proxy.stop();
+  });
+
+  for (const operation of OPERATIONS) {
+    const { name, path, successStatus } = operation;
+    const expectedStatus = IN_MEMORY_PATH.test(path) ? successStatus : 503;
+
+    await context.test(`${name} answers ${expectedStatus}, and succeeds after it`, async () => {
+      const input = await prepareInput(server, operation);
+      await proxy.stop();
+      const outageResponse = await callOperation(proxiedServer, operation, input);
+      await proxy.start();
+      const retryResponse = await callOperation(proxiedServer, operation, input);
+      assert.deepEqual(
+        [outageResponse.status, retryResponse.status],
+        [expectedStatus, successStatus],
+      );
+    });
+  }
+});

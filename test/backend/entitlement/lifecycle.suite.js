@@ -83,6 +83,13 @@ describe('the subscription lifecycle', async () => {
         assert.equal(await server.getEntitlement(user), 'Expired');
       });
 
+      test('an unreadable answer at expiry expires nobody', async () => {
+        const { user } = await buySubscription(store);
+        setFault(createFault(200, '<h1>Maintenance</h1>'));
+        await advanceTime(user, '31 days');
+        assert.equal(await server.getEntitlement(user), 'Active');
+      });
+
       test('a renewal is found once an outage ends', async () => {
         const { user } = await buySubscription(store);
         setFault(createFault(503));
@@ -138,7 +145,7 @@ describe('the subscription lifecycle', async () => {
     assert.equal(await server.getEntitlement(user), 'Expired');
   });
 
-  test('a notification is only a cue to read the status', async () => {
+  test('a notification only triggers a status request', async () => {
     const { user, purchaseId } = await buySubscription(appStore);
     await sendNotification(purchaseId, 'EXPIRED');
     assert.equal(await server.getEntitlement(user), 'Active');

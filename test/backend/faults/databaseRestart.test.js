@@ -9,8 +9,6 @@ import { receiveCode, startSilentMailStandIn } from '../../support/features/mail
 import { startProductionServer } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { callOperation } from '../api/support/callOperation.js';
-import { OPERATIONS } from '../api/support/operations.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
 import { lockTable } from './support/tableLock.js';
 
@@ -88,24 +86,14 @@ test('a database restart under load', async (context) => {
   });
 });
 
-test('the health route answers 503 during an outage', async () => {
-  await proxy.stop();
-  const { status, body } = await server.request('GET', '/health');
-  assert.deepEqual([status, body.error.code], [503, 'unavailable']);
-});
-
-test('no route answers 500, or signs a user out, during an outage', async () => {
-  const { token } = await createSignedInUser(directServer);
-  const params = { id: '1', otherId: '2', token: '3' };
-  await proxy.stop();
-  for (const operation of OPERATIONS) {
-    const { status } = await callOperation(server, operation, {
-      ...operation.exampleInput,
-      params,
-      token,
-    });
-    assert.ok(![401, 500].includes(status), `${operation.name} answered ${status}`);
-  }
+// Unlike the proxy, a real shutdown sends each connection an error before closing it.
+test('a write whose connection PostgreSQL terminates answers 503', async (context) => {
+  const user = await createSignedInUser(directServer);
+  const lock = await lockTable(directServer.pool, 'saved_items');
+  context.after(() => lock.release());
+  const pendingSync = requestSync(server, user, [buildList({ motionIds: MOTION_IDS })]);
+  await directServer.pool.query('SELECT pg_terminate_backend($1)', [await lock.waitForWriter()]);
+  assert.equal((await pendingSync).body.error.code, 'unavailable');
 });
 
 test('an import by another server during an outage becomes searchable', async () => {

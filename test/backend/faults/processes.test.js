@@ -73,6 +73,18 @@ describe('two servers on one database', () => {
     assert.deepEqual(await searchMotions(server), await searchMotions(secondServer));
   });
 
+  test('share a rate limit', async () => {
+    const body = { email: generateEmail(), code: '000000', password: 'long enough' };
+    const sendGuesses = ({ request }) =>
+      Array.from({ length: 11 }, () => request('POST', '/auth/password', { body }));
+    const responses = await Promise.all([server, secondServer].flatMap(sendGuesses));
+    assert.deepEqual(responses.map(({ status }) => status).sort(), [
+      ...Array(20).fill(400),
+      429,
+      429,
+    ]);
+  });
+
   test('run each job once', async (context) => {
     const jobRunner = await startJobRunner(secondServer);
     context.after(() => jobRunner.stop());

@@ -3,5 +3,6 @@ import './guardedHttp.suite.js';
 import './reader.suite.js';
 import './importTab.suite.js';
 import './submissions.suite.js';
+import './siteFaults.suite.js';
 import './moderation.suite.js';
 import './recordedSites.suite.js';

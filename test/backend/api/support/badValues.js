@@ -32,9 +32,7 @@ const EXTREME_NUMBERS = [
 const EXTREME_TIMES = ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2025-02-30T00:00:00Z'];
 const OBJECT_KEYS = ['__proto__', 'constructor'];
 const TEXT_FRAGMENTS = [
-  ...'\0"\'\\%_*(:/ \n',
-  '\ud800',
-  '\udfff',
+  ...'"\'\\%_*(:/ \n',
   '\u0301',
   '\u202e',
   '\ufdfa',
@@ -47,12 +45,24 @@ const TEXT_FRAGMENTS = [
   'a'.repeat(140),
 ];
 
-export const badValueArbitrary = fc.oneof(
-  fc.constantFrom(...WRONG_TYPES),
-  fc.constantFrom(...EXTREME_NUMBERS),
-  fc.constantFrom(...EXTREME_TIMES, ...OBJECT_KEYS),
-  fc.string({ unit: fc.constantFrom(...TEXT_FRAGMENTS), minLength: 1, maxLength: 5 }),
-);
+const unusualTextArbitrary = fc.string({
+  unit: fc.constantFrom(...TEXT_FRAGMENTS),
+  minLength: 1,
+  maxLength: 5,
+});
+
+export const BAD_VALUE_ARBITRARIES = {
+  'a wrong type': fc.constantFrom(...WRONG_TYPES),
+  'an extreme number or time': fc.constantFrom(...EXTREME_NUMBERS, ...EXTREME_TIMES),
+  'unusual text': fc.oneof(unusualTextArbitrary, fc.constantFrom(...OBJECT_KEYS)),
+  NUL: unusualTextArbitrary.map((text) => `${text}\0`),
+  'a lone surrogate': fc
+    .tuple(unusualTextArbitrary, fc.constantFrom('\ud800', '\udfff'))
+    .map((parts) => parts.join('')),
+  'deep nesting': fc
+    .integer({ min: 20, max: 1000 })
+    .map((depth) => JSON.parse('['.repeat(depth) + ']'.repeat(depth))),
+};
 
 function addJsonProperty(json, valueJson) {
   return `{"extra":${valueJson},${json.slice(1)}`;

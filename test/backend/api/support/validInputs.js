@@ -3,6 +3,7 @@ import { sendCode } from '../../../../backend/services/accounts/emailCodes.js';
 import { generateMotions } from '../../../../backend/services/ai/motionGeneration.js';
 import { readDueTab } from '../../../../backend/services/tabs/readDueTab.js';
 import { generateEmail } from '../../../support/features/accounts.js';
+import { createSubscriber } from '../../../support/features/entitlements.js';
 import { buildList, syncLists } from '../../../support/features/lists.js';
 import { receiveCode } from '../../../support/features/mail.js';
 import { addTournament } from '../../../support/features/tabs.js';
@@ -119,4 +120,11 @@ export async function buildValidInput(server, { id, exampleInput }, user) {
   const input = await INPUT_BUILDERS[id]?.(server, user);
   const body = exampleInput.body && { ...exampleInput.body, ...input?.body };
   return { token: user.token, ...exampleInput, ...input, body };
+}
+
+/** Returns a valid input from a new user who has every role and has used no rate limit. */
+export async function prepareInput(server, operation) {
+  await server.pool.query('DELETE FROM rate_limits');
+  const user = await createSubscriber(server, { isModerator: true, password: 'test password' });
+  return buildValidInput(server, operation, user);
 }

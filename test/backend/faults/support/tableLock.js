@@ -5,16 +5,16 @@ export async function lockTable(pool, tableName) {
   const client = await pool.connect();
   await client.query(`BEGIN; LOCK TABLE ${tableName} IN SHARE MODE`);
 
-  async function hasBlockedWriter() {
-    const { rowCount } = await pool.query(
-      'SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))',
+  async function findWriterPid() {
+    const { rows } = await pool.query(
+      'SELECT pid FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))',
       [client.processID],
     );
-    return rowCount > 0;
+    return rows[0]?.pid;
   }
   async function release() {
     await client.query('ROLLBACK');
     client.release();
   }
-  return { waitForWriter: () => waitUntil(hasBlockedWriter), release };
+  return { waitForWriter: () => waitUntil(findWriterPid), release };
 }
