@@ -1,7 +1,7 @@
+import { createGuardedHttpClient } from './clients/guardedHttp.js';
 import { createMailClient } from './clients/mail.js';
 import { createModelClient } from './clients/model.js';
 import { createStoreClients } from './clients/stores/storeClients.js';
-import { createGuardedHttpClient } from './clients/guardedHttp.js';
 import { createPool } from './models/database.js';
 
 // Frees a connection whose server has stopped answering without closing it, as in a failover.

@@ -40,8 +40,11 @@ function isBusy({ status }) {
   return status >= 500 || BUSY_STATUSES.includes(status);
 }
 
-function getRetryDelayMs({ headers, body }) {
-  if (body?.error?.code === 'insufficient_quota') return Infinity;
+/** Returns how long to wait before retrying after `response`, or Infinity if no retry can help. */
+function getRetryDelayMs(response) {
+  const { status, headers, body } = response;
+  if (status === 200) return 0;
+  if (!isBusy(response) || body?.error?.code === 'insufficient_quota') return Infinity;
   const retryAfter = headers.get('Retry-After');
   const delays = [
     parseFloat(headers.get('retry-after-ms')),
@@ -72,11 +75,9 @@ export function createModelClient(settings) {
     try {
       return parseResponse(response, prompt.outputSchema);
     } catch (error) {
-      if (response.status !== 200) {
-        const delayMs = getRetryDelayMs(response);
-        if (!isBusy(response) || delayMs > MAX_RETRY_DELAY_MS) throw error;
-        await sleep(delayMs);
-      }
+      const delayMs = getRetryDelayMs(response);
+      if (delayMs > MAX_RETRY_DELAY_MS) throw error;
+      await sleep(delayMs);
       return parseResponse(await sendPrompt(settings, prompt), prompt.outputSchema);
     }
   }

@@ -11,13 +11,13 @@ const NOTIFICATION_BODY_LIMIT = '128kb';
 export function createEntitlementRouter(dependencies) {
   const { pool } = dependencies;
   const router = Router();
-  const authenticate = requireUser(dependencies);
+  const signedInOnly = requireUser(dependencies);
 
-  router.get('/entitlement', authenticate, async (request, response) => {
+  router.get('/entitlement', signedInOnly, async (request, response) => {
     response.json(await findEntitlement(pool, request.user.id));
   });
 
-  router.post('/entitlement/verify', authenticate, parseJsonBody(), async (request, response) => {
+  router.post('/entitlement/verify', signedInOnly, parseJsonBody(), async (request, response) => {
     await verifyReceipt(dependencies, request.user.id, parseInput(receiptSchema, request.body));
     response.json(await findEntitlement(pool, request.user.id));
   });

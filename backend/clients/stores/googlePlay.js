@@ -61,7 +61,7 @@ export function createGooglePlayClient(settings, endpoints) {
   async function readSubscription({ purchaseId }) {
     const path = `/subscriptionsv2/tokens/${encodeURIComponent(purchaseId)}`;
     const response = await requestPurchases('GET', path);
-    // Google forgets a token 60 days after its subscription expires.
+    // Google deletes a token 60 days after its subscription expires.
     if (response.status === 410) return { isActive: false, isFinal: true, expiresAt: null };
     if (response.status === 400 || response.status === 404) {
       throw new PurchaseRejectedError(`Google Play answered HTTP ${response.status}`);

@@ -24,7 +24,7 @@ function hasSettings(settings, settingNames) {
  * - `readSubscription(purchase)` gives its state, { isActive, isFinal, expiresAt }, and from Google
  *   also `unacknowledgedProductId` and `replacedPurchase` where they apply.
  *
- * Apple's root and Google's endpoints decide whose receipts are believed, so no setting changes them.
+ * Apple's root and Google's endpoints decide which receipts are trusted, so no setting changes them.
  */
 export function createStoreClients(settings, { appleRootFingerprint, googleEndpoints } = {}) {
   return {

@@ -1,3 +1,4 @@
+import { MINUTE_SECONDS } from '../../../domain/timeUnits.js';
 import { UpstreamUnavailableError } from '../../clients/jsonRequest.js';
 import { PurchaseRejectedError } from '../../clients/stores/storeAnswers.js';
 import {
@@ -20,7 +21,7 @@ import {
 const VERIFY_LIMIT = {
   name: 'verify_receipt',
   points: 30,
-  durationSeconds: 15 * 60,
+  durationSeconds: 15 * MINUTE_SECONDS,
   message: 'Too many purchase checks. Please try again in a few minutes.',
 };
 
@@ -54,7 +55,7 @@ export async function verifyReceipt({ pool, clients, logger }, userId, receipt) 
   });
 }
 
-/** A notification is only a cue to ask Apple again, so a replayed or late one does no harm. */
+/** A notification only triggers a status request, so a replayed or late one changes nothing. */
 export async function acceptAppleNotification({ pool, clients, logger }, signedPayload) {
   const appStore = getStoreClient(clients, 'AppStore');
   const purchase = await translateStoreErrors(logger, () =>

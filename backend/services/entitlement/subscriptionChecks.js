@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { MINUTE_MS } from '../../../domain/timeUnits.js';
 import { PurchaseRejectedError } from '../../clients/stores/storeAnswers.js';
 import { runInTransaction } from '../../models/database.js';
 import {
@@ -17,7 +18,7 @@ import {
 export const CHECK_JOB_NAME = 'check_subscription';
 const BATCH_SIZE = 100;
 const CHECK_CONCURRENCY = 20;
-const RETRY_DELAY_MS = 15 * 60 * 1000;
+const RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 async function refreshSubscription({ pool, clients }, purchase) {
   const state = await fetchSubscriptionState(clients, purchase);

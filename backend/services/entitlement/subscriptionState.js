@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../domain/timeUnits.js';
+import { DAY_MS, HOUR_MS } from '../../../domain/timeUnits.js';
 import { createNotConfiguredError } from '../../errors/apiError.js';
 import {
   markPurchaseReplaced,
@@ -9,7 +9,7 @@ import { createHashKey } from '../hashKey.js';
 
 export const ACKNOWLEDGE_JOB_NAME = 'acknowledge_purchase';
 export const CHECK_INTERVAL_MS = DAY_MS;
-const OVERDUE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
+const OVERDUE_CHECK_INTERVAL_MS = HOUR_MS;
 
 export function createPurchaseKey({ store, environment, purchaseId }) {
   return createHashKey(store, environment, purchaseId);

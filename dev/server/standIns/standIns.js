@@ -13,9 +13,9 @@ export async function startStandIns(options) {
   const byName = {
     mail: await startMailStandIn(options),
     model: await startModelStandIn(options),
-    stores: await startStoreStandIn(options),
+    stores: await startStoreStandIn(),
     tabSite: await startTabSiteStandIn(options),
-    videoHost: await startVideoHostStandIn(options),
+    videoHost: await startVideoHostStandIn(),
   };
   const standIns = Object.values(byName);
   const router = Router();
