@@ -14,7 +14,7 @@ import { deleteUser, findCredentials, upsertUser } from '../../models/accounts/u
 import { runInTransaction } from '../../models/database.js';
 import { createHashKey } from '../hashKey.js';
 import { consumeAllLimits, consumeRateLimit, resetAllLimits } from '../rateLimits.js';
-import { verifyCode } from './emailCodes.js';
+import { verifyCode } from './codeVerification.js';
 import {
   PASSWORD_GUESSES_PER_DEVICE,
   PASSWORD_GUESSES_PER_NETWORK,

@@ -4,33 +4,20 @@ import {
   CODE_LIFETIME_MINUTES,
   LONG_CODE_LENGTH,
 } from '../../../domain/schemas/accounts.js';
-import { createInvalidCodeError } from '../../errors/accountErrors.js';
 import { createNotConfiguredError } from '../../errors/apiError.js';
-import {
-  deleteEmailCode,
-  insertEmailCode,
-  listEmailCodes,
-} from '../../models/accounts/emailCodes.js';
+import { deleteEmailCode, insertEmailCode } from '../../models/accounts/emailCodes.js';
 import { findUserByEmail } from '../../models/accounts/users.js';
 import { enqueueJob } from '../../models/jobQueue.js';
 import { createHashKey } from '../hashKey.js';
-import {
-  consumeAllLimits,
-  refundRateLimit,
-  resetAllLimits,
-  tryConsumeAllLimits,
-  tryConsumeRateLimit,
-} from '../rateLimits.js';
+import { tryConsumeAllLimits, tryConsumeRateLimit } from '../rateLimits.js';
 import { buildCodeMessage } from './codeMessage.js';
 import {
-  CODE_GUESSES_PER_EMAIL,
-  CODE_GUESSES_PER_NETWORK,
   CODES_PER_EMAIL,
   CODES_PER_NETWORK,
   RESERVED_CODES_PER_EMAIL,
   UNUSED_CODES_PER_EMAIL,
 } from './limits.js';
-import { hashSecret, verifySecret } from './secretHashes.js';
+import { hashSecret } from './secretHashes.js';
 
 export const SEND_CODE_JOB_NAME = 'send_email_code';
 // With graphile-worker's exponential backoff, seven attempts span about ten minutes.
@@ -84,37 +71,4 @@ export async function sendCode({ pool, clients }, email, { requiresAccount = fal
     await deleteEmailCode(pool, codeId);
     throw error;
   }
-}
-
-async function findShortCodeId(pool, { email, code, network }) {
-  await consumeAllLimits(pool, [
-    [CODE_GUESSES_PER_NETWORK, network],
-    [CODE_GUESSES_PER_EMAIL, email],
-  ]);
-  for (const { id, codeHash } of await listEmailCodes(pool, email)) {
-    if (await verifySecret(codeHash, code)) {
-      await refundRateLimit(pool, CODE_GUESSES_PER_EMAIL, email);
-      return id;
-    }
-  }
-  return null;
-}
-
-// Its 66 bits cannot be guessed, so it needs no limit, which a stranger could exhaust.
-async function findLongCodeId(pool, { email, code }) {
-  const expectedHash = createHashKey(email, code);
-  const storedCodes = await listEmailCodes(pool, email);
-  return storedCodes.find(({ longCodeHash }) => longCodeHash === expectedHash)?.id ?? null;
-}
-
-/** Returns the id of the unexpired code of `attempt.email` that is `attempt.code`, or throws. */
-export async function verifyCode(pool, attempt) {
-  const findCodeId = attempt.code.length === LONG_CODE_LENGTH ? findLongCodeId : findShortCodeId;
-  const codeId = await findCodeId(pool, attempt);
-  if (!codeId) throw createInvalidCodeError();
-  await resetAllLimits(pool, [
-    [UNUSED_CODES_PER_EMAIL, attempt.email],
-    [RESERVED_CODES_PER_EMAIL, attempt.email],
-  ]);
-  return codeId;
 }
