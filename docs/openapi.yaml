@@ -935,7 +935,7 @@ components:
               entitlementExpiresAt: { type: [string, 'null'], format: date-time }
               source: { enum: [AppStore, GooglePlay, Grant, null] }
     People:
-      description: A page of people
+      description: A page of the best matches. total is at most 150.
       content:
         application/json:
           schema:
