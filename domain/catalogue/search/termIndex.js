@@ -27,7 +27,9 @@ export function createTermIndex({ termTexts, vocabulary, findTerm }) {
 
   /** `phraseText` is terms joined by spaces. */
   function hasPhrase(rowIndex, phraseText) {
-    return ` ${termTexts[rowIndex]} `.includes(` ${phraseText} `);
+    const termText = termTexts[rowIndex];
+    // The first test builds no string, and most rows fail it.
+    return termText.includes(phraseText) && ` ${termText} `.includes(` ${phraseText} `);
   }
 
   return { rowCount, termTexts, vocabulary, findTerm, findRowSet, hasPhrase };

@@ -3,6 +3,11 @@ import { appendValue } from '../../multimap.js';
 import { convertToTerm } from '../../text/terms.js';
 
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
+const BUCKET_KEY_LENGTH = 2;
+
+function getBucketKey(word) {
+  return word.slice(0, BUCKET_KEY_LENGTH);
+}
 
 function sortLetters(word) {
   return [...word].sort().join('');
@@ -17,12 +22,14 @@ function countEdits(word, otherWord) {
 /** The words of one indexed field, each as { word, term, count }. */
 export function createVocabulary() {
   const entriesByWord = new Map();
-  const entriesByInitial = new Map();
+  const entriesByBucket = new Map();
 
   function addEntry(entry) {
     entriesByWord.set(entry.word, entry);
-    appendValue(entriesByInitial, entry.word[0], entry);
-    if (entry.term[0] !== entry.word[0]) appendValue(entriesByInitial, entry.term[0], entry);
+    const wordKey = getBucketKey(entry.word);
+    const termKey = getBucketKey(entry.term);
+    appendValue(entriesByBucket, wordKey, entry);
+    if (termKey !== wordKey) appendValue(entriesByBucket, termKey, entry);
     return entry;
   }
 
@@ -34,11 +41,14 @@ export function createVocabulary() {
     return entry;
   }
 
-  /** Returns the entries whose word or term starts with `prefix`. */
+  /** Returns the entries whose word or term starts with `prefix`. One may be listed twice. */
   function findByPrefix(prefix) {
-    return (entriesByInitial.get(prefix[0]) ?? []).filter(
-      ({ word, term }) => word.startsWith(prefix) || term.startsWith(prefix),
-    );
+    const bucketKeys =
+      prefix.length < BUCKET_KEY_LENGTH
+        ? [...entriesByBucket.keys()].filter((key) => key.startsWith(prefix))
+        : [getBucketKey(prefix)];
+    const hasPrefix = ({ word, term }) => word.startsWith(prefix) || term.startsWith(prefix);
+    return bucketKeys.flatMap((key) => entriesByBucket.get(key)?.filter(hasPrefix) ?? []);
   }
 
   /** Returns the words that `word` may be a mistyping of: fewest edits, then commonest, first. */

@@ -1,4 +1,5 @@
 import { MIN_BITSET_DENSITY } from '../rowSets/rowSets.js';
+import { computeRowWeights } from './rowWeights.js';
 
 export const CANDIDATE_COUNT = 40;
 // The rows of a term above this density, such as "would", are looked up in its Bitset, not visited.
@@ -29,19 +30,6 @@ function createRanking(termTexts) {
   return ranking;
 }
 
-async function sumRowWeights({ textIndex, computeWeight }, slicer) {
-  const totalWeights = new Int32Array(textIndex.rowCount);
-  const addedTerms = new Set();
-  function addTermWeight({ term }) {
-    if (addedTerms.has(term)) return;
-    addedTerms.add(term);
-    const weight = computeWeight(term);
-    for (const index of textIndex.findTerm(term)) totalWeights[index] += weight;
-  }
-  await slicer.forEach(textIndex.vocabulary.listEntries(), addTermWeight, { itemsPerClockRead: 1 });
-  return totalWeights;
-}
-
 /**
  * Resolves to a function from [{ term, weight }] to the indexes of the rows that score highest on
  * those terms, one row for each text. As in the MaxScore algorithm, it gives what scoring every
@@ -49,7 +37,7 @@ async function sumRowWeights({ textIndex, computeWeight }, slicer) {
  */
 export async function buildCandidateSearch({ textIndex, computeWeight }, slicer) {
   const { rowCount, termTexts, findTerm, findRowSet } = textIndex;
-  const totalWeights = await sumRowWeights({ textIndex, computeWeight }, slicer);
+  const { totalWeights, buckets } = await computeRowWeights({ textIndex, computeWeight }, slicer);
   // The weight of the rare terms that each row shares. It is all zeros between searches.
   const rareWeights = new Int32Array(rowCount);
 
@@ -86,11 +74,11 @@ export async function buildCandidateSearch({ textIndex, computeWeight }, slicer)
 
     const rareIndexes = addRareWeights(weightedTerms.filter(isRare));
     rareIndexes.forEach(scoreRow);
-    // A row with none of the rare terms scores at most commonWeight.
-    if (commonWeight >= ranking.minScore) {
-      for (let index = 0; index < rowCount; index += 1) {
-        if (rareWeights[index] === 0) scoreRow(index);
-      }
+    // The other rows share only common terms, so only the lightest can score high enough.
+    for (const { minWeight, indexes } of buckets) {
+      const maxScore = computeScore(commonWeight, Math.max(minWeight, commonWeight));
+      if (commonWeight === 0 || maxScore < ranking.minScore) break;
+      indexes.filter((index) => rareWeights[index] === 0).forEach(scoreRow);
     }
     for (const index of rareIndexes) rareWeights[index] = 0;
     return ranking.candidates.map(({ index }) => index);

@@ -81,18 +81,30 @@ test('an import keeps the order of earlier motions under any seed', async () => 
   );
 });
 
+async function assertSameReplies(catalogue, expectedCatalogue, query) {
+  for (const [method, argument] of [
+    ['searchMotions', query],
+    ['suggestSearches', query],
+    ['countFacets', query],
+    ['getMotionDetail', '1'],
+  ]) {
+    assert.deepEqual(await catalogue[method](argument), await expectedCatalogue[method](argument));
+  }
+}
+
 test('a catalogue opened from an exported text index gives the same replies', () =>
   assertForAnyQuery(async (catalogue, entries, query) => {
     const textIndexParts = await catalogue.exportTextIndex();
     const reopened = await buildCatalogue(catalogue.getSnapshot(), { textIndexParts });
-    for (const [method, argument] of [
-      ['searchMotions', query],
-      ['suggestSearches', query],
-      ['countFacets', query],
-      ['getMotionDetail', '1'],
-    ]) {
-      assert.deepEqual(await reopened[method](argument), await catalogue[method](argument));
-    }
+    await assertSameReplies(reopened, catalogue, query);
+  }));
+
+test('a catalogue built with the tokens of an earlier one gives the same replies', () =>
+  assertForAnyQuery(async (catalogue, entries, query) => {
+    const snapshot = catalogue.getSnapshot();
+    const tokensByRow = new WeakMap();
+    await buildCatalogue({ ...snapshot, motions: snapshot.motions.slice(10) }, { tokensByRow });
+    await assertSameReplies(await buildCatalogue(snapshot, { tokensByRow }), catalogue, query);
   }));
 
 test('TEXT_INDEX_VERSION is the hash of the code that builds a text index', async () => {

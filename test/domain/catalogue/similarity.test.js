@@ -77,6 +77,10 @@ describe('a motion’s detail', () => {
   });
 });
 
+test('hasMotionText finds a motion that has no words', async () => {
+  assert.equal(await (await createCatalogue(['???'])).hasMotionText('???'), true);
+});
+
 test('hasMotionText accepts another form of a whole motion, and not a part of one', async () => {
   assert.equal(await catalogue.hasMotionText('This House supports a four day school week.'), true);
   assert.equal(await catalogue.hasMotionText('THS a four-day school'), false);
