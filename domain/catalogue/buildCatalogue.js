@@ -1,45 +1,26 @@
 import { assessBalance } from '../balance/assessBalance.js';
 import { createTextKey } from '../text/terms.js';
-import { buildFacetIndex } from './facetIndex.js';
-import { buildMotionTable } from './motionTable.js';
+import { buildIndexes } from './buildIndexes.js';
 import { createMotionSearch } from './search/motionSearch.js';
-import { buildRandomOrder } from './search/randomOrder.js';
-import { buildTermIndex } from './search/termIndex.js';
-import { exportTermIndex, importTermIndex } from './search/termIndexParts.js';
+import { exportTermIndex } from './search/termIndexParts.js';
 import { checkDraft, findSimilarMotions } from './similarity/draftCheck.js';
-import { buildSimilarityIndex } from './similarity/similarityIndex.js';
 import { createTimeSlicer } from './timeSlices.js';
-import { buildTournamentIndex } from './tournamentIndex.js';
 
 /**
  * Builds the read-only catalogue of `snapshot`, whose rows are already in result order.
- * It resolves once motion texts can be searched. The infoslide and similarity indexes are built
- * afterwards, and the methods that need them wait, so no result depends on when it was asked for.
- * `textIndexParts` is what exportTextIndex gave for the same snapshot, and saves most of the time.
- * Builds that share one WeakMap as `tokensByRow` tokenize a row object that they share only once.
+ * It resolves once motion texts can be searched. The methods that need a later index wait for it,
+ * so no result depends on when it was asked for.
+ *
+ * Either of two options saves most of the time and changes no result: `textIndexParts`, which
+ * exportTextIndex gave for the same snapshot, or the `previousCatalogue` of an earlier snapshot.
  */
 export async function buildCatalogue(
   snapshot,
-  { slicer = createTimeSlicer(), textIndexParts, tokensByRow } = {},
+  { slicer = createTimeSlicer(), textIndexParts, previousCatalogue } = {},
 ) {
-  const { rows, motions, allRows, findMotionIndex, findTournamentIndex } = await buildMotionTable(
-    snapshot,
-    slicer,
-  );
-  const textIndex = textIndexParts
-    ? await importTermIndex(textIndexParts, slicer)
-    : await buildTermIndex({ rows, getText: (row) => row.text, tokensByRow }, slicer);
-  const facetIndex = await buildFacetIndex({ rows, motions, textIndex }, slicer);
-  const tournamentIndex = await buildTournamentIndex(
-    { snapshot, motions, findTournamentIndex },
-    slicer,
-  );
-  const randomOrder = await buildRandomOrder(motions, slicer);
-
-  const similarityIndexPromise = buildSimilarityIndex({ motions, textIndex }, slicer);
-  const infoslideIndexPromise = similarityIndexPromise.then(() =>
-    buildTermIndex({ rows, getText: (row) => row.infoslide }, slicer),
-  );
+  const previousIndexes = previousCatalogue?.getIndexes();
+  const indexes = await buildIndexes(snapshot, { slicer, textIndexParts, previousIndexes });
+  const { rows, motions, findMotionIndex, tournamentIndex, similarityIndexPromise } = indexes;
 
   async function getMotionDetail(id) {
     const index = findMotionIndex(id);
@@ -81,25 +62,18 @@ export async function buildCatalogue(
   }
 
   async function waitUntilIndexed() {
-    await infoslideIndexPromise;
+    await indexes.infoslideIndexPromise;
   }
 
   return {
-    ...createMotionSearch({
-      motions,
-      allRows,
-      textIndex,
-      infoslideIndexPromise,
-      facetIndex,
-      tournamentIndex,
-      randomOrder,
-    }),
+    ...createMotionSearch(indexes),
     searchTournaments: tournamentIndex.searchTournaments,
     listRounds: tournamentIndex.listRounds,
     getMotion: (id) => motions[findMotionIndex(id)] ?? null,
     getSnapshot: () => snapshot,
     getSnapshotRow: (id) => rows[findMotionIndex(id)],
-    exportTextIndex: () => exportTermIndex(textIndex, slicer),
+    getIndexes: () => indexes,
+    exportTextIndex: () => exportTermIndex(indexes.textIndex, slicer),
     hasMotionText,
     getMotionDetail,
     checkDrafts,

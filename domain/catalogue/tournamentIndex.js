@@ -26,10 +26,7 @@ export async function buildTournamentIndex({ snapshot, motions, findTournamentIn
     nameWordCounts.push(name.split(/[ -]/).length);
   });
   const allIndexes = [...tournaments.keys()];
-  const nameIndex = await buildTermIndex(
-    { rows: snapshot.tournaments, getText: getSearchText },
-    slicer,
-  );
+  const nameIndex = await buildTermIndex(snapshot.tournaments, getSearchText, slicer);
 
   /** Names are often shortened ("cam iv"), so every word also matches as a prefix. */
   function searchTournaments({ q = '', page } = {}) {

@@ -24,7 +24,6 @@ function areRowsEqual(row, otherRow) {
  */
 export async function startLibraryWatcher({ pool, logger }) {
   const runExclusively = pLimit(1);
-  const tokensByRow = new WeakMap();
   let catalogue;
   let isFailing = false;
   let isStopped = false;
@@ -41,7 +40,7 @@ export async function startLibraryWatcher({ pool, logger }) {
     clearMotionJsonCache();
     const snapshot = await readSnapshot(pool, reuseUnchangedRow);
     const slicer = createTimeSlicer(SLICER_OPTIONS);
-    catalogue = await buildCatalogue(snapshot, { slicer, tokensByRow });
+    catalogue = await buildCatalogue(snapshot, { slicer, previousCatalogue: catalogue });
     // The new catalogue already answers. Waiting keeps two builds from overlapping.
     await catalogue.waitUntilIndexed();
     await fillMotionJsonCache(catalogue, slicer);

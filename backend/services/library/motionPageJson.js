@@ -1,8 +1,8 @@
-// Catalogues never change a motion, and an entry is collected with its catalogue.
-let jsonByMotion = new WeakMap();
+// Catalogues never change a motion. A WeakMap of this size would slow every garbage collection.
+const jsonByMotion = new Map();
 
 export function clearMotionJsonCache() {
-  jsonByMotion = new WeakMap();
+  jsonByMotion.clear();
 }
 
 function encodeJson(value) {
@@ -20,6 +20,7 @@ function getMotionJson(motion) {
 
 /** Serializes every motion now, so that the first searches after a build are as fast as the rest. */
 export function fillMotionJsonCache(catalogue, slicer) {
+  clearMotionJsonCache();
   const rows = catalogue.getSnapshot().motions;
   return slicer.forEach(rows, ({ id }) => getMotionJson(catalogue.getMotion(id)));
 }

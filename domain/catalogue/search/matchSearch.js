@@ -15,7 +15,7 @@ export function expandPrefix(prefix, termIndexes) {
 
 function createHighlight(phrases, prefix, prefixTerms) {
   // "legalis" matches the term "legalize", which the prefix alone would leave unmarked.
-  const respelledTerms = prefixTerms.filter((term) => !term.startsWith(prefix));
+  const respelledTerms = prefixTerms.filter((term) => !term.startsWith(prefix)).sort();
   return { phrases: [...phrases, ...respelledTerms.map((term) => [term])], prefix };
 }
 

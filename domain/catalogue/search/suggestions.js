@@ -1,6 +1,8 @@
+import { groupItems } from '../../multimap.js';
 import { convertToStem } from '../../text/stems.js';
 import { foldText } from '../../text/terms.js';
 import { locateTerms } from '../../text/tokens.js';
+import { compareByFrequency } from './vocabulary.js';
 
 const MAX_RELATED_FORMS = 4;
 // Beside a form with this many results, one with a single result is usually a typing mistake.
@@ -31,8 +33,8 @@ function findWordsWithSameStem(term, vocabulary) {
   const entries = vocabulary
     .findByPrefix(stem.replace(/e$/, ''))
     .filter((entry) => entry.term !== term && convertToStem(entry.term) === stem)
-    .sort((left, right) => left.count - right.count);
-  return [...new Map(entries.map((entry) => [entry.term, entry.word])).values()];
+    .sort(compareByFrequency);
+  return groupItems(entries, (entry) => entry.term).map(([commonest]) => commonest.word);
 }
 
 /** Returns [{ word, q, count }]: the searches with results that differ from `q` in one suffix. */

@@ -13,7 +13,7 @@ function listTerms(content) {
 }
 
 /** `termTexts` holds each row's joined terms, and `findTerm` returns ascending row indexes. */
-export function createTermIndex({ termTexts, vocabulary, findTerm }) {
+function createTermIndex({ termTexts, vocabulary, findTerm }) {
   const rowCount = termTexts.length;
   const bitsetsByTerm = new Map();
 
@@ -35,30 +35,24 @@ export function createTermIndex({ termTexts, vocabulary, findTerm }) {
   return { rowCount, termTexts, vocabulary, findTerm, findRowSet, hasPhrase };
 }
 
-/**
- * Indexes `getText(row)` for each of `rows`. `tokensByRow`, a WeakMap, keeps each row's words for
- * the next index that is given the same row object.
- */
-export async function buildTermIndex({ rows, getText, tokensByRow }, slicer) {
+export function createTermIndexFromLists({ termTexts, vocabulary, rowIndexesByTerm }) {
+  const findTerm = (term) => rowIndexesByTerm.get(term) ?? [];
+  return createTermIndex({ termTexts, vocabulary, findTerm });
+}
+
+/** Indexes `getText(row)` for each of `rows`. */
+export async function buildTermIndex(rows, getText, slicer) {
   const vocabulary = createVocabulary();
   const termTexts = [];
   // With `resolution: 1`, FlexSearch keeps each term's rows in the order they were added.
   const index = new Index({ resolution: 1, encode: listTerms });
 
-  function tokenizeRow(row) {
-    const tokens = tokensByRow?.get(row);
-    const entries = (tokens?.words ?? extractWords(getText(row) ?? '')).map(vocabulary.addWord);
-    const terms = entries.map(({ term }) => term);
-    const termText = tokens?.termText ?? terms.join(' ');
-    // The vocabulary's strings are kept, so that every occurrence of a word shares one.
-    if (!tokens) tokensByRow?.set(row, { words: entries.map(({ word }) => word), termText });
-    return { terms, termText };
-  }
-
   for (let start = 0; start < rows.length; start += ROWS_PER_BATCH) {
-    for (const { terms, termText } of rows.slice(start, start + ROWS_PER_BATCH).map(tokenizeRow)) {
+    const texts = rows.slice(start, start + ROWS_PER_BATCH).map(getText);
+    const termLists = texts.map((text) => (text ? extractWords(text).map(vocabulary.addWord) : []));
+    for (const terms of termLists) {
       index.add(termTexts.length, terms);
-      termTexts.push(termText);
+      termTexts.push(terms.join(' '));
     }
     await slicer.yieldIfDue();
   }

@@ -1,4 +1,4 @@
-import { createTermIndex } from './termIndex.js';
+import { createTermIndexFromLists } from './termIndex.js';
 import { createVocabulary } from './vocabulary.js';
 
 // FlexSearch's own export is one string of megabytes, and parsing that would block the screen.
@@ -46,7 +46,5 @@ export async function importTermIndex(parts, slicer) {
   for await (const { key, json } of parts) {
     await slicer.forEach(JSON.parse(json), readersByKey[key]);
   }
-
-  const findTerm = (term) => rowIndexesByTerm.get(term) ?? [];
-  return createTermIndex({ termTexts, vocabulary, findTerm });
+  return createTermIndexFromLists({ termTexts, vocabulary, rowIndexesByTerm });
 }

@@ -19,6 +19,11 @@ function countEdits(word, otherWord) {
   return isTransposition ? 1 : editCount;
 }
 
+/** Commonest first, then by word, so that no result depends on the order of indexing. */
+export function compareByFrequency(left, right) {
+  return right.count - left.count || (left.word < right.word ? -1 : 1);
+}
+
 /** The words of one indexed field, each as { word, term, count }. */
 export function createVocabulary() {
   const entriesByWord = new Map();
@@ -33,12 +38,19 @@ export function createVocabulary() {
     return entry;
   }
 
-  /** Counts one occurrence of `word` and returns its entry. */
+  /** Counts one occurrence of `word` and returns its term. */
   function addWord(word) {
     const entry =
       entriesByWord.get(word) ?? addEntry({ word, term: convertToTerm(word), count: 0 });
     entry.count += 1;
-    return entry;
+    return entry.term;
+  }
+
+  /** Adds an entry of another vocabulary. The two may share it, so call addWord only before this. */
+  function mergeEntry(entry) {
+    const ownEntry = entriesByWord.get(entry.word);
+    if (ownEntry) ownEntry.count += entry.count;
+    else addEntry(entry);
   }
 
   /** Returns the entries whose word or term starts with `prefix`. One may be listed twice. */
@@ -61,7 +73,7 @@ export function createVocabulary() {
       if (editCount <= maxEditCount) corrections.push({ ...entry, editCount });
     }
     return corrections
-      .sort((left, right) => left.editCount - right.editCount || right.count - left.count)
+      .sort((left, right) => left.editCount - right.editCount || compareByFrequency(left, right))
       .map((correction) => correction.word);
   }
 
@@ -69,5 +81,5 @@ export function createVocabulary() {
     return [...entriesByWord.values()];
   }
 
-  return { addEntry, addWord, listEntries, findByPrefix, findCorrections };
+  return { addEntry, addWord, mergeEntry, listEntries, findByPrefix, findCorrections };
 }

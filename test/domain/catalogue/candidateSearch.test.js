@@ -38,7 +38,7 @@ function scoreEveryRow(draftTerms) {
 
 test('the candidates for a draft are those that scoring every row gives', async () => {
   const slicer = createTimeSlicer();
-  const textIndex = await buildTermIndex({ rows: texts, getText: (text) => text }, slicer);
+  const textIndex = await buildTermIndex(texts, (text) => text, slicer);
   const findCandidates = await buildCandidateSearch({ textIndex, computeWeight }, slicer);
 
   for (const draftTerms of Array.from({ length: 200 }, generateTerms)) {

@@ -9,8 +9,9 @@ import { assertProperty } from '../../support/properties.js';
 import { collectIds, createCatalogue, createSnapshot } from './fixtures/catalogues.js';
 import { entriesArbitrary, queryArbitrary, scanEntries } from './fixtures/plainScan.js';
 
+const queriesArbitrary = fc.array(queryArbitrary, { minLength: 8, maxLength: 8 });
+
 function assertForAnyQuery(checkQuery) {
-  const queriesArbitrary = fc.array(queryArbitrary, { minLength: 8, maxLength: 8 });
   return assertProperty(
     fc.asyncProperty(entriesArbitrary, queriesArbitrary, async (entries, queries) => {
       const catalogue = await createCatalogue(entries);
@@ -99,13 +100,26 @@ test('a catalogue opened from an exported text index gives the same replies', ()
     await assertSameReplies(reopened, catalogue, query);
   }));
 
-test('a catalogue built with the tokens of an earlier one gives the same replies', () =>
-  assertForAnyQuery(async (catalogue, entries, query) => {
-    const snapshot = catalogue.getSnapshot();
-    const tokensByRow = new WeakMap();
-    await buildCatalogue({ ...snapshot, motions: snapshot.motions.slice(10) }, { tokensByRow });
-    await assertSameReplies(await buildCatalogue(snapshot, { tokensByRow }), catalogue, query);
-  }));
+for (const [change, listPreviousRows] of [
+  ['motions were added', (rows) => rows.filter((row, index) => index % 3 !== 0)],
+  ['motions were removed', (rows) => rows.flatMap((row) => [row, { ...row, id: `${row.id}000` }])],
+  ['motions were reordered', (rows) => rows.toReversed()],
+  ['texts were changed', (rows) => rows.map((row) => ({ ...row, text: 'THW ban zoos' }))],
+  ['infoslides were added', (rows) => rows.map((row) => ({ ...row, infoslide: null }))],
+]) {
+  test(`a catalogue built from the one before ${change} gives the same replies`, () =>
+    assertProperty(
+      fc.asyncProperty(entriesArbitrary, queriesArbitrary, async (entries, queries) => {
+        const snapshot = createSnapshot(entries);
+        const motions = listPreviousRows(snapshot.motions);
+        const previousCatalogue = await buildCatalogue({ ...snapshot, motions });
+        const catalogue = await buildCatalogue(snapshot, { previousCatalogue });
+        const expectedCatalogue = await buildCatalogue(snapshot);
+        for (const query of queries) await assertSameReplies(catalogue, expectedCatalogue, query);
+      }),
+      { numRuns: 20 },
+    ));
+}
 
 test('TEXT_INDEX_VERSION is the hash of the code that builds a text index', async () => {
   const sourcePaths = [
