@@ -4,13 +4,15 @@ import PracticeMotionCard from '../PracticeMotionCard';
 export default function DrawnMotion({ draw }) {
   return (
     <PracticeMotionCard isHero motion={draw.motion}>
-      <Button
-        isCompact
-        variant="outline"
-        icon="shuffle"
-        label="Another"
-        onPress={draw.drawAnother}
-      />
+      {draw.hasAnother && (
+        <Button
+          isCompact
+          variant="outline"
+          icon="shuffle"
+          label="Another"
+          onPress={draw.drawAnother}
+        />
+      )}
     </PracticeMotionCard>
   );
 }

@@ -15,6 +15,22 @@ const SOURCE_OPTIONS = [
 /** `choice` is the result of useMotionChoice. */
 export default function MotionSection({ choice }) {
   const { source } = choice;
+  if (source === 'chosen') {
+    return (
+      <Section title="Motion">
+        <PracticeMotionCard isHero motion={choice.motion}>
+          <Button
+            isCompact
+            variant="outline"
+            icon="swap-horizontal"
+            label="Change"
+            aria-label="Change the motion"
+            onPress={choice.clearChosenMotion}
+          />
+        </PracticeMotionCard>
+      </Section>
+    );
+  }
   return (
     <Section title="Motion">
       <SegmentedControl
@@ -34,17 +50,6 @@ export default function MotionSection({ choice }) {
           value={choice.typedText}
           onChangeText={choice.setTypedText}
         />
-      )}
-      {source === 'chosen' && (
-        <PracticeMotionCard isHero motion={choice.motion}>
-          <Button
-            isCompact
-            variant="outline"
-            icon="close"
-            label="Remove this motion"
-            onPress={choice.clearChosenMotion}
-          />
-        </PracticeMotionCard>
       )}
     </Section>
   );

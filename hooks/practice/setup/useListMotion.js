@@ -15,6 +15,7 @@ export default function useListMotion(listId) {
     lists,
     selectedList,
     motion: shuffleFirst(motions, index + 1, seed)[index],
+    hasAnother: motions.length > 1,
     drawAnother: () => setDrawCount(drawCount + 1),
   };
 }

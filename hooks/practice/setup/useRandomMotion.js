@@ -30,5 +30,5 @@ export default function useRandomMotion(filters, isEnabled) {
     const needsNewSample = index + 1 >= items.length && total > items.length;
     setDraw(needsNewSample ? { seed: createSeed(), index: 0 } : { seed, index: index + 1 });
   }
-  return { query, motion: items[index % items.length], drawAnother };
+  return { query, motion: items[index % items.length], hasAnother: total > 1, drawAnother };
 }

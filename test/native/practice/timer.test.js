@@ -326,6 +326,13 @@ test('Setup draws from a cached page when offline', async () => {
   );
 });
 
+test('Setup offers no other motion when only one matches', async () => {
+  const page = { items: [FIXED_MOTIONS[0]], total: 1, page: 1, size: 30 };
+  await renderApp({ path: 'practice', routes: { 'GET /motions/random': () => page } });
+  await screen.findByTestId('practice-motion');
+  expect(screen.queryByLabelText('Another')).toBeNull();
+});
+
 test('a typed motion, prep and a drawn side reach the timer', async () => {
   await renderApp({ path: 'practice' });
   fireEvent.press(await screen.findByText('Type'));
