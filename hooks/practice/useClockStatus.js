@@ -7,7 +7,7 @@ const PERIOD_STATUSES = {
   protectedStart: { label: 'Protected · no POIs', icon: 'shield', tone: 'accent' },
   poisOpen: { label: 'POIs open', icon: 'hand-right', tone: 'teal' },
   protectedEnd: { label: 'Protected · no POIs', icon: 'shield', tone: 'gold' },
-  noPois: { label: 'No POIs in this speech', icon: 'mic', tone: 'accent' },
+  noPois: { label: 'No POIs', icon: 'mic', tone: 'accent' },
   warning: { label: 'Nearly time', icon: 'hourglass', tone: 'gold' },
   overtime: { label: 'Overtime', icon: 'alert-circle', tone: 'danger' },
 };

@@ -349,13 +349,14 @@ test('a typed motion, prep and a drawn side reach the timer', async () => {
   );
 });
 
-test('a long motion is not enlarged past its panel on a phone in landscape', async () => {
+test('an enlarged motion that overflows its landscape panel shrinks, to normal size at most', async () => {
   resizeWindow(LANDSCAPE_PHONE);
   await renderApp({ path: 'practice' });
-  fireEvent.press(await screen.findByText('Type'));
-  await enterText('Your motion', 'THW give every village a library. '.repeat(6));
+  await screen.findByTestId('practice-motion');
   await pressButton('Start');
-  expect(screen.getByTestId('practice-motion')).toHaveProp('maxFontSizeMultiplier', 1);
+  const motion = screen.getByTestId('practice-motion');
+  fireEvent(motion, 'layout', { nativeEvent: { layout: { height: 900 } } });
+  expect(motion).toHaveProp('maxFontSizeMultiplier', 1);
 });
 
 test('the question about replacing a round survives a rotation', async () => {
