@@ -44,3 +44,6 @@ export const MAX_FONT_SCALES = {
   heading: 1.75,
   cardTitle: 1.75,
 };
+
+/** Text that stays on screen grows less than text that scrolls, so that it leaves room for it. */
+export const MAX_PINNED_FONT_SCALE = 1.3;

@@ -2,10 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import useGoBack from '../../hooks/useGoBack';
 import useIsShortWindow from '../../hooks/useIsShortWindow';
 import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typeScale';
 import { IconButton, Typography } from '../ui';
-
-// The bar stays on screen, so its title grows less than the content under it.
-const MAX_TITLE_SCALE = 1.3;
 
 /** A tab has a large leading title; a pushed screen has Back and a centred one. */
 export default function TitleBar({ title, isTab, actions }) {
@@ -18,7 +16,7 @@ export default function TitleBar({ title, isTab, actions }) {
         role="heading"
         variant={isTab ? 'display' : 'heading'}
         align={isTab ? 'left' : 'center'}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         numberOfLines={2}
         style={styles.title}
       >

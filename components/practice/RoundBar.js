@@ -5,10 +5,10 @@ import useClockStatus from '../../hooks/practice/useClockStatus';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { CONTENT_COLUMN } from '../../styles/metrics';
 import { TONES } from '../../styles/tones';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typeScale';
 import { Icon, Touchable, Typography } from '../ui';
 import ClockDigits from './ClockDigits';
 import CueFlash from './CueFlash';
-import { MAX_PINNED_FONT_SCALE } from './pinnedText';
 
 const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
 

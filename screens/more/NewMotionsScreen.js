@@ -7,11 +7,13 @@ import { formatCount } from '../../domain/display.js';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
 import useNewMotions from '../../hooks/notifications/useNewMotions';
 import useIsTablet from '../../hooks/useIsTablet';
+import useOpenTab from '../../hooks/useOpenTab';
 
-export default function NewMotionsScreen({ navigation, route }) {
+export default function NewMotionsScreen({ route }) {
   const isTablet = useIsTablet();
   const query = useNewMotions(route.params);
   const openMotion = useOpenMotion();
+  const openTab = useOpenTab();
   const [pressedMotion, setPressedMotion] = useState(null);
   const selectedMotion = pressedMotion ?? query.items[0];
 
@@ -24,10 +26,7 @@ export default function NewMotionsScreen({ navigation, route }) {
     <EmptyState
       icon="notifications-outline"
       title="These motions are no longer here"
-      action={{
-        label: 'Browse the library',
-        onPress: () => navigation.popTo('Tabs', { screen: 'Motions' }),
-      }}
+      action={{ label: 'Browse the library', onPress: () => openTab('Motions') }}
     />
   );
   const renderMotion = ({ item }) => (

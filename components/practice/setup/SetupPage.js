@@ -7,9 +7,9 @@ import useNotificationPermission from '../../../hooks/notifications/useNotificat
 import { useRoundValue } from '../../../hooks/practice/useRound';
 import useIsShortWindow from '../../../hooks/useIsShortWindow';
 import { BELL_CHANNELS } from '../../../services/practice/bells/bellChannels';
+import { MAX_PINNED_FONT_SCALE } from '../../../styles/typeScale';
 import { Page } from '../../layout';
 import { Button, ConfirmDialog } from '../../ui';
-import { MAX_PINNED_FONT_SCALE } from '../pinnedText';
 
 /** The page whose Start button opens the timer with `setup`. It asks before replacing a round. */
 export default function SetupPage({ setup, onStarted, children }) {

@@ -5,10 +5,10 @@ import { getCurrentSlot, getNextSlot, isClockRunning } from '../../../domain/tim
 import useClockStatus from '../../../hooks/practice/useClockStatus';
 import { RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
+import { MAX_PINNED_FONT_SCALE } from '../../../styles/typeScale';
 import { Card, Icon, Typography } from '../../ui';
 import ClockDigits from '../ClockDigits';
 import CueFlash from '../CueFlash';
-import { MAX_PINNED_FONT_SCALE } from '../pinnedText';
 import NextSlotLine from './NextSlotLine';
 import SlotProgress from './SlotProgress';
 

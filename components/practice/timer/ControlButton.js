@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useRoundStore } from '../../../context/PracticeContext';
+import { MAX_PINNED_FONT_SCALE } from '../../../styles/typeScale';
 import { Button } from '../../ui';
-import { MAX_PINNED_FONT_SCALE } from '../pinnedText';
 
 /** Dispatches the round's `action`. A dense button shows only its `shortLabel`. */
 export default function ControlButton({

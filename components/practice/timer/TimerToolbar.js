@@ -3,8 +3,8 @@ import { useRoundStore } from '../../../context/PracticeContext';
 import { getRoundState } from '../../../domain/timer/round.js';
 import { getUndoableAction } from '../../../domain/timer/undo.js';
 import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
+import { MAX_PINNED_FONT_SCALE } from '../../../styles/typeScale';
 import { Icon, Touchable, Typography } from '../../ui';
-import { MAX_PINNED_FONT_SCALE } from '../pinnedText';
 
 function ToolbarButton({ icon, label, action, ...props }) {
   const { dispatchAction } = useRoundStore();

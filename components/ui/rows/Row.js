@@ -25,7 +25,7 @@ export default function Row({
   const valueAndControl = (
     <>
       {value !== undefined && (
-        <Typography variant="button" align="right" style={styles.value}>
+        <Typography variant="button" align="right" style={!isNarrow && styles.value}>
           {value}
         </Typography>
       )}
