@@ -44,10 +44,6 @@ export async function createDatabase(databaseUrl) {
   }
 }
 
-export async function dropDatabase(databaseUrl) {
-  await runMaintenanceStatement(databaseUrl, (name) => `DROP DATABASE IF EXISTS ${name}`);
-}
-
 export async function createDatabaseIfMissing(databaseUrl) {
   try {
     await runWithConnection(databaseUrl, () => {});

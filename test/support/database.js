@@ -1,10 +1,20 @@
 import { randomBytes } from 'node:crypto';
+import pg from 'pg';
 import { resolveDatabaseUrl } from '../../backend/config/localDatabase.js';
 import { createLogger } from '../../backend/config/logger.js';
 import { loadEnvironment } from '../../backend/config/settings.js';
-import { createDatabase, dropDatabase, migrateDatabase } from '../../backend/models/schema.js';
+import { createDatabase, migrateDatabase } from '../../backend/models/schema.js';
 
-/** Creates a database of its own on the configured server. The configured one is never opened. */
+async function dropDatabase(databaseUrl) {
+  const maintenanceUrl = new URL(databaseUrl);
+  const databaseName = maintenanceUrl.pathname.slice(1);
+  maintenanceUrl.pathname = '/postgres';
+  const client = new pg.Client(maintenanceUrl.href);
+  await client.connect();
+  await client.query(`DROP DATABASE IF EXISTS ${databaseName}`).finally(() => client.end());
+}
+
+/** Creates a new database on the configured server. The configured database is never opened. */
 export async function createTestDatabase({ migrate = true } = {}) {
   const url = new URL(resolveDatabaseUrl(loadEnvironment()));
   url.pathname = `/crossbench_test_${randomBytes(6).toString('hex')}`;

@@ -9,13 +9,14 @@ export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url)
 
 // Empty variables override a developer's .env, which can name real mail, model and store servers.
 const EMPTY_SETTINGS = Object.fromEntries(SETTING_NAMES.map((name) => [name, '']));
+const LOOPBACK_SETTINGS = { PORT: '0', LISTEN_HOST: '127.0.0.1' };
 
 function buildProcessOptions(environment) {
   return { cwd: PROJECT_DIRECTORY, env: { ...process.env, ...EMPTY_SETTINGS, ...environment } };
 }
 
 /**
- * Runs a Node script of the project to its end, or until `signal` aborts and kills it.
+ * Runs a Node script of the project until it exits, or until `signal` aborts and kills it.
  * Resolves to { exitCode, stdout, stderr }.
  */
 export function runScript(scriptPath, scriptArguments, environment, { signal } = {}) {
@@ -32,6 +33,19 @@ export function runScript(scriptPath, scriptArguments, environment, { signal } =
   });
 }
 
+/** As runScript, but rejects with the script's output unless it exits with code 0. */
+export async function runScriptOrThrow(scriptPath, scriptArguments, environment) {
+  const { exitCode, stdout, stderr } = await runScript(scriptPath, scriptArguments, environment);
+  if (exitCode !== 0) {
+    throw new Error(`${scriptPath} exited with code ${exitCode}:\n${stdout}${stderr}`);
+  }
+}
+
+/** Imports `filePath` as `npm run import` does, and rejects if the command fails. */
+export function runImport(databaseUrl, filePath) {
+  return runScriptOrThrow('backend/cli.js', ['import', filePath], { DATABASE_URL: databaseUrl });
+}
+
 /** Runs what `npm run import` or `npm run admin` runs, such as runCli(url, ['import', file]). */
 export function runCli(databaseUrl, cliArguments, options) {
   return runScript('backend/cli.js', cliArguments, { DATABASE_URL: databaseUrl }, options);
@@ -40,7 +54,7 @@ export function runCli(databaseUrl, cliArguments, options) {
 /** Starts what `npm start` runs, on a free port, and resolves once it listens. */
 export async function startProductionServer(environment) {
   const child = spawn(process.execPath, ['backend/server.js'], {
-    ...buildProcessOptions({ PORT: '0', LISTEN_HOST: '127.0.0.1', ...environment }),
+    ...buildProcessOptions({ ...LOOPBACK_SETTINGS, ...environment }),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
@@ -65,7 +79,7 @@ export async function startProductionServer(environment) {
 /** Starts one API process of `npm start` on a migrated database, without the other processes. */
 export async function startApiProcess(environment) {
   const child = spawn(process.execPath, ['backend/processes/apiProcess.js'], {
-    ...buildProcessOptions({ PORT: '0', LISTEN_HOST: '127.0.0.1', ...environment }),
+    ...buildProcessOptions({ ...LOOPBACK_SETTINGS, ...environment }),
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const exited = once(child, 'exit');

@@ -42,7 +42,7 @@ export const errorCheckedTest = base.extend({
   },
 });
 
-/** The tests of one worker share `backend`, so each creates its own users and resets its switches. */
+/** The tests of one worker share `backend`, so each creates its own users and resets the stand-ins. */
 export const test = errorCheckedTest.extend({
   backend: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.

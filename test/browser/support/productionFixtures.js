@@ -1,5 +1,5 @@
 import { createTestDatabase } from '../../support/database.js';
-import { runCli, startProductionServer } from '../../support/processes.js';
+import { runImport, startProductionServer } from '../../support/processes.js';
 import { errorCheckedTest, expect } from './fixtures.js';
 
 export { expect };
@@ -15,8 +15,7 @@ export const test = errorCheckedTest.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, provide) => {
       const database = await createTestDatabase();
-      const { exitCode, stderr } = await runCli(database.url, ['import', 'dev/sample/motions.csv']);
-      expect(exitCode, stderr).toBe(0);
+      await runImport(database.url, 'dev/sample/motions.csv');
       const server = await startProductionServer({
         DATABASE_URL: database.url,
         WEB_CONCURRENCY: '1',

@@ -5,10 +5,9 @@ import express from 'express';
 import { createApp } from '../../../backend/app.js';
 import { startHttpServer } from '../../../backend/httpServer.js';
 import { addMotions } from '../../support/features/library.js';
-import { runScript } from '../../support/processes.js';
 import { startTestServer } from '../../support/server.js';
-import { PRODUCTION_WEB_DIRECTORY } from '../../support/webBuilds.js';
-import { errorCheckedTest, expect } from './fixtures.js';
+import { buildServiceWorker, PRODUCTION_WEB_DIRECTORY } from '../../support/webBuilds.js';
+import { errorCheckedTest } from './fixtures.js';
 
 /** Copies the production build, and marks its page with `data-release="next"`. */
 async function buildNextRelease(outputDirectory) {
@@ -16,8 +15,7 @@ async function buildNextRelease(outputDirectory) {
   const pagePath = path.join(outputDirectory, 'index.html');
   const html = await readFile(pagePath, 'utf8');
   await writeFile(pagePath, html.replace('<body>', '<body data-release="next">'));
-  const { exitCode, stderr } = await runScript('scripts/buildServiceWorker.mjs', [outputDirectory]);
-  expect(exitCode, stderr).toBe(0);
+  await buildServiceWorker(outputDirectory);
 }
 
 /** `deployment` serves the production build until `deployNextRelease()` replaces it. */
@@ -45,10 +43,7 @@ export const test = errorCheckedTest.extend({
   deployment: async ({ releases }, provide) => {
     let app = releases.current;
     const frontApp = express().use((request, response) => app(request, response));
-    const server = await startHttpServer(frontApp, {
-      port: 0,
-      host: '127.0.0.1',
-    });
+    const server = await startHttpServer(frontApp, { port: 0, host: '127.0.0.1' });
     await provide({
       url: `http://127.0.0.1:${server.port}`,
       deployNextRelease: () => (app = releases.next),

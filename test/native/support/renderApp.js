@@ -8,7 +8,7 @@ import { FIXED_LIBRARY_ROUTES } from './fixedMotionPages';
 
 const API_BASE_URL = 'https://crossbench.test/api';
 
-/** Answers fetch from `routes`. A handler returns a body, or `{ status, error }` to refuse. */
+/** Mocks fetch with `routes`. A handler returns a body, or `{ status, error }` for an HTTP error. */
 function mockFetch(routes) {
   globalThis.fetch = jest.fn(async (url, { method = 'GET', body } = {}) => {
     const { pathname, searchParams } = new URL(url);
@@ -23,7 +23,7 @@ function mockFetch(routes) {
   });
 }
 
-/** Launches the whole app at `path`. Any route that is not in `routes` or fixed is offline. */
+/** Launches the whole app at `path`. A request with no handler fails with a network error. */
 export async function renderApp({ path = '', routes, services } = {}) {
   mockFetch({ ...FIXED_LIBRARY_ROUTES, ...routes });
   Linking.getInitialURL.mockResolvedValue(`crossbench://${path}`);

@@ -1,6 +1,6 @@
 import { startModelStandIn } from '../../../dev/server/standIns/model/index.js';
-import { addMotions } from './library.js';
 import { startTestServer } from '../server.js';
+import { addMotions } from './library.js';
 
 let addedMotionCount = 0;
 
@@ -19,7 +19,7 @@ export async function startServerWithModel(environment) {
   };
 }
 
-/** Adds a motion that no other test has asked about, and returns its id. */
+/** Adds a motion that has no cached arguments, and returns its id. */
 export async function addUniqueMotion(server, fields) {
   addedMotionCount += 1;
   const text = `THW adopt plan ${addedMotionCount}`;
