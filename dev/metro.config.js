@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-// Lets Metro see the app one directory up. It replaces no module.
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+// The app's own default config: Metro sees the app one directory up, and both entry points share
+// one transform cache. It replaces no module.
+module.exports = getDefaultConfig(path.dirname(__dirname));
