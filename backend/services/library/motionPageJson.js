@@ -1,3 +1,5 @@
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+
 // Catalogues never change a motion. A WeakMap of this size would slow every garbage collection.
 const jsonByMotion = new Map();
 
@@ -6,7 +8,8 @@ export function clearMotionJsonCache() {
 }
 
 function encodeJson(value) {
-  return Buffer.from(JSON.stringify(value)).toString('latin1');
+  const json = JSON.stringify(value);
+  return NON_ASCII_CHARACTER.test(json) ? Buffer.from(json).toString('latin1') : json;
 }
 
 function getMotionJson(motion) {

@@ -31,11 +31,8 @@ export async function extendTermIndex(options, slicer) {
   await slicer.forEach(rows, (row, index) => {
     if (!termTexts[index] && getText(row)) addedIndexes.push(index);
   });
-  const addedTermIndex = await buildTermIndex(
-    addedIndexes,
-    (index) => getText(rows[index]),
-    slicer,
-  );
+  const addedRows = addedIndexes.map((index) => rows[index]);
+  const addedTermIndex = await buildTermIndex(addedRows, getText, slicer);
   await slicer.forEach(addedTermIndex.termTexts, (termText, addedIndex) => {
     termTexts[addedIndexes[addedIndex]] = termText;
   });
@@ -46,12 +43,10 @@ export async function extendTermIndex(options, slicer) {
   const rowIndexesByTerm = new Map();
   function mergeTermRows({ term }) {
     if (rowIndexesByTerm.has(term)) return;
-    const keptRows = previousTermIndex.findTerm(term).map((index) => newIndexes[index]);
-    const addedRows = addedTermIndex.findTerm(term).map((index) => addedIndexes[index]);
-    rowIndexesByTerm.set(
-      term,
-      keptRows.concat(addedRows).sort((left, right) => left - right),
-    );
+    const keptList = previousTermIndex.findTerm(term).map((index) => newIndexes[index]);
+    const addedList = addedTermIndex.findTerm(term).map((index) => addedIndexes[index]);
+    const rowIndexes = keptList.concat(addedList).sort((left, right) => left - right);
+    rowIndexesByTerm.set(term, rowIndexes);
   }
   await slicer.forEach(vocabulary.listEntries(), mergeTermRows, { itemsPerClockRead: 1 });
   return createTermIndexFromLists({ termTexts, vocabulary, rowIndexesByTerm });
