@@ -87,6 +87,14 @@ test('a draft check catches a rewording and marks what differs', async ({ page, 
   await expect(results.first().getByTestId('marked-text')).toHaveText('across rural Patagonia');
 });
 
+test('a draft check scrolls its first verdict into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await page.goto('/check');
+  await page.getByRole('textbox', { name: 'Draft motions' }).fill('THW abolish private schools');
+  await page.getByRole('button', { name: 'Check drafts' }).click();
+  await expect(page.getByTestId('draft-result')).toBeInViewport();
+});
+
 test('an unknown address leads back to the motions', async ({ page }) => {
   await page.goto('/no/such/screen');
   await page.getByRole('button', { name: 'Browse motions' }).click();

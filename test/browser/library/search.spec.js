@@ -29,7 +29,8 @@ test(
       'GET',
       '/motions?format=WorldSchools&level=School',
     );
-    const { body: summary } = await backend.request('GET', '/library/summary');
+    const { body: unfiltered } = await backend.request('GET', '/motions');
+    expect(filtered.total).toBeGreaterThan(0);
 
     await page.getByRole('button', { name: 'Format' }).click();
     await page.getByRole('checkbox', { name: /^World Schools/ }).click();
@@ -41,9 +42,15 @@ test(
     }
 
     await page.getByRole('button', { name: 'Clear filters' }).click();
-    await expectResultCount(page, summary.motionCount);
+    await expectResultCount(page, unfiltered.total);
+    await expect(page.getByTestId('motion-card').first()).toContainText(unfiltered.items[0].text);
   },
 );
+
+test('a small phone in landscape shows a motion without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await expect(page.getByTestId('motion-card').first()).toBeInViewport({ ratio: 0.5 });
+});
 
 test('a related form is one tap away', async ({ page, backend }) => {
   await searchMotions(page, backend, 'feminism');
@@ -75,14 +82,18 @@ test('a search that names a tournament offers it', async ({ page, backend }) => 
 });
 
 test('the random feed gives a new sample on request', async ({ page }) => {
-  const readCards = () => page.getByTestId('motion-card').allInnerTexts();
+  const cards = page.getByTestId('motion-card');
   await page.goto('/?seed=1');
   await expect(page.getByRole('switch', { name: 'Random feed' })).toBeChecked();
-  await page.getByTestId('motion-card').first().waitFor();
-  const firstSample = (await readCards()).slice(0, 3);
+  await cards.first().waitFor();
+  const firstSample = (await cards.allInnerTexts()).slice(0, 3);
 
   await page.getByRole('button', { name: 'New sample' }).click();
-  await expect.poll(async () => (await readCards()).slice(0, 3)).not.toEqual(firstSample);
+  await expect(async () => {
+    const nextSample = (await cards.allInnerTexts()).slice(0, 3);
+    expect(nextSample).toHaveLength(3);
+    expect(nextSample).not.toEqual(firstSample);
+  }).toPass();
 });
 
 test('a reload keeps the search', async ({ page, backend }) => {

@@ -2,10 +2,15 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import useSearchText from '../../../hooks/useSearchText';
+import { downloadSnapshot } from '../../../services/library/downloadSnapshot';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('../../../services/library/downloadSnapshot', () => ({
+  downloadSnapshot: jest.fn(),
+  fetchDownloadSize: async () => 3_000_000,
+}));
 
 const [MOTION] = FIXED_MOTIONS;
 
@@ -28,6 +33,15 @@ test('a deep link opens a tournament with its rounds in order', async () => {
   expect(headings.map((heading) => heading.props.children)).toEqual(['Round 1', 'Grand Final']);
 });
 
+test('a tournament without motions says that none were published', async () => {
+  const tournament = { id: '2', name: 'Fenland IV', format: 'BP', motionCount: 0 };
+  await renderApp({
+    path: 'tournaments/2',
+    routes: { 'GET /tournaments/2/rounds': () => ({ tournament, items: [] }) },
+  });
+  expect(await screen.findByText('No motions published')).toBeOnTheScreen();
+});
+
 test('the Filter sheet sends the chosen facet to the server', async () => {
   await renderApp();
   fireEvent.press(await screen.findByRole('button', { name: 'Format' }));
@@ -48,6 +62,50 @@ test('a launch without a network shows the cached page and the offline banner', 
   await renderApp({ routes: { 'GET /motions': undefined } });
   expect(await screen.findByText(MOTION.text)).toBeOnTheScreen();
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+test('a motion whose details fail to load says what is missing', async () => {
+  await renderApp({ routes: { 'GET /motions/1': undefined } });
+  fireEvent.press(await screen.findByText(MOTION.text));
+  expect(await screen.findByText("Couldn't load results and similar motions.")).toBeOnTheScreen();
+});
+
+test('a download that fails during a search is reported after the search', async () => {
+  let rejectDownload;
+  downloadSnapshot.mockReturnValue(new Promise((_, reject) => (rejectDownload = reject)));
+  await renderApp();
+  fireEvent.press(await screen.findByText('Download'));
+  fireEvent.changeText(screen.getByLabelText('Search motions'), 'nuclear');
+  await waitFor(() => expect(screen.queryAllByLabelText('Library download').length).toBe(0));
+
+  await act(async () => rejectDownload(new Error('The connection was closed')));
+  fireEvent.changeText(screen.getByLabelText('Search motions'), '');
+  expect(await screen.findByText(/didn't finish downloading/)).toBeOnTheScreen();
+});
+
+describe('a render error in Motions', () => {
+  let motions;
+  let consoleError;
+
+  beforeEach(async () => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    motions = [{ ...MOTION, tournamentName: 7 }];
+    await renderApp({
+      routes: { 'GET /motions': () => ({ items: motions, total: 1, page: 1, size: 30 }) },
+    });
+    await screen.findByText('Crossbench hit a problem');
+  });
+  afterEach(() => consoleError.mockRestore());
+
+  test('leaves the tab bar on screen', () => {
+    expect(screen.getByRole('tab', { name: 'Practice' })).toBeOnTheScreen();
+  });
+
+  test('is retried with a fresh reply', async () => {
+    motions = [MOTION];
+    fireEvent.press(screen.getByText('Try again'));
+    expect(await screen.findByText(MOTION.text)).toBeOnTheScreen();
+  });
 });
 
 test('a keystroke is kept when an earlier update of the address arrives after it', async () => {
