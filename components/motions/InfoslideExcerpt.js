@@ -1,4 +1,5 @@
 import { markMatches } from '../../domain/text/markMatches.js';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import MarkedText from './MarkedText';
 
 const LEADING_CONTEXT_LENGTH = 40;
@@ -10,6 +11,8 @@ function shortenLeadingText(text) {
 
 /** A few lines of an infoslide, starting just before its first match. */
 export default function InfoslideExcerpt({ text, highlight }) {
+  // With large text, the leading context alone can fill three lines.
+  const lineCount = useHasLargeText() ? 5 : 3;
   if (!text) return null;
   const [first, ...others] = markMatches(text.replace(/\s+/g, ' '), highlight);
   const leading = first.isMatch ? first : { text: shortenLeadingText(first.text) };
@@ -17,7 +20,7 @@ export default function InfoslideExcerpt({ text, highlight }) {
     <MarkedText
       variant="caption"
       color="secondary"
-      numberOfLines={3}
+      numberOfLines={lineCount}
       segments={[leading, ...others]}
     />
   );

@@ -50,11 +50,11 @@ export default function MotionDetail({ motionId, preview, highlight }) {
   const { alsoSetAt = [], similar = [], balance, videoId } = motion;
   return (
     <ScrollContent>
-      {motion.isCached && <OfflineBanner onRetry={query.refetch} />}
       <MotionHero motion={motion} highlight={highlight} />
       <MotionActions motion={motion} />
       {videoId && <WatchRoundButton videoId={videoId} />}
       <TournamentLinks title="Set at" motions={[motion]} />
+      {motion.isCached && <OfflineBanner onRetry={query.refetch} />}
       {query.isLoadingError && (
         <RetryBanner
           error={query.error}

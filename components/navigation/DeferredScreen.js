@@ -2,7 +2,18 @@ import { createElement } from 'react';
 import useDeferredScreens from '../../hooks/useDeferredScreens';
 import { Page, ScrollContent } from '../layout';
 import ScreenBoundary from '../recovery/ScreenBoundary';
-import { QueryContent } from '../ui';
+import { EmptyState, Skeleton } from '../ui';
+
+function LoadFailure({ onRetry }) {
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Couldn't load this screen"
+      message="Check your connection, then try again."
+      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
 
 export default function DeferredScreen(props) {
   const query = useDeferredScreens();
@@ -13,7 +24,7 @@ export default function DeferredScreen(props) {
   return (
     <Page title="Crossbench">
       <ScrollContent>
-        <QueryContent query={query} />
+        {query.isError ? <LoadFailure onRetry={() => query.refetch()} /> : <Skeleton />}
       </ScrollContent>
     </Page>
   );

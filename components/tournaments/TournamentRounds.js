@@ -5,7 +5,7 @@ import { useOpenMotion } from '../../hooks/library/useOpenMotion';
 import { CardList, Section } from '../layout';
 import OfflineBanner from '../library/OfflineBanner';
 import FacetBadges from '../motions/FacetBadges';
-import { Button, Card, QueryContent, Typography } from '../ui';
+import { Button, Card, EmptyState, QueryContent, Typography } from '../ui';
 import RoundMotion from './RoundMotion';
 
 // One row a motion, since a collection without rounds puts thousands of motions in one.
@@ -39,6 +39,16 @@ function TournamentHeading({ tournament, rounds }) {
   );
 }
 
+function NoRounds() {
+  return (
+    <EmptyState
+      icon="eye-off-outline"
+      title="No motions published"
+      message="This tournament's tab shows results, but not its motions."
+    />
+  );
+}
+
 /** With a `roundLabel` that the tournament has, shows only that round until `onShowAllRounds`. */
 export default function TournamentRounds({ tournamentId, roundLabel, onShowAllRounds }) {
   const query = useTournamentRounds(tournamentId);
@@ -67,7 +77,7 @@ export default function TournamentRounds({ tournamentId, roundLabel, onShowAllRo
       header={header}
       renderItem={renderRow}
       onRefresh={query.refetch}
-      ListEmptyComponent={<QueryContent query={query}>{() => null}</QueryContent>}
+      ListEmptyComponent={<QueryContent query={query}>{() => <NoRounds />}</QueryContent>}
     />
   );
 }

@@ -33,7 +33,7 @@ export default function DraftCheckScreen() {
       </ScrollContent>
       <DiscardGuard
         isActive={text.trim() !== ''}
-        message="Your drafts are not stored anywhere, so leaving clears them."
+        message="Drafts are not stored, so leaving clears them."
       />
     </Page>
   );

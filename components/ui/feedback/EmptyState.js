@@ -1,10 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
 import useIsShortWindow from '../../../hooks/useIsShortWindow';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import Button from '../buttons/Button';
 import Icon from '../text/Icon';
 import Typography from '../text/Typography';
+
+const MAX_TEXT_WIDTH = 380;
 
 /** Says why there is nothing to show. `action` holds the Button props of the way forward. */
 export default function EmptyState({ icon, title, message, action, children }) {
@@ -13,6 +15,8 @@ export default function EmptyState({ icon, title, message, action, children }) {
   const isNarrow = useIsNarrowLayout();
   // Without the icon and its padding, the action stays above the fold.
   const isCompact = isShort || isNarrow;
+  const { fontScale } = useWindowDimensions();
+  const textStyle = { width: '100%', maxWidth: MAX_TEXT_WIDTH * fontScale };
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       {!isCompact && (
@@ -20,22 +24,24 @@ export default function EmptyState({ icon, title, message, action, children }) {
           <Icon name={icon} size={30} color="accentText" />
         </View>
       )}
-      <Typography role="heading" aria-level={2} variant="title" align="center" style={styles.text}>
+      <Typography role="heading" aria-level={2} variant="title" align="center" style={textStyle}>
         {title}
       </Typography>
       {Boolean(message) && (
-        <Typography color="secondary" align="center" style={styles.text}>
+        <Typography color="secondary" align="center" style={textStyle}>
           {message}
         </Typography>
       )}
-      {action && <Button variant="secondary" style={styles.action} {...action} />}
+      {action && (
+        <Button isCompact={isShort} variant="secondary" style={styles.action} {...action} />
+      )}
       {children}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { alignItems: 'center', gap: 8, paddingVertical: 48, paddingHorizontal: 24 },
+  container: { alignItems: 'center', gap: 8, paddingVertical: 32, paddingHorizontal: 24 },
   compact: { paddingVertical: 12, paddingHorizontal: 8 },
   iconCircle: {
     width: 68,
@@ -46,6 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 34,
     backgroundColor: colors.accentTint,
   },
-  text: { width: '100%', maxWidth: 380 },
   action: { minWidth: 180, marginTop: 12 },
 }));
