@@ -48,7 +48,7 @@ function describeTest({ pValue, testName }) {
   if (pValue === null) return `It takes at least ${MIN_ROOM_COUNT} rooms to test for skew.`;
   const result =
     pValue < SMALLEST_SHOWN_P_VALUE ? `p < ${SMALLEST_SHOWN_P_VALUE}` : `p = ${pValue.toFixed(3)}`;
-  return `By the ${testName}, ${result}. Below ${SIGNIFICANCE_LEVEL} counts as skewed.`;
+  return `${result} (${testName}). Below ${SIGNIFICANCE_LEVEL} counts as skewed.`;
 }
 
 export default function SideBalance({ balance }) {

@@ -9,15 +9,19 @@ export default function MotionActions({ motion }) {
   return (
     <View style={styles.actions}>
       <ButtonRow>
-        <PracticeMotionButton motion={motion} />
-        <ArgumentsButton motion={motion} />
+        <PracticeMotionButton motion={motion} style={styles.mainButton} />
+        <ArgumentsButton motion={motion} style={styles.mainButton} />
       </ButtonRow>
       <ButtonRow>
-        <SaveMotionButton motion={motion} />
-        <CopyMotionButton motion={motion} />
+        <SaveMotionButton isCompact motion={motion} />
+        <CopyMotionButton isCompact motion={motion} />
       </ButtonRow>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: 10 } });
+const styles = StyleSheet.create({
+  actions: { gap: 10 },
+  // With this padding, the two main buttons share a row on most phones.
+  mainButton: { paddingHorizontal: 10 },
+});
