@@ -1,19 +1,21 @@
 import { migrateDatabase } from '../models/schema.js';
 import { superviseProcess } from './superviseProcess.js';
 
-// By default V8 lets the heap reach four times its live size, so replaced catalogues pile up.
-// There is one API process a core, so collector threads would only compete with other processes.
-// `node --v8-options` describes the flags.
-const WORKER_HEAP_FLAGS = [
+// `node --v8-options` describes these flags.
+const API_PROCESS_FLAGS = [
+  // By default V8 lets the heap reach four times its live size, so replaced catalogues pile up.
+  '--heap-growing-percent=20',
   '--max-semi-space-size=4',
-  '--heap-growing-percent=30',
+  // There is one API process a core, so collector threads would only compete with other processes.
   '--single-threaded-gc',
+  // At the default, the optimizing compiler takes a third of the CPU time of the first requests.
+  '--max-inlined-bytecode-size-cumulative=200',
 ];
 
 const API_PROCESS = {
   role: 'API',
   moduleUrl: new URL('apiProcess.js', import.meta.url),
-  nodeFlags: WORKER_HEAP_FLAGS,
+  nodeFlags: API_PROCESS_FLAGS,
 };
 const JOB_PROCESS = { role: 'job', moduleUrl: new URL('jobProcess.js', import.meta.url) };
 

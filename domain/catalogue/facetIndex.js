@@ -30,7 +30,7 @@ function createValueTest(name, query) {
   return LISTED_VALUES_BY_FACET[name].some(isSelected) ? isSelected : null;
 }
 
-/** Resolves to an object that holds, for each facet, a Map from a value to the Bitset of its rows. */
+/** Resolves to one Map for each facet name, from a value to the Bitset of its rows. */
 async function indexFacetValues({ motions, rows, textIndex }, slicer) {
   const facets = Object.fromEntries(FACET_NAMES.map((name) => [name, new Map()]));
 

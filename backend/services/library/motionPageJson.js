@@ -21,7 +21,7 @@ function getMotionJson(motion) {
   return json;
 }
 
-/** Serializes every motion now, so that the first searches after a build are as fast as the rest. */
+/** Serializes every motion now, so that the first searches after a build do not have to. */
 export function fillMotionJsonCache(catalogue, slicer) {
   clearMotionJsonCache();
   const rows = catalogue.getSnapshot().motions;

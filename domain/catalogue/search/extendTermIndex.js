@@ -1,6 +1,6 @@
 import { buildTermIndex, createTermIndexFromLists } from './termIndex.js';
 
-/** Resolves to the index in `rows` of each previous row, or to null if a text is no longer there. */
+/** Resolves to the index in `rows` of each previous row, or to null if a text was removed. */
 async function mapPreviousRows({ rows, getText, findRowIndex, previousRows }, slicer) {
   const newIndexes = new Int32Array(previousRows.length);
   let hasEveryText = true;
@@ -18,7 +18,7 @@ async function mapPreviousRows({ rows, getText, findRowIndex, previousRows }, sl
  * `previousRows`. When texts were only added since, as by an import, only those are tokenized.
  */
 export async function extendTermIndex(options, slicer) {
-  const { rows, getText, previousRows, previousTermIndex } = options;
+  const { rows, getText, previousTermIndex } = options;
   const newIndexes = await mapPreviousRows(options, slicer);
   if (!newIndexes) return buildTermIndex(rows, getText, slicer);
 

@@ -46,7 +46,7 @@ export function createVocabulary() {
     return entry.term;
   }
 
-  /** Adds an entry of another vocabulary. The two may share it, so call addWord only before this. */
+  /** Adds an entry of another vocabulary. Both may then share it, so addWord must not follow. */
   function mergeEntry(entry) {
     const ownEntry = entriesByWord.get(entry.word);
     if (ownEntry) ownEntry.count += entry.count;
