@@ -24,7 +24,7 @@ function Avatar({ initial }) {
   return (
     <View aria-hidden style={styles.avatar}>
       {initial ? (
-        <Typography variant="title" color="onSelected" maxFontSizeMultiplier={1.3}>
+        <Typography variant="title" color="onSelected">
           {initial}
         </Typography>
       ) : (

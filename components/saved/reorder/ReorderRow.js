@@ -4,13 +4,16 @@ import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { TYPE_SCALE } from '../../../styles/typeScale';
 import { Card, Icon, IconButton, Typography } from '../../ui';
 
+// The controls on both sides leave no room for a long word at a larger scale.
+const MAX_FONT_SCALE = 1.75;
 const ROW_GAP = 10;
 const CARD_BORDER_HEIGHT = 2;
 const TEXT_PADDING = 24;
 
 /** Dragging needs rows of one height, which grows with the text size. */
 export function computeRowHeight(lineCount, fontScale) {
-  const textHeight = Math.ceil(lineCount * TYPE_SCALE.label.lineHeight * fontScale) + TEXT_PADDING;
+  const lineHeight = TYPE_SCALE.label.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const textHeight = Math.ceil(lineCount * lineHeight) + TEXT_PADDING;
   return Math.max(textHeight, 2 * MIN_TOUCH_SIZE) + CARD_BORDER_HEIGHT + ROW_GAP;
 }
 
@@ -56,8 +59,15 @@ function ReorderRow({
             onPress={() => onMove(motion, index + 1)}
           />
         </View>
-        <Typography variant="label" numberOfLines={lineCount} style={styles.text}>
-          <Typography variant="label" color="faint">{`${index + 1}. `}</Typography>
+        <Typography
+          variant="label"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={lineCount}
+          style={styles.text}
+        >
+          <Typography variant="label" color="faint" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {`${index + 1}. `}
+          </Typography>
           {motion.text}
         </Typography>
         <View

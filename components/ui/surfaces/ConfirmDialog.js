@@ -12,19 +12,17 @@ export default function ConfirmDialog({
   onConfirm,
   onCancel,
 }) {
-  const footer = (
-    <ButtonRow>
-      <Button variant="outline" label={cancelLabel} onPress={onCancel} />
-      <Button
-        variant={isDestructive ? 'danger' : 'main'}
-        label={confirmLabel}
-        onPress={onConfirm}
-      />
-    </ButtonRow>
-  );
   return (
-    <Dialog title={title} footer={footer} onClose={onCancel}>
+    <Dialog title={title} onClose={onCancel}>
       <Typography color="secondary">{message}</Typography>
+      <ButtonRow>
+        <Button variant="outline" label={cancelLabel} onPress={onCancel} />
+        <Button
+          variant={isDestructive ? 'danger' : 'main'}
+          label={confirmLabel}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
     </Dialog>
   );
 }

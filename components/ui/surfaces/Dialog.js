@@ -9,7 +9,10 @@ const MAX_WIDTH = 420;
 const PADDING = 22;
 const GAP = 14;
 
-/** A small centred dialog, open for as long as it is mounted. `footer` holds its buttons. */
+/**
+ * A small centred dialog, open for as long as it is mounted. A form passes its buttons as `footer`,
+ * which stays in view above the keyboard.
+ */
 export default function Dialog({ title, footer, onClose, children }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
