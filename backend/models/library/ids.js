@@ -1,9 +1,9 @@
 /** Takes `count` ids from the sequence of `tableName`, so that rows can refer to unsaved rows. */
 export async function reserveIds(database, tableName, count) {
   const { rows } = await database.query(
-    `SELECT coalesce(json_agg(nextval(sequence)::text), '[]') AS ids
+    `SELECT nextval(sequence) AS id
      FROM to_regclass(pg_get_serial_sequence($1, 'id')) AS sequence, generate_series(1, $2)`,
     [tableName, count],
   );
-  return rows[0].ids;
+  return rows.map(({ id }) => id);
 }
