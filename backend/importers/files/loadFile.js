@@ -4,7 +4,7 @@ import { assertFileSize, findKindByName } from './fileKinds.js';
 import { UnreadableFileError } from './unreadableFileError.js';
 
 const FILE_SYSTEM_CAUSES = {
-  ENOENT: 'there is no such file or directory.',
+  ENOENT: 'there is no such file or directory. A URL must start with https:// or http://.',
   EACCES: 'permission to read it was denied.',
 };
 
