@@ -1,8 +1,8 @@
 import { Router } from 'express';
+import { pageQuerySchema } from '../../domain/schemas/library.js';
 import {
   peopleQuerySchema,
   recordDecisionSchema,
-  recordRequestQuerySchema,
   recordRequestSchema,
 } from '../../domain/schemas/people.js';
 import { requireModerator } from '../middleware/authentication.js';
@@ -26,7 +26,7 @@ export function createRecordRequestRouter(dependencies) {
   });
 
   router.get('/record-requests', moderatorOnly, async (request, response) => {
-    const { page } = parseInput(recordRequestQuerySchema, request.query);
+    const { page } = parseInput(pageQuerySchema, request.query);
     response.json(await listRecordRequests(pool, page));
   });
 

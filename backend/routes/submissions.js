@@ -1,7 +1,7 @@
 import { Router } from 'express';
+import { pageQuerySchema } from '../../domain/schemas/library.js';
 import {
   approvalSchema,
-  pageQuerySchema,
   rejectionSchema,
   submissionSchema,
 } from '../../domain/schemas/submissions.js';

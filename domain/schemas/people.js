@@ -23,8 +23,6 @@ export const peopleQuerySchema = tournamentQuerySchema
   .extend({ role: z.enum(['Debater', 'Judge'], 'Choose Debater or Judge.').optional() })
   .refine(({ q = '' }) => isSearchable(q), { error: SHORT_SEARCH_MESSAGE, path: ['q'] });
 
-export const recordRequestQuerySchema = tournamentQuerySchema.pick({ page: true });
-
 export const recordRequestSchema = z
   .object(
     {

@@ -5,14 +5,12 @@ import { parseTabAddress, removePrivateKeys } from '../tabs/tabAddress.js';
 const MAX_URL_LENGTH = 2000;
 const MAX_NAME_LENGTH = 200;
 const MAX_NOTE_LENGTH = 1000;
-const MAX_PAGE = 100_000;
 const MIN_YEAR = 1990;
 const MAX_YEAR = new Date().getFullYear() + 2;
 
 const URL_MESSAGE = 'Enter a link to the tab, like https://tab.example.org/open2026.';
 const NAME_MESSAGE = "Enter the tournament's name.";
 const YEAR_MESSAGE = `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}.`;
-const PAGE_MESSAGE = 'The page must be a whole number, from 1.';
 const REASON_MESSAGE = 'Give a reason that the contributor can act on.';
 
 function createTextSchema(maxLength, typeMessage = 'Enter text.') {
@@ -50,8 +48,4 @@ export const approvalSchema = z.object({
 
 export const rejectionSchema = z.object({
   reason: createTextSchema(MAX_NOTE_LENGTH, REASON_MESSAGE).min(1, REASON_MESSAGE),
-});
-
-export const pageQuerySchema = z.object({
-  page: z.coerce.number(PAGE_MESSAGE).int().min(1).max(MAX_PAGE).default(1),
 });

@@ -27,7 +27,7 @@ export async function submitRecordRequest(pool, recordRequest, clientNetwork) {
   return insertRecordRequest(pool, recordRequest);
 }
 
-export function listRecordRequests(pool, page = 1) {
+export function listRecordRequests(pool, page) {
   return loadPage(page, (range) => findRecordRequests(pool, range));
 }
 
