@@ -20,6 +20,7 @@ const UNSTEMMED_TERMS = new Set([
   'police',
   'state',
   'station',
+  'the',
   'university',
 ]);
 

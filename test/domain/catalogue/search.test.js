@@ -100,6 +100,11 @@ describe('suggestions', () => {
     ]);
   });
 
+  test('do not offer "theists" as a form of "the"', async () => {
+    const suggestions = await suggestSearches(['THO the draft', 'THW tax theists'], { q: 'the' });
+    assert.deepEqual(suggestions.relatedForms, []);
+  });
+
   test('count the motions that match only with their infoslide', async () => {
     const entries = ['THW ban zoos', 'THW ban it'].map((text) => ({ text, infoslide: 'A zoo.' }));
     assert.equal((await suggestSearches(entries, { q: 'ban zoos' })).infoslideCount, 1);
