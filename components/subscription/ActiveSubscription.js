@@ -3,7 +3,7 @@ import useEntitlement from '../../hooks/subscription/useEntitlement';
 import usePlans from '../../hooks/subscription/usePlans';
 import useOpenUrl from '../../hooks/useOpenUrl';
 import { Columns, ScrollContent } from '../layout';
-import { Banner, Button, Card, Icon, Typography } from '../ui';
+import { Button, Card, Icon, Typography } from '../ui';
 import describeEntitlement from './describeEntitlement';
 import IncludedFeatures from './IncludedFeatures';
 import LegalLinks from './LegalLinks';
@@ -29,7 +29,7 @@ function ManageButton({ store }) {
 
 export default function ActiveSubscription() {
   const { data: access } = useEntitlement();
-  const canRestore = usePlans().isSuccess;
+  const { hasBillingAdapter } = usePlans();
   const checkout = useCheckout();
   const store = STORES[access.source];
   return (
@@ -51,8 +51,7 @@ export default function ActiveSubscription() {
         end={
           <>
             <IncludedFeatures />
-            {checkout.outcome && <Banner icon="alert-circle-outline" {...checkout.outcome} />}
-            {canRestore && <RestoreButton checkout={checkout} />}
+            {hasBillingAdapter && <RestoreButton checkout={checkout} />}
             <LegalLinks />
           </>
         }

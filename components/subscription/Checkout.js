@@ -1,8 +1,8 @@
 import { useSession } from '../../context/SessionContext';
 import usePlans from '../../hooks/subscription/usePlans';
-import { BillingUnavailableError } from '../../services/billing';
-import { Banner, Button, QueryContent, Typography } from '../ui';
+import { Banner, Skeleton, Typography } from '../ui';
 import CannotSellNotice from './CannotSellNotice';
+import OrderButton from './OrderButton';
 import PlanPicker from './PlanPicker';
 import RestoreButton from './RestoreButton';
 
@@ -12,12 +12,10 @@ function PurchaseForm({ plans, checkout }) {
   return (
     <>
       <PlanPicker plans={plans} selectedPlanId={plan.id} onSelect={checkout.selectPlan} />
-      {checkout.outcome && <Banner icon="alert-circle-outline" {...checkout.outcome} />}
-      <Button
+      <OrderButton
         label="Subscribe"
-        disabled={checkout.pendingOrderType !== null}
-        isLoading={checkout.pendingOrderType === 'purchase'}
-        onPress={() => checkout.startOrder({ type: 'purchase', planId: plan.id })}
+        checkout={checkout}
+        order={{ type: 'purchase', planId: plan.id }}
       />
       <Typography variant="caption" color="faint" align="center">
         {!user && 'You will sign in first. '}
@@ -32,16 +30,22 @@ function PurchaseForm({ plans, checkout }) {
 /** The store's plans with Subscribe and Restore, or why this build has none. */
 export default function Checkout({ checkout }) {
   const plansQuery = usePlans();
-  if (plansQuery.error instanceof BillingUnavailableError) return <CannotSellNotice />;
-  if (plansQuery.data?.length === 0) {
-    const action = { label: 'Retry', onPress: () => plansQuery.refetch() };
-    return (
-      <Banner tone="gold" message="The store has no plans on sale just now." action={action} />
-    );
-  }
+  if (plansQuery.isPending) return <Skeleton cardCount={2} label="Loading plans" />;
+  if (!plansQuery.hasBillingAdapter) return <CannotSellNotice />;
+  if (plansQuery.data?.length > 0)
+    return <PurchaseForm plans={plansQuery.data} checkout={checkout} />;
+
+  const message = plansQuery.isError
+    ? "Couldn't load the plans from the store."
+    : 'The store has no plans on sale just now.';
   return (
-    <QueryContent query={plansQuery} skeletonCardCount={2}>
-      {(plans) => <PurchaseForm plans={plans} checkout={checkout} />}
-    </QueryContent>
+    <>
+      <Banner
+        tone="gold"
+        message={message}
+        action={{ label: 'Retry', onPress: () => plansQuery.refetch() }}
+      />
+      <RestoreButton checkout={checkout} />
+    </>
   );
 }

@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Typography } from '../ui';
+import { Card, Icon, ReflowRow, Typography } from '../ui';
+
+const MIN_NAME_WIDTH = 80;
 
 function PlanOption({ plan: { name, price, period, offer }, isSelected, onPress }) {
+  const priceText = (
+    <Typography variant="title" style={styles.price}>
+      {price}
+      <Typography variant="caption" color="secondary">{` / ${period}`}</Typography>
+    </Typography>
+  );
   return (
     <Card
       role="radio"
@@ -10,24 +18,18 @@ function PlanOption({ plan: { name, price, period, offer }, isSelected, onPress 
       onPress={onPress}
       style={styles.option}
     >
-      <View style={styles.summary}>
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          color={isSelected ? 'accentText' : 'faint'}
-        />
-        <Typography variant="label" style={styles.name}>
-          {name}
-        </Typography>
-        <Typography variant="title">
-          {price}
-          <Typography variant="caption" color="secondary">{` / ${period}`}</Typography>
-        </Typography>
-      </View>
-      {Boolean(offer) && (
-        <Typography variant="caption" color="secondary">
-          {offer}
-        </Typography>
-      )}
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isSelected ? 'accentText' : 'faint'}
+      />
+      <ReflowRow minTextWidth={MIN_NAME_WIDTH} trailing={priceText} style={styles.details}>
+        <Typography variant="label">{name}</Typography>
+        {Boolean(offer) && (
+          <Typography variant="caption" color="secondary">
+            {offer}
+          </Typography>
+        )}
+      </ReflowRow>
     </Card>
   );
 }
@@ -49,7 +51,7 @@ export default function PlanPicker({ plans, selectedPlanId, onSelect }) {
 
 const styles = StyleSheet.create({
   group: { gap: 10 },
-  option: { gap: 4 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  option: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1 },
+  price: { maxWidth: '100%' },
 });

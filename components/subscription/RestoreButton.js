@@ -1,15 +1,13 @@
-import { Button } from '../ui';
+import OrderButton from './OrderButton';
 
-/** `checkout` is the result of useCheckout. */
 export default function RestoreButton({ checkout }) {
   return (
-    <Button
+    <OrderButton
       isCompact
       variant="outline"
       label="Restore purchases"
-      disabled={checkout.pendingOrderType !== null}
-      isLoading={checkout.pendingOrderType === 'restore'}
-      onPress={() => checkout.startOrder({ type: 'restore' })}
+      checkout={checkout}
+      order={{ type: 'restore' }}
     />
   );
 }

@@ -20,6 +20,7 @@ export { default as SearchField } from './inputs/SearchField';
 export { default as SegmentedControl } from './inputs/SegmentedControl';
 export { default as Stepper } from './inputs/Stepper';
 export { default as TextField } from './inputs/TextField';
+export { default as FeatureRow } from './rows/FeatureRow';
 export { default as ReflowRow } from './rows/ReflowRow';
 export { default as Row } from './rows/Row';
 export { default as RowGroup } from './rows/RowGroup';

@@ -1,31 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { useShowSnackbar } from '../../context/SnackbarContext';
 import useExclusiveMutation from '../useExclusiveMutation';
-import useEntitlement, { buildEntitlementKey } from './useEntitlement';
-
-// The server may ask two store hosts in turn.
-const VERIFY_TIMEOUT_MS = 30_000;
-
-function useReceiptVerification() {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
-  const showSnackbar = useShowSnackbar();
-  return useMutation({
-    mutationFn: ({ receipt }) =>
-      api.request('POST', '/entitlement/verify', { body: receipt, timeoutMs: VERIFY_TIMEOUT_MS }),
-    async onSuccess(result, { accountId }) {
-      // Closing the store's sheet refocuses the app, which starts a read that predates the purchase.
-      const queryKey = buildEntitlementKey(accountId);
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, result);
-      if (result.entitlement === 'Active') showSnackbar({ message: 'Your subscription is active' });
-    },
-  });
-}
+import useEntitlement from './useEntitlement';
+import useReceiptVerification from './useReceiptVerification';
 
 /** Returns the Banner props for an order that did not end in access, or null. */
 function describeOutcome(storeOrder, verification) {
@@ -37,7 +16,8 @@ function describeOutcome(storeOrder, verification) {
   }
   if (verification.isError) {
     const action = { label: 'Retry', onPress: () => verification.mutate(verification.variables) };
-    return { tone: 'danger', message: verification.error.message, action };
+    const { code, message } = verification.error;
+    return { tone: code === 'purchase_pending' ? 'gold' : 'danger', message, action };
   }
   if (verification.isSuccess && verification.data.entitlement !== 'Active') {
     return { tone: 'gold', message: 'The store says that subscription has ended.' };
@@ -86,13 +66,13 @@ export default function useCheckout() {
     navigation.navigate('SignIn');
   }
 
-  const isPending = storeOrder.isPending || verification.isPending;
   const isOwnOrder = storeOrder.variables?.accountId === userId;
   return {
     selectedPlanId,
     selectPlan,
     startOrder,
-    pendingOrderType: isPending ? storeOrder.variables.type : null,
+    isPending: storeOrder.isPending || verification.isPending,
+    lastOrderType: storeOrder.variables?.type,
     outcome: isOwnOrder ? describeOutcome(storeOrder, verification) : null,
   };
 }

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import { useBackgroundColorStyles } from '../../../styles/colorStyles';
+import { RADII } from '../../../styles/metrics';
+import { TONES } from '../../../styles/tones';
+import Icon from '../text/Icon';
+import Typography from '../text/Typography';
+
+/** Describes a feature. Unlike a Row, it does not look pressable. */
+export default function FeatureRow({ icon, tone, name, description }) {
+  const backgroundStyles = useBackgroundColorStyles();
+  const isNarrow = useIsNarrowLayout();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={styles.row}>
+      {!isNarrow && (
+        <View style={[styles.icon, backgroundStyles[background]]}>
+          <Icon name={icon} size={20} color={foreground} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <Typography variant="label">{name}</Typography>
+        <Typography variant="caption" color="secondary">
+          {description}
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12 },
+  icon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.banner,
+  },
+  text: { flex: 1 },
+});
