@@ -1,20 +1,16 @@
-import { Banner } from '../ui';
+import { Banner, RetryBanner } from '../ui';
 import formatLocalTime from './formatLocalTime';
 
-function describeFailure(error, timeoutMessage) {
-  const { code, status, message, details } = error;
-  if (code === 'timeout')
-    return { tone: 'gold', icon: 'hourglass-outline', message: timeoutMessage };
-  if (error.isOffline) return { tone: 'gold', icon: 'cloud-offline-outline', message };
-  if (status === 429) {
-    const resetTime = formatLocalTime(details.resetAt);
-    return { tone: 'gold', icon: 'time-outline', message: `${message} Try again at ${resetTime}.` };
-  }
-  return { tone: 'danger', icon: 'alert-circle-outline', message };
-}
-
-/** `timeoutMessage` says what becomes of an answer that the app stopped waiting for. */
+/** `timeoutMessage` replaces the error's message after a client timeout. */
 export default function AiFailureBanner({ error, timeoutMessage, onRetry }) {
+  if (error.status === 429) {
+    const message = `${error.message} Try again at ${formatLocalTime(error.details.resetAt)}.`;
+    return <Banner tone="gold" icon="time-outline" message={message} />;
+  }
   const action = { label: 'Retry', onPress: onRetry };
-  return <Banner {...describeFailure(error, timeoutMessage)} action={action} />;
+  if (error.code === 'timeout') {
+    return <Banner tone="gold" icon="hourglass-outline" message={timeoutMessage} action={action} />;
+  }
+  if (error.isOffline) return <RetryBanner error={error} onRetry={onRetry} />;
+  return <Banner tone="danger" message={error.message} action={action} />;
 }

@@ -20,14 +20,7 @@ export default function ReportButton({ outputId, label, style }) {
         onPress={() => setIsOpen(true)}
         style={style}
       />
-      {isOpen && (
-        <ReportSheet
-          title={label}
-          outputId={outputId}
-          form={form}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <ReportSheet outputId={outputId} form={form} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,29 +1,31 @@
 import { REPORT_REASON_LABELS } from '../../domain/ai/options.js';
 import useSendReport from '../../hooks/ai/useSendReport';
-import { Banner, Button, ChoiceField, FormField, Sheet } from '../ui';
+import useShowFormError from '../../hooks/useShowFormError';
+import { Button, ChoiceField, FormField, Sheet } from '../ui';
 
 const REASON_OPTIONS = Object.entries(REPORT_REASON_LABELS).map(([value, label]) => ({
   value,
   label,
 }));
 
-export default function ReportSheet({ title, outputId, form, onClose }) {
+export default function ReportSheet({ outputId, form, onClose }) {
   const report = useSendReport();
+  const showFormError = useShowFormError();
 
   function finishReport() {
     form.reset();
     onClose();
   }
-  const submitReport = form.handleSubmit((values) =>
-    report.mutate({ ...values, outputId }, { onSuccess: finishReport }),
+  const submitReport = form.handleSubmit(
+    (values) => report.mutate({ ...values, outputId }, { onSuccess: finishReport }),
+    showFormError,
   );
   return (
     <Sheet
-      title={title}
+      title="Report"
       onClose={onClose}
       footer={<Button label="Send report" isLoading={report.isPending} onPress={submitReport} />}
     >
-      {report.isError && <Banner tone="danger" message={report.error.message} />}
       <ChoiceField
         control={form.control}
         name="reason"

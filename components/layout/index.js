@@ -1,4 +1,5 @@
 export { default as ActionBar } from './ActionBar';
+export { default as ActionBarButton } from './ActionBarButton';
 export { default as CardList } from './CardList';
 export { default as Columns } from './Columns';
 export { default as EmptyPane } from './EmptyPane';

@@ -20,7 +20,7 @@ export default function useArgumentSet(motionId, side) {
   });
 
   function retryRequest() {
-    // The server saves an answer that the app gave up on, and reading it is free.
+    // After a timeout or a dropped connection the server still saves the set, and reading it is free.
     if (regeneration.isError && !regeneration.error.isOffline) {
       regeneration.mutate();
       return;

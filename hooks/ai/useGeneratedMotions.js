@@ -19,15 +19,19 @@ export function useMotionHistory() {
   return usePagedQuery({
     queryKey: buildKey('history'),
     fetchPage: (page) => api.request('GET', '/ai/motions', { query: { page } }),
-    // A request that the app gave up on can add motions at any time.
+    // The server still saves the motions of a request that timed out.
     staleTime: 0,
   });
 }
 
+/** Until the request succeeds, `data` is the loaded history's copy, which has no `closeMatch`. */
 export function useGeneratedMotion(motionId) {
   const { api, buildKey } = useAiApi();
-  return useQuery({
+  const historyPages = useQueryClient().getQueryData(buildKey('history'))?.pages ?? [];
+  const historyCopy = historyPages.flatMap(({ items }) => items).find(({ id }) => id === motionId);
+  const query = useQuery({
     queryKey: buildKey('motion', motionId),
     queryFn: () => api.request('GET', `/ai/motions/${encodeURIComponent(motionId)}`),
   });
+  return { ...query, data: query.data ?? historyCopy };
 }

@@ -8,5 +8,6 @@ export default function useSendReport() {
   return useMutation({
     mutationFn: (report) => api.request('POST', '/ai/reports', { body: report }),
     onSuccess: () => showSnackbar({ message: 'Report sent. Thank you.' }),
+    onError: ({ message }) => showSnackbar({ tone: 'error', message }),
   });
 }

@@ -1,6 +1,6 @@
 import GeneratedMotionArguments from '../../components/ai/arguments/GeneratedMotionArguments';
 import MotionArguments from '../../components/ai/arguments/MotionArguments';
-import HistoryGate from '../../components/ai/history/HistoryGate';
+import GeneratedMotionGate from '../../components/ai/GeneratedMotionGate';
 import { Page } from '../../components/layout';
 import SubscriberGate from '../../components/subscription/SubscriberGate';
 import { isGeneratedMotionId } from '../../domain/ai/generatedMotions.js';
@@ -15,9 +15,9 @@ export default function ArgumentsScreen({ route }) {
   return (
     <Page title="AI arguments">
       {isGeneratedMotionId(motionId) ? (
-        <HistoryGate>
+        <GeneratedMotionGate>
           <GeneratedMotionArguments key={motionId} motionId={motionId} />
-        </HistoryGate>
+        </GeneratedMotionGate>
       ) : (
         <SubscriberGate>
           <LibraryMotionArguments key={motionId} motionId={motionId} />

@@ -1,13 +1,13 @@
 import GeneratedMotionDetail from '../../components/ai/history/GeneratedMotionDetail';
-import HistoryGate from '../../components/ai/history/HistoryGate';
+import GeneratedMotionGate from '../../components/ai/GeneratedMotionGate';
 import { Page } from '../../components/layout';
 
 export default function GeneratedMotionScreen({ route }) {
   return (
     <Page title="Generated motion">
-      <HistoryGate>
+      <GeneratedMotionGate>
         <GeneratedMotionDetail motionId={route.params.motionId} />
-      </HistoryGate>
+      </GeneratedMotionGate>
     </Page>
   );
 }

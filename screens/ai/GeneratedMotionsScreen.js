@@ -1,13 +1,13 @@
-import HistoryGate from '../../components/ai/history/HistoryGate';
+import GeneratedMotionGate from '../../components/ai/GeneratedMotionGate';
 import MotionHistory from '../../components/ai/history/MotionHistory';
 import { Page } from '../../components/layout';
 
 export default function GeneratedMotionsScreen() {
   return (
     <Page title="AutoMotion history">
-      <HistoryGate>
+      <GeneratedMotionGate>
         <MotionHistory />
-      </HistoryGate>
+      </GeneratedMotionGate>
     </Page>
   );
 }

@@ -1,15 +1,30 @@
-import { StyleSheet, View } from 'react-native';
 import { AI_CAUTION, formatArgumentsForCopy } from '../../../domain/ai/argumentText.js';
 import useArgumentSet from '../../../hooks/ai/useArgumentSet';
 import useCopyText from '../../../hooks/useCopyText';
-import { Columns, ScrollContent, WrapRow } from '../../layout';
+import { Columns, ScrollContent } from '../../layout';
 import Infoslide from '../../motions/Infoslide';
-import { Button, Card, QueryContent, Typography } from '../../ui';
+import { Button, Card, QueryContent, ReflowRow, Typography } from '../../ui';
 import QuotaStatus from '../QuotaStatus';
 import SideSection from './SideSection';
 
-function BothSides({ motion }) {
+const MIN_CAUTION_WIDTH = 110;
+
+function CopyAllRow({ motion, sets }) {
   const copyText = useCopyText();
+  const copyArguments = () => copyText(formatArgumentsForCopy(motion, sets), 'Arguments copied');
+  return (
+    <ReflowRow
+      minTextWidth={MIN_CAUTION_WIDTH}
+      trailing={<Button isCompact icon="copy-outline" label="Copy all" onPress={copyArguments} />}
+    >
+      <Typography variant="caption" color="faint">
+        {AI_CAUTION}
+      </Typography>
+    </ReflowRow>
+  );
+}
+
+function BothSides({ motion }) {
   const proposition = useArgumentSet(motion.id, 'Prop');
   const opposition = useArgumentSet(motion.id, 'Opp');
   const loadedSets = [proposition.set, opposition.set].filter(Boolean);
@@ -20,20 +35,7 @@ function BothSides({ motion }) {
           {motion.text}
         </Typography>
         <Infoslide text={motion.infoslide} />
-        <WrapRow style={styles.actions}>
-          <View style={styles.caution}>
-            <Typography variant="caption" color="faint">
-              {AI_CAUTION}
-            </Typography>
-          </View>
-          <Button
-            isCompact
-            icon="copy-outline"
-            label="Copy all"
-            disabled={loadedSets.length === 0}
-            onPress={() => copyText(formatArgumentsForCopy(motion, loadedSets), 'Arguments copied')}
-          />
-        </WrapRow>
+        {loadedSets.length > 0 && <CopyAllRow motion={motion} sets={loadedSets} />}
       </Card>
       <QuotaStatus />
       <Columns start={<SideSection {...proposition} />} end={<SideSection {...opposition} />} />
@@ -48,8 +50,3 @@ export default function MotionArguments({ motionQuery }) {
     </ScrollContent>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: 12 },
-  caution: { flexGrow: 1, flexBasis: 150 },
-});

@@ -26,7 +26,7 @@ function ArgumentList({ set }) {
         </Typography>
       </View>
       {set.arguments.map((argument, index) => (
-        <ArgumentCard key={argument.title} argument={argument} number={index + 1} color={color} />
+        <ArgumentCard key={index} argument={argument} number={index + 1} color={color} />
       ))}
     </>
   );

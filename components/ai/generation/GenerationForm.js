@@ -1,17 +1,25 @@
 import { GENERATION_FORMATS } from '../../../domain/ai/options.js';
 import { FORMAT_LABELS, LEVELS, TOPICS } from '../../../domain/facets.js';
 import { toggleValue } from '../../../domain/motionFilters.js';
+import useAiQuota from '../../../hooks/ai/useAiQuota';
 import { Section, WrapRow } from '../../layout';
-import { Chip, RadioChips, SegmentedControl } from '../../ui';
+import { Chip, RadioChips, RetryBanner } from '../../ui';
+import QuotaStatus from '../QuotaStatus';
 
 const FORMAT_OPTIONS = GENERATION_FORMATS.map((value) => ({ value, label: FORMAT_LABELS[value] }));
 const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: value }));
 
 /** `onChange` receives the fields of `request` that changed. */
 export default function GenerationForm({ request, onChange }) {
+  const { error, refetch } = useAiQuota();
   return (
     <>
-      <Section title="Topic areas">
+      {error?.isOffline ? (
+        <RetryBanner error={error} message="You're offline" onRetry={refetch} />
+      ) : (
+        <QuotaStatus />
+      )}
+      <Section title="Choose one or more topic areas">
         <WrapRow role="group" aria-label="Topic areas">
           {TOPICS.map((topic) => (
             <Chip
@@ -33,7 +41,7 @@ export default function GenerationForm({ request, onChange }) {
         />
       </Section>
       <Section title="Level">
-        <SegmentedControl
+        <RadioChips
           label="Level"
           options={LEVEL_OPTIONS}
           value={request.level}

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useMotionGeneration } from '../../../hooks/ai/useGeneratedMotions';
 import useIsTablet from '../../../hooks/useIsTablet';
 import { ScrollContent, SplitView } from '../../layout';
+import QuotaStatus from '../QuotaStatus';
 import GenerateBar from './GenerateBar';
 import GenerationForm from './GenerationForm';
 import GenerationResults from './GenerationResults';
-import RequestSummary from './RequestSummary';
 
 const INITIAL_REQUEST = { topicAreas: [], format: 'BP', level: 'University', count: 3 };
 
@@ -15,6 +15,7 @@ export default function MotionGenerator() {
   const generation = useMotionGeneration();
   const [request, setRequest] = useState(INITIAL_REQUEST);
   const [isEditing, setIsEditing] = useState(true);
+  const isFormVisible = isTablet || isEditing;
 
   const updateRequest = (changes) => setRequest({ ...request, ...changes });
   function generateMotions() {
@@ -22,33 +23,29 @@ export default function MotionGenerator() {
     generation.mutate(request);
   }
 
-  // The keys stop the form's scroll position from carrying over to the results.
+  // The keys reset the scroll position for each new request.
   const form = (
     <ScrollContent key="form">
       <GenerationForm request={request} onChange={updateRequest} />
     </ScrollContent>
   );
   const results = (
-    <ScrollContent key="results">
-      {!isTablet && (
-        <RequestSummary
-          request={request}
-          disabled={generation.isPending}
-          onPress={() => setIsEditing(true)}
-        />
-      )}
+    <ScrollContent key={generation.submittedAt}>
       <GenerationResults generation={generation} />
+      {!isFormVisible && <QuotaStatus />}
     </ScrollContent>
   );
   return (
     <SplitView
       list={
         <>
-          {isTablet || isEditing ? form : results}
+          {isFormVisible ? form : results}
           <GenerateBar
             request={request}
+            isFormVisible={isFormVisible}
             isLoading={generation.isPending}
             onChange={updateRequest}
+            onShowForm={() => setIsEditing(true)}
             onGenerate={generateMotions}
           />
         </>

@@ -8,21 +8,10 @@ import { QueryContent, Row, RowGroup } from '../../ui';
 import CloseMatchWarning from '../CloseMatchWarning';
 import ReportButton from '../ReportButton';
 
-/** `preview` is the history's copy, which shows until the check against the library loads. */
-export default function GeneratedMotionDetail({ motionId, preview }) {
-  const query = useGeneratedMotion(motionId);
-  const generatedMotion = query.data ?? preview;
-  if (!generatedMotion) {
-    return (
-      <ScrollContent>
-        <QueryContent query={query} skeletonCardCount={2} />
-      </ScrollContent>
-    );
-  }
-
+function MotionContent({ generatedMotion }) {
   const motion = convertToMotion(generatedMotion);
   return (
-    <ScrollContent>
+    <>
       <MotionHero motion={motion} />
       {generatedMotion.closeMatch && <CloseMatchWarning match={generatedMotion.closeMatch} />}
       <MotionActions motion={motion} />
@@ -34,6 +23,17 @@ export default function GeneratedMotionDetail({ motionId, preview }) {
           trailing={<ReportButton outputId={motion.id} label="Report this motion" />}
         />
       </RowGroup>
+    </>
+  );
+}
+
+export default function GeneratedMotionDetail({ motionId }) {
+  const query = useGeneratedMotion(motionId);
+  return (
+    <ScrollContent>
+      <QueryContent query={query} skeletonCardCount={2}>
+        {(generatedMotion) => <MotionContent generatedMotion={generatedMotion} />}
+      </QueryContent>
     </ScrollContent>
   );
 }

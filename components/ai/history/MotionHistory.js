@@ -6,7 +6,7 @@ import { useMotionHistory } from '../../../hooks/ai/useGeneratedMotions';
 import useIsTablet from '../../../hooks/useIsTablet';
 import { PagedList, ScrollContent, SplitView } from '../../layout';
 import MotionCard from '../../motions/MotionCard';
-import { EmptyState, Typography } from '../../ui';
+import { EmptyState, RefreshFailureBanner, Typography } from '../../ui';
 import GeneratedMotionDetail from './GeneratedMotionDetail';
 
 function EmptyHistory() {
@@ -31,37 +31,32 @@ export default function MotionHistory() {
   const [pressedId, setPressedId] = useState(null);
   if (history.total === 0) return <EmptyHistory />;
 
-  const selected = history.items.find(({ id }) => id === pressedId) ?? history.items[0];
+  const selectedId = pressedId ?? history.items[0]?.id;
   function openMotion({ id }) {
     if (isTablet) setPressedId(id);
     else navigation.navigate('GeneratedMotion', { motionId: id });
   }
-  return (
-    <SplitView
-      list={
-        <PagedList
-          query={history}
-          header={
-            history.total && (
-              <Typography variant="caption" color="faint">
-                {formatCount(history.total, 'AI-generated motion')}, newest first
-              </Typography>
-            )
-          }
-          renderItem={({ item }) => (
-            <MotionCard
-              motion={convertToMotion(item)}
-              isSelected={isTablet && item.id === selected.id}
-              onPress={openMotion}
-            />
-          )}
+  const header = history.total > 0 && (
+    <>
+      <RefreshFailureBanner query={history} />
+      <Typography variant="chip" color="secondary">
+        {formatCount(history.total, 'motion')}, newest first
+      </Typography>
+    </>
+  );
+  const list = (
+    <PagedList
+      query={history}
+      header={header}
+      renderItem={({ item }) => (
+        <MotionCard
+          motion={convertToMotion(item)}
+          isSelected={isTablet && item.id === selectedId}
+          onPress={openMotion}
         />
-      }
-      detail={
-        selected && (
-          <GeneratedMotionDetail key={selected.id} motionId={selected.id} preview={selected} />
-        )
-      }
+      )}
     />
   );
+  const detail = selectedId && <GeneratedMotionDetail key={selectedId} motionId={selectedId} />;
+  return <SplitView list={list} detail={detail} />;
 }

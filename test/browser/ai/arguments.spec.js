@@ -14,7 +14,8 @@ test(
     await signInPage(page, await createSubscriber(backend));
     await page.goto(`/arguments/${await addUniqueMotion(backend)}`);
     const proposition = page.getByRole('region', { name: 'Proposition' });
-    await expect(proposition.getByRole('alert')).toContainText('The AI is unavailable');
+    const expectedAlert = /The AI is unavailable/;
+    await expect(page.getByRole('alert')).toHaveText([expectedAlert, expectedAlert]);
     await expect(page.getByText(/^THW adopt plan/)).toBeVisible();
 
     backend.standIns.model.setMode('answer');

@@ -49,6 +49,13 @@ test('Restore says so when the store account has no subscription', async () => {
   expect(await screen.findByText(/no subscription to restore/)).toBeOnTheScreen();
 });
 
+test('Restore works while the plans cannot be loaded', async () => {
+  const getPlans = () => Promise.reject(new Error('Store request failed'));
+  await renderPaywall({ getPlans, restore: async () => RECEIPT });
+  await pressButton('Restore purchases');
+  expect(await screen.findByText('Opp claim')).toBeOnTheScreen();
+});
+
 test('a subscriber who signs in on Subscribe is not asked to pay again', async () => {
   const purchase = jest.fn();
   await renderApp({
@@ -100,6 +107,13 @@ test('AutoMotion says so when it falls short of the count', async () => {
   expect(await screen.findByText(/only 1 of the 3 new motions/)).toBeOnTheScreen();
 });
 
+test('Options returns from the results to the same choices', async () => {
+  await generateMotions({ 'POST /ai/motions': () => ({ items: [GENERATED_MOTION] }) });
+  await screen.findByText(GENERATED_MOTION.text);
+  await pressButton('Options');
+  expect(screen.getByRole('checkbox', { name: 'Economics' })).toBeChecked();
+});
+
 test('a generated motion links to the library motion that it resembles', async () => {
   const items = [{ ...GENERATED_MOTION, closeMatch: FIXED_MOTIONS[0] }];
   await generateMotions({ 'POST /ai/motions': () => ({ items, requestedCount: 1 }) });
@@ -123,6 +137,14 @@ test('a generated motion stays readable after expiry', async () => {
   expect(await screen.findByText(GENERATED_MOTION.infoslide)).toBeOnTheScreen();
 });
 
+test('a motion in the loaded history opens offline', async () => {
+  await renderSignedIn('automotion/history', {
+    'GET /ai/motions': () => ({ items: [GENERATED_MOTION], total: 1, page: 1, size: 30 }),
+  });
+  fireEvent.press(await screen.findByText(GENERATED_MOTION.text));
+  expect(await screen.findByText(GENERATED_MOTION.infoslide)).toBeOnTheScreen();
+});
+
 test("another account's generated motion is explained instead of showing the Paywall", async () => {
   await renderSignedIn(`arguments/${GENERATED_MOTION.id}`, {
     'GET /entitlement': () => ({ entitlement: 'None' }),
@@ -134,7 +156,7 @@ test("another account's generated motion is explained instead of showing the Pay
   expect(await screen.findByText(/Only the account that generated/)).toBeOnTheScreen();
 });
 
-test('Regenerate replaces one side and counts down the requests left', async () => {
+async function regenerateProposition() {
   let remaining = 18;
   function answerArguments(request) {
     if (!request.body.regenerate) return buildArgumentSet(request);
@@ -148,8 +170,16 @@ test('Regenerate replaces one side and counts down the requests left', async () 
   await screen.findByText('Prop claim');
   fireEvent.press(screen.getAllByText('Regenerate (uses 1 request)')[0]);
   await screen.findByText('New claim');
+}
+
+test('Regenerate replaces only its own side', async () => {
+  await regenerateProposition();
   expect(screen.queryByText('Prop claim')).toBeNull();
   expect(screen.getByText('Opp claim')).toBeOnTheScreen();
+});
+
+test('Regenerate decrements the remaining requests', async () => {
+  await regenerateProposition();
   expect(await screen.findByText(/^17 of 20 AI requests left/)).toBeOnTheScreen();
 });
 

@@ -1,9 +1,9 @@
-import { useSession } from '../../../context/SessionContext';
-import SignInPrompt from '../../account/SignInPrompt';
-import { ScrollContent } from '../../layout';
+import { useSession } from '../../context/SessionContext';
+import SignInPrompt from '../account/SignInPrompt';
+import { ScrollContent } from '../layout';
 
 /** Generated motions need their owner's account, but no subscription. */
-export default function HistoryGate({ children }) {
+export default function GeneratedMotionGate({ children }) {
   const { user } = useSession();
   if (user) return children;
   return (
