@@ -4,12 +4,12 @@ import { Button, Row, RowGroup } from '../ui';
 /** What a refused link offers instead: the site's tournaments, or the one already imported. */
 export default function RefusalOptions({ error, onChooseUrl }) {
   const navigation = useNavigation();
-  const { choices, tournamentId } = error.details ?? {};
+  const { choices, tournamentId } = error.details;
   if (choices) {
     return (
       <RowGroup>
         {choices.map(({ name, url }) => (
-          <Row key={url} icon="trophy-outline" label={name} onPress={() => onChooseUrl(url)} />
+          <Row key={url} label={name} onPress={() => onChooseUrl(url)} />
         ))}
       </RowGroup>
     );
@@ -19,7 +19,6 @@ export default function RefusalOptions({ error, onChooseUrl }) {
     <Button
       isCompact
       variant="outline"
-      icon="trophy-outline"
       label="View tournament"
       onPress={() => navigation.push('TournamentRounds', { tournamentId })}
     />

@@ -36,12 +36,13 @@ export default function SubmissionCard({ submission }) {
       </WrapRow>
       <View style={styles.titleRow}>
         <View style={styles.title}>
-          <Typography variant="cardTitle">{tournamentName ?? address}</Typography>
-          {tournamentName && (
-            <Typography variant="caption" color="faint">
-              {address}
-            </Typography>
-          )}
+          {tournamentName && <Typography variant="cardTitle">{tournamentName}</Typography>}
+          <Typography
+            variant={tournamentName ? 'caption' : 'label'}
+            color={tournamentName ? 'faint' : 'text'}
+          >
+            {address}
+          </Typography>
         </View>
         {tournamentId && <Icon name="chevron-forward" size={18} color="faint" />}
       </View>

@@ -15,6 +15,7 @@ export default function SubmissionForm() {
     resolver: zodResolver(submissionSchema),
     defaultValues: { url: '', tournamentName: '', note: '' },
   });
+  const { errors, isDirty } = formState;
 
   function handleSuccess() {
     Keyboard.dismiss();
@@ -23,7 +24,9 @@ export default function SubmissionForm() {
   }
 
   function handleError({ details, message }) {
-    if (details?.field) setError(details.field, { message });
+    if (!details.field) return;
+    // The focus scrolls the error into view, but the keyboard would cover a list of choices.
+    setError(details.field, { type: 'server', message }, { shouldFocus: !details.choices });
   }
 
   const submitForm = handleSubmit(submission.mutate, submission.reset);
@@ -48,36 +51,36 @@ export default function SubmissionForm() {
         control={control}
         name="url"
         label="Tab URL"
-        icon="link-outline"
         placeholder="https://"
         hint="Any page of the tab will do. A private link's key is never sent."
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('tournamentName')}
       />
-      {submission.isError && (
+      {submission.isError && errors.url?.type === 'server' && (
         <RefusalOptions error={submission.error} onChooseUrl={submitChosenUrl} />
       )}
       <FormField
         control={control}
         name="tournamentName"
         label="Tournament name (optional)"
-        placeholder="With its year, if you know it"
+        hint="With its year, if you know it."
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('note')}
       />
       <FormField
         multiline
         control={control}
         name="note"
-        label="Note (optional)"
-        placeholder="Anything the moderator should know"
+        label="Note to the moderator (optional)"
         style={styles.note}
       />
-      {submission.isError && !submission.error.details?.field && (
+      {submission.isError && !submission.error.details.field && (
         <Banner tone="danger" message={submission.error.message} />
       )}
       <Button
@@ -86,7 +89,7 @@ export default function SubmissionForm() {
         isLoading={submission.isPending}
         onPress={submitForm}
       />
-      <DiscardGuard isActive={formState.isDirty} message="This tab has not been sent yet." />
+      <DiscardGuard isActive={isDirty} message="This tab has not been sent yet." />
     </Card>
   );
 }

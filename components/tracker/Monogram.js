@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { Typography } from '../ui';
 
@@ -9,8 +10,11 @@ function getInitials(name) {
   return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
 }
 
+/** Decorative, so it is omitted when large text needs its width. */
 export default function Monogram({ name, isLarge }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) return null;
   return (
     <View aria-hidden style={[styles.circle, isLarge && styles.large]}>
       <Typography

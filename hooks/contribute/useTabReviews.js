@@ -1,12 +1,11 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
-import { useShowSnackbar } from '../../context/SnackbarContext';
-import useExclusiveMutation from '../useExclusiveMutation';
+import useModerationDecision from '../moderation/useModerationDecision';
 import usePagedQuery from '../usePagedQuery';
 
-const CONFIRMATIONS = {
-  approve: 'Approved. Its motions are in the library.',
+const SUCCESS_MESSAGES = {
+  approve: 'Approved. The tab is published.',
   reject: 'Rejected. Nothing was published.',
 };
 
@@ -37,17 +36,10 @@ export function useTabReview(reviewId) {
 /** The mutation takes { action: 'approve' | 'reject', body }. */
 export function useReviewDecision(reviewId) {
   const { api } = useServices();
-  const queryClient = useQueryClient();
-  const showSnackbar = useShowSnackbar();
-  const queryKey = useQueueKey();
-  return useExclusiveMutation({
+  return useModerationDecision({
     mutationFn: ({ action, body }) =>
       api.request('POST', `/tab-reviews/${reviewId}/${action}`, { body }),
-    onSuccess: async (_, { action }) => {
-      await queryClient.invalidateQueries({ queryKey });
-      showSnackbar({ message: CONFIRMATIONS[action] });
-    },
-    // Another moderator may have decided first.
-    onError: (error) => error.status === 404 && queryClient.invalidateQueries({ queryKey }),
+    queryKey: useQueueKey(),
+    successMessages: SUCCESS_MESSAGES,
   });
 }

@@ -1,32 +1,30 @@
 import { useQuery } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useSession } from '../../context/SessionContext';
 import usePagedQuery from '../usePagedQuery';
-
-/** The prefix of every query that a settled record request can make stale. */
-export function useTrackerKey() {
-  return ['account', useSession().user?.id, 'tracker'];
-}
-
-function useTrackerResource(path, query) {
-  const { api } = useServices();
-  return {
-    queryKey: [...useTrackerKey(), path, query],
-    fetchPage: (page) =>
-      api.request('GET', path, { query: { ...query, page, platform: Platform.OS } }),
-  };
-}
+import useTrackerKey from './useTrackerKey';
 
 export function usePeopleSearch(searchText, role) {
-  const resource = useTrackerResource('/people', { q: searchText, role });
-  return usePagedQuery({ ...resource, enabled: searchText !== '' });
+  const { api } = useServices();
+  return usePagedQuery({
+    queryKey: [...useTrackerKey(), 'people', searchText, role],
+    fetchPage: (page) =>
+      api.request('GET', '/people', {
+        query: { q: searchText, role, page, platform: Platform.OS },
+      }),
+    enabled: searchText !== '',
+  });
 }
 
 function usePersonQuery(pathSegments) {
+  const { api } = useServices();
   const path = `/people/${pathSegments.map(encodeURIComponent).join('/')}`;
-  const { queryKey, fetchPage } = useTrackerResource(path);
-  return useQuery({ queryKey, queryFn: () => fetchPage() });
+  const query = useQuery({
+    queryKey: [...useTrackerKey(), path],
+    queryFn: () => api.request('GET', path, { query: { platform: Platform.OS } }),
+  });
+  // After a 404, the cached data is the record of a person who has been removed.
+  return query.error?.status === 404 ? { ...query, data: undefined } : query;
 }
 
 export function usePersonStats(personId) {

@@ -1,9 +1,16 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { isSearchable } from '../../domain/catalogue/limits.js';
+import useModerationDecision from '../moderation/useModerationDecision';
 import useExclusiveMutation from '../useExclusiveMutation';
 import usePagedQuery from '../usePagedQuery';
-import { useTrackerKey } from './usePeopleQueries';
+import useTrackerKey from './useTrackerKey';
+
+const SUCCESS_MESSAGES = {
+  remove: 'Removed from the Tracker',
+  correct: 'Correction saved',
+  close: 'Request closed',
+};
 
 export function useSubmitRecordRequest() {
   const { api } = useServices();
@@ -21,6 +28,18 @@ export function useRecordRequests() {
   });
 }
 
+/** Pages through the queue for `requestId`. `data` is the request, or null once it is settled. */
+export function useRecordRequest(requestId) {
+  const query = useRecordRequests();
+  const { items, hasNextPage, isSuccess, isFetching, fetchNextPage } = query;
+  const request = items.find(({ id }) => id === requestId);
+  const isMissing = !request && isSuccess && !isFetching;
+  useEffect(() => {
+    if (isMissing && hasNextPage) fetchNextPage();
+  }, [isMissing, hasNextPage, fetchNextPage, items.length]);
+  return { ...query, data: isMissing && !hasNextPage ? null : request };
+}
+
 export function useRecordSearch(searchText) {
   const { api } = useServices();
   return usePagedQuery({
@@ -33,13 +52,9 @@ export function useRecordSearch(searchText) {
 
 export function useSettleRecordRequest(requestId) {
   const { api } = useServices();
-  const queryClient = useQueryClient();
-  const queryKey = useTrackerKey();
-  return useMutation({
+  return useModerationDecision({
     mutationFn: (body) => api.request('POST', `/record-requests/${requestId}/decision`, { body }),
-    // Also after a failure, since another moderator may have settled the request first.
-    onSettled: () => {
-      queryClient.invalidateQueries({ queryKey });
-    },
+    queryKey: useTrackerKey(),
+    successMessages: SUCCESS_MESSAGES,
   });
 }

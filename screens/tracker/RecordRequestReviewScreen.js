@@ -2,11 +2,11 @@ import { Page } from '../../components/layout';
 import ModeratorGate from '../../components/account/ModeratorGate';
 import RecordRequestQueue from '../../components/tracker/requests/RecordRequestQueue';
 
-export default function RecordRequestReviewScreen({ route }) {
+export default function RecordRequestReviewScreen() {
   return (
     <Page title="Record requests">
       <ModeratorGate>
-        <RecordRequestQueue selectedId={route.params?.selectedId} />
+        <RecordRequestQueue />
       </ModeratorGate>
     </Page>
   );

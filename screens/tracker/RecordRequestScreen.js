@@ -9,7 +9,7 @@ export default function RecordRequestScreen({ route }) {
   const mutation = useSubmitRecordRequest();
   const { name, personId } = route.params ?? {};
   return (
-    <Page title="Correct or remove a record">
+    <Page title="Your record">
       <ScrollContent>
         {mutation.isSuccess ? (
           <EmptyState

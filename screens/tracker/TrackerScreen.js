@@ -1,9 +1,8 @@
-import { Page, SplitView } from '../../components/layout';
+import { EmptyPane, Page, SplitView } from '../../components/layout';
 import PeopleSearch from '../../components/tracker/PeopleSearch';
 import PersonProfile from '../../components/tracker/profile/PersonProfile';
 import TrackerGate from '../../components/tracker/TrackerGate';
 import TrackerIntroduction from '../../components/tracker/TrackerIntroduction';
-import { EmptyState } from '../../components/ui';
 import { usePeopleSearch } from '../../hooks/tracker/usePeopleQueries';
 import useIsTablet from '../../hooks/useIsTablet';
 import useSearchText from '../../hooks/useSearchText';
@@ -32,11 +31,7 @@ function PeopleBrowser({ navigation, route }) {
   const detail = selectedPerson ? (
     <PersonProfile key={selectedPerson.id} personId={selectedPerson.id} />
   ) : (
-    <EmptyState
-      icon="person-outline"
-      title="No one selected"
-      message="Search for a name to see their record here."
-    />
+    <EmptyPane icon="person-outline" />
   );
   return <SplitView list={list} detail={detail} />;
 }

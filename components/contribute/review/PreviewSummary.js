@@ -48,7 +48,7 @@ export default function PreviewSummary({ review }) {
     <>
       <Card variant="hero">
         <View>
-          <Typography role="heading" aria-level={2} variant="display">
+          <Typography role="heading" aria-level={2} variant="title">
             {details.name}
           </Typography>
           <TabLink url={url} />

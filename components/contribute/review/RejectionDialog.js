@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { rejectionSchema } from '../../../domain/schemas/submissions.js';
-import { Banner, Button, ButtonRow, Dialog, FormField } from '../../ui';
+import { Button, ButtonRow, Dialog, FormField } from '../../ui';
 
 /** Stays mounted while closed, so that a typed reason survives an accidental dismissal. */
 export default function RejectionDialog({ isOpen, decision, onClose }) {
@@ -10,8 +10,20 @@ export default function RejectionDialog({ isOpen, decision, onClose }) {
     defaultValues: { reason: '' },
   });
   if (!isOpen) return null;
+
+  const buttons = (
+    <ButtonRow>
+      <Button variant="outline" label="Cancel" onPress={onClose} />
+      <Button
+        variant="danger"
+        label="Reject tab"
+        isLoading={decision.isPending}
+        onPress={handleSubmit((body) => decision.mutate({ action: 'reject', body }))}
+      />
+    </ButtonRow>
+  );
   return (
-    <Dialog title="Reject this tab?" onClose={onClose}>
+    <Dialog title="Reject this tab?" footer={buttons} onClose={onClose}>
       <FormField
         autoFocus
         multiline
@@ -20,16 +32,6 @@ export default function RejectionDialog({ isOpen, decision, onClose }) {
         label="Reason"
         hint="Everyone who is waiting on this tab will see it."
       />
-      {decision.isError && <Banner tone="danger" message={decision.error.message} />}
-      <ButtonRow>
-        <Button variant="outline" label="Cancel" onPress={onClose} />
-        <Button
-          variant="danger"
-          label="Reject tab"
-          isLoading={decision.isPending}
-          onPress={handleSubmit((body) => decision.mutate({ action: 'reject', body }))}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { approvalSchema } from '../../../domain/schemas/submissions.js';
 import { useReviewDecision, useTabReview } from '../../../hooks/contribute/useTabReviews';
+import useShowFormError from '../../../hooks/useShowFormError';
 import { ScrollContent } from '../../layout';
 import DiscardGuard from '../../navigation/DiscardGuard';
 import { QueryContent } from '../../ui';
@@ -11,22 +12,23 @@ import PreviewRounds from './PreviewRounds';
 import PreviewSummary from './PreviewSummary';
 import TournamentFields from './TournamentFields';
 
-function ReviewForm({ review, onDecided, onDirtyChange }) {
+function ReviewForm({ review, onDecided, onEdit }) {
   const decision = useReviewDecision(review.id);
+  const showFormError = useShowFormError();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(approvalSchema),
     defaultValues: { ...review.details, year: String(review.details.year ?? '') },
   });
-  const { errors, isDirty } = formState;
+  const { isDirty } = formState;
   useEffect(() => {
-    onDirtyChange?.(isDirty);
-    return () => onDirtyChange?.(false);
-  }, [isDirty, onDirtyChange]);
+    if (isDirty) onEdit?.();
+  }, [isDirty, onEdit]);
   // An effect, so that DiscardGuard is already inactive when onDecided leaves the screen.
   useEffect(() => {
     if (decision.isSuccess) onDecided?.();
   }, [decision.isSuccess, onDecided]);
 
+  const approveTab = (body) => decision.mutate({ action: 'approve', body });
   return (
     <>
       <ScrollContent>
@@ -34,11 +36,7 @@ function ReviewForm({ review, onDecided, onDirtyChange }) {
         <TournamentFields control={control} review={review} />
         <PreviewRounds rounds={review.rounds} />
       </ScrollContent>
-      <DecisionBar
-        decision={decision}
-        validationMessage={Object.values(errors)[0]?.message}
-        onApprove={handleSubmit((body) => decision.mutate({ action: 'approve', body }))}
-      />
+      <DecisionBar decision={decision} onApprove={handleSubmit(approveTab, showFormError)} />
       <DiscardGuard
         isActive={isDirty && !decision.isSuccess}
         message="Your changes are saved only when you approve this tab."

@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
-import { useTheme } from '../../../context/ThemeContext';
-import { Button, Card, ReflowRow, Typography } from '../../ui';
+import { Button, Card, ProgressBar, ReflowRow, Typography } from '../../ui';
 
 const COLLAPSED_BAR_COUNT = 5;
-const BAR_HEIGHT = 8;
 
 function Bar({ label, valueText, sampleText, fraction, color }) {
-  const { colors } = useTheme();
-  const shape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
   return (
     <View
       accessible
@@ -27,10 +22,9 @@ function Bar({ label, valueText, sampleText, fraction, color }) {
         </Typography>
       </ReflowRow>
       {fraction !== null && (
-        <Svg width="100%" height={BAR_HEIGHT}>
-          <Rect {...shape} width="100%" fill={colors.track} />
-          <Rect {...shape} width={`${fraction * 100}%`} fill={colors[color]} />
-        </Svg>
+        <View aria-hidden>
+          <ProgressBar fraction={fraction} color={color} />
+        </View>
       )}
     </View>
   );

@@ -1,9 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline, Text } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import { TYPEFACES } from '../../../styles/typeScale';
-import { AXIS_WIDTH, calculateLineChartLayout, CHART_HEIGHT } from './lineChartLayout';
+import {
+  AXIS_WIDTH,
+  calculateLineChartLayout,
+  CHART_HEIGHT,
+  MAX_CHART_SCALE,
+} from './lineChartLayout';
 
 const LABEL_FONT = { fontFamily: TYPEFACES.bold, fontSize: 12 };
 
@@ -14,7 +19,7 @@ function Plot({ values, formatValue, width }) {
   const baselineY = gridLines[0].y;
   const areaPoints = `${points[0].x},${baselineY} ${linePoints} ${points.at(-1).x},${baselineY}`;
   return (
-    <Svg width={width} height={CHART_HEIGHT}>
+    <G>
       {gridLines.map(({ value, y }) => (
         <G key={value}>
           <Line x1={AXIS_WIDTH} x2={width} y1={y} y2={y} stroke={colors.track} />
@@ -41,24 +46,30 @@ function Plot({ values, formatValue, width }) {
           )}
         </G>
       ))}
-    </Svg>
+    </G>
   );
 }
 
 /** Draws one or more `values` from left to right. `description` is its text alternative. */
 export default function LineChart({ values, formatValue, description }) {
   const [width, setWidth] = useState(0);
+  // SVG text ignores the system font scale, so the viewBox scales the whole plot.
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_CHART_SCALE);
+  const height = CHART_HEIGHT * scale;
+  const plotWidth = width / scale;
   return (
     <View
       accessible
       role="img"
       aria-label={description}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.chart}
+      style={{ height }}
     >
-      {width > 0 && <Plot values={values} formatValue={formatValue} width={width} />}
+      {width > 0 && (
+        <Svg width={width} height={height} viewBox={`0 0 ${plotWidth} ${CHART_HEIGHT}`}>
+          <Plot values={values} formatValue={formatValue} width={plotWidth} />
+        </Svg>
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });

@@ -1,5 +1,6 @@
 export const CHART_HEIGHT = 180;
 export const AXIS_WIDTH = 30;
+export const MAX_CHART_SCALE = 1.4;
 const VERTICAL_PADDING = 24;
 const HORIZONTAL_PADDING = 18;
 const INTERVAL_COUNT = 3;

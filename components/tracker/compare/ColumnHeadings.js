@@ -1,44 +1,40 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import useOpenProfile from '../../../hooks/tracker/useOpenProfile';
+import useHasLargeText from '../../../hooks/useHasLargeText';
 import { Card, Typography } from '../../ui';
 import Monogram from '../Monogram';
 
-// Half of a phone's width must hold a long word of an institution's name.
-const MAX_INSTITUTION_SCALE = 1.5;
-
-export default function ColumnHeadings({ people }) {
-  const navigation = useNavigation();
+function ColumnHeading({ person: { id, name, institution }, align }) {
+  const openProfile = useOpenProfile();
   return (
-    <View style={styles.row}>
-      {people.map(({ id, name, institution }, index) => (
-        <Card
-          key={index}
-          role="link"
-          onPress={() => navigation.dispatch(StackActions.push('PersonProfile', { personId: id }))}
-          style={styles.column}
-        >
-          <Monogram name={name} />
-          <View style={styles.text}>
-            <Typography variant="heading" align="center">
-              {name}
-            </Typography>
-            <Typography
-              variant="caption"
-              color="faint"
-              align="center"
-              maxFontSizeMultiplier={MAX_INSTITUTION_SCALE}
-            >
-              {institution}
-            </Typography>
-          </View>
-        </Card>
-      ))}
+    <Card role="link" onPress={() => openProfile(id)} style={align === 'center' && styles.column}>
+      <Monogram name={name} />
+      <View style={styles.text}>
+        <Typography variant="label" align={align}>
+          {name}
+        </Typography>
+        <Typography variant="caption" color="faint" align={align}>
+          {institution}
+        </Typography>
+      </View>
+    </Card>
+  );
+}
+
+/** With large text, the headings stack, and each is aligned to the side of its column. */
+export default function ColumnHeadings({ people }) {
+  const isStacked = useHasLargeText();
+  return (
+    <View style={[styles.headings, !isStacked && styles.row]}>
+      <ColumnHeading person={people[0]} align={isStacked ? 'left' : 'center'} />
+      <ColumnHeading person={people[1]} align={isStacked ? 'right' : 'center'} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
-  column: { flex: 1, alignItems: 'center', paddingHorizontal: 10 },
+  headings: { gap: 10 },
+  row: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', paddingHorizontal: 6 },
   text: { alignSelf: 'stretch', gap: 2 },
 });

@@ -1,6 +1,6 @@
 import { useMeetings, usePersonStats } from '../../../hooks/tracker/usePeopleQueries';
 import { Columns, ScrollContent } from '../../layout';
-import { Button, ErrorState, Skeleton } from '../../ui';
+import { Button, ErrorState, RetryBanner, Skeleton } from '../../ui';
 import ColumnHeadings from './ColumnHeadings';
 import Meetings from './Meetings';
 import MetricTable from './MetricTable';
@@ -12,8 +12,8 @@ export default function Comparison({ personId, otherPersonId, onChangeDebater })
   function refetchQueries() {
     for (const query of [...statsQueries, meetingsQuery]) query.refetch();
   }
-  if (!statsQueries.every(({ isSuccess }) => isSuccess)) {
-    const error = statsQueries.find(({ isError }) => isError)?.error;
+  const error = statsQueries.find(({ isError }) => isError)?.error;
+  if (statsQueries.some(({ data }) => !data)) {
     return (
       <ScrollContent>
         {error ? <ErrorState error={error} onRetry={refetchQueries} /> : <Skeleton />}
@@ -38,6 +38,7 @@ export default function Comparison({ personId, otherPersonId, onChangeDebater })
   );
   return (
     <ScrollContent isWide>
+      {error && <RetryBanner error={error} onRetry={refetchQueries} />}
       <Columns start={table} end={<Meetings query={meetingsQuery} names={names} />} />
     </ScrollContent>
   );

@@ -22,6 +22,7 @@ export default function DebaterPicker({ excludedId, onSelect }) {
   );
   return (
     <PeopleSearch
+      autoFocus
       label="Search for a second debater"
       search={search}
       query={excludePerson(query, excludedId)}

@@ -8,6 +8,20 @@ import { Section } from '../../layout';
 import { Card, QueryContent, RowGroup, Typography } from '../../ui';
 import ComparisonRow from './ComparisonRow';
 
+// Each name has half of a phone's width.
+const MAX_NAME_SCALE = 1.3;
+
+function ColumnName(props) {
+  return (
+    <Typography
+      variant="chip"
+      maxFontSizeMultiplier={MAX_NAME_SCALE}
+      style={styles.name}
+      {...props}
+    />
+  );
+}
+
 function MeetingCard({ meeting, names }) {
   const openRound = useOpenRound();
   const { sides, roundLabel, motionText } = meeting;
@@ -16,7 +30,7 @@ function MeetingCard({ meeting, names }) {
       <View style={styles.text}>
         <Typography variant="chip">{formatMotionOrigin(meeting)}</Typography>
         {motionText !== null && (
-          <Typography variant="caption" color="faint" numberOfLines={2}>
+          <Typography variant="caption" color="faint">
             {motionText}
           </Typography>
         )}
@@ -48,12 +62,8 @@ function MeetingList({ meetings, names }) {
       {opposedMeetings.length > 0 && (
         <RowGroup>
           <View aria-hidden style={styles.names}>
-            <Typography variant="chip" style={styles.name}>
-              {names[0]}
-            </Typography>
-            <Typography variant="chip" align="right" style={styles.name}>
-              {names[1]}
-            </Typography>
+            <ColumnName>{names[0]}</ColumnName>
+            <ColumnName align="right">{names[1]}</ColumnName>
           </View>
           <ComparisonRow names={names} {...compareMeetings(opposedMeetings)} />
         </RowGroup>

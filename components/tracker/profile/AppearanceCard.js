@@ -10,7 +10,7 @@ import {
 } from '../../../domain/tracker/statText.js';
 import FacetBadges from '../../motions/FacetBadges';
 import { Badge, Button, Card, StatStrip, Typography } from '../../ui';
-import { listJudgingStats } from './JudgingRecord';
+import listJudgingStats from './listJudgingStats';
 import RoundRow from './RoundRow';
 
 function listDebatingStats(appearance) {

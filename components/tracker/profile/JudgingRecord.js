@@ -1,14 +1,7 @@
 import { formatCount } from '../../../domain/display.js';
 import { Section } from '../../layout';
-import HeadlineStat from './HeadlineStat';
-
-export function listJudgingStats({ chair, panellist, trainee }) {
-  return [
-    { label: 'Chair', value: chair },
-    { label: 'Panellist', value: panellist },
-    { label: 'Trainee', value: trainee },
-  ];
-}
+import HeadlineStat from '../HeadlineStat';
+import listJudgingStats from './listJudgingStats';
 
 export default function JudgingRecord({ stats }) {
   const tournamentCount = stats.appearances.filter(({ role }) => role === 'Judge').length;

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { usePersonStats } from '../../../hooks/tracker/usePeopleQueries';
 import { CardList, ScrollContent, Section } from '../../layout';
-import { ErrorState, Skeleton } from '../../ui';
+import { QueryContent, RefreshFailureBanner } from '../../ui';
+import DebatingRecord from '../debating/DebatingRecord';
 import AppearanceCard from './AppearanceCard';
-import DebatingRecord from './DebatingRecord';
 import JudgingRecord from './JudgingRecord';
 import ProfileFooter from './ProfileFooter';
 import ProfileHeading from './ProfileHeading';
 
-function Career({ stats, onRefresh }) {
+function ProfileContent({ query }) {
+  const stats = query.data;
   // Kept here, because the list unmounts the cards that scroll out of view.
   const [expandedById, setExpandedById] = useState({ [stats.appearances[0]?.id]: true });
 
@@ -24,6 +25,7 @@ function Career({ stats, onRefresh }) {
   }
   const header = (
     <>
+      <RefreshFailureBanner query={query} />
       <ProfileHeading person={stats.person} />
       {stats.formats.length > 0 && <DebatingRecord stats={stats} />}
       {stats.roundsJudged > 0 && <JudgingRecord stats={stats} />}
@@ -36,7 +38,7 @@ function Career({ stats, onRefresh }) {
       data={stats.appearances}
       header={header}
       renderItem={renderAppearance}
-      onRefresh={onRefresh}
+      onRefresh={query.refetch}
       ListFooterComponent={<ProfileFooter person={stats.person} namesakes={stats.namesakes} />}
     />
   );
@@ -44,11 +46,10 @@ function Career({ stats, onRefresh }) {
 
 export default function PersonProfile({ personId }) {
   const query = usePersonStats(personId);
-  // An error replaces cached data, which may be the record of someone who has since been removed.
-  if (query.isSuccess) return <Career stats={query.data} onRefresh={query.refetch} />;
+  if (query.data) return <ProfileContent query={query} />;
   return (
     <ScrollContent>
-      {query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+      <QueryContent query={query} />
     </ScrollContent>
   );
 }

@@ -1,5 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import useOpenProfile from '../../../hooks/tracker/useOpenProfile';
 import { CARD_GAP } from '../../../styles/metrics';
 import { Section } from '../../layout';
 import { Row, RowGroup } from '../../ui';
@@ -7,10 +8,8 @@ import PersonCard from '../PersonCard';
 
 export default function ProfileFooter({ person, namesakes }) {
   const navigation = useNavigation();
+  const openProfile = useOpenProfile();
 
-  function openProfile(personId) {
-    navigation.dispatch(StackActions.push('PersonProfile', { personId }));
-  }
   function openRecordRequest() {
     navigation.navigate('RecordRequest', { personId: person.id, name: person.name });
   }

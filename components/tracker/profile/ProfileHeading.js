@@ -23,6 +23,6 @@ export default function ProfileHeading({ person }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingBottom: 8 },
+  heading: { flexDirection: 'row', gap: 14, paddingBottom: 8 },
   details: { flex: 1, gap: 4 },
 });

@@ -1,14 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { correctionSchema } from '../../../domain/schemas/people.js';
 import DiscardGuard from '../../navigation/DiscardGuard';
 import { Button, FormField, Typography } from '../../ui';
 
-export default function CorrectionForm({ disabled, onSubmit }) {
+export default function CorrectionForm({ disabled, isLoading, onEdit, onSubmit }) {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(correctionSchema),
     defaultValues: { name: '', institution: '' },
   });
+  const { isDirty } = formState;
+  useEffect(() => {
+    if (isDirty) onEdit?.();
+  }, [isDirty, onEdit]);
   return (
     <>
       <FormField control={control} name="name" label="Correct name" autoCapitalize="words" />
@@ -22,8 +27,13 @@ export default function CorrectionForm({ disabled, onSubmit }) {
         An empty field changes nothing. To merge or split records, give their numbers to whoever
         runs this server.
       </Typography>
-      <Button label="Save correction" disabled={disabled} onPress={handleSubmit(onSubmit)} />
-      <DiscardGuard isActive={formState.isDirty} message="The correction hasn't been saved." />
+      <Button
+        label="Save correction"
+        disabled={disabled}
+        isLoading={isLoading}
+        onPress={handleSubmit(onSubmit)}
+      />
+      <DiscardGuard isActive={isDirty} message="The correction hasn't been saved." />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { isSearchable } from '../../../domain/catalogue/limits.js';
 import { formatCount, joinDetails } from '../../../domain/display.js';
+import { toggleValue } from '../../../domain/motionFilters.js';
 import { formatLatestAppearance } from '../../../domain/tracker/statText.js';
 import { useRecordSearch } from '../../../hooks/tracker/useRecordRequests';
 import useDebouncedValue from '../../../hooks/useDebouncedValue';
@@ -36,11 +37,6 @@ export default function RecordChecklist({ request, personIds, onChange }) {
     setText(nextText);
     onChange([]);
   }
-  function togglePerson(id) {
-    onChange(
-      personIds.includes(id) ? personIds.filter((other) => other !== id) : [...personIds, id],
-    );
-  }
   function renderRecords() {
     if (query.items.length === 0) return <Banner message="No record has this name." />;
     return (
@@ -51,7 +47,7 @@ export default function RecordChecklist({ request, personIds, onChange }) {
             person={person}
             isLinked={person.id === request.personId}
             isChecked={personIds.includes(person.id)}
-            onPress={() => togglePerson(person.id)}
+            onPress={() => onChange(toggleValue(personIds, person.id))}
           />
         ))}
         {query.hasNextPage && (
@@ -61,7 +57,7 @@ export default function RecordChecklist({ request, personIds, onChange }) {
     );
   }
   return (
-    <Section title="Which records?">
+    <Section title="Tick the records to change">
       <SearchField label="Search records" value={text} onChangeText={changeSearch} />
       {isSearchable(searchText) && (
         <QueryContent query={query} skeletonCardCount={1}>

@@ -21,7 +21,7 @@ const DETAILS_FIELDS = {
 
 /** `name` and `personId` are those of the profile that opened the form, if any. */
 export default function RecordRequestForm({ name = '', personId, mutation }) {
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(recordRequestSchema),
     defaultValues: { kind: 'Correction', name, details: '', email: '' },
   });
@@ -47,6 +47,9 @@ export default function RecordRequestForm({ name = '', personId, mutation }) {
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('details')}
       />
       <FormField multiline control={control} name="details" {...DETAILS_FIELDS[kindField.value]} />
       <FormField

@@ -1,17 +1,10 @@
 import { useState } from 'react';
-import { useShowSnackbar } from '../../../context/SnackbarContext';
 import { formatCount } from '../../../domain/display.js';
 import { useSettleRecordRequest } from '../../../hooks/tracker/useRecordRequests';
-import { Banner, Button, ConfirmDialog } from '../../ui';
+import { Button, ConfirmDialog } from '../../ui';
 import CorrectionForm from './CorrectionForm';
 import RecordChecklist from './RecordChecklist';
 import RequestSummary from './RequestSummary';
-
-const SUCCESS_MESSAGES = {
-  remove: 'Removed from the Tracker',
-  correct: 'Correction saved',
-  close: 'Request closed',
-};
 
 function describeConfirmation(action, recordCount) {
   if (action === 'close') {
@@ -23,24 +16,21 @@ function describeConfirmation(action, recordCount) {
   }
   return {
     title: `Remove ${formatCount(recordCount, 'record')}?`,
-    message: "This can't be undone, and later imports will leave this person out.",
+    message: "This can't be undone, even by a later import.",
     confirmLabel: 'Remove',
   };
 }
 
-export default function RequestDecision({ request }) {
-  const showSnackbar = useShowSnackbar();
+export default function RequestDecision({ request, onEdit }) {
   const mutation = useSettleRecordRequest(request.id);
   const [personIds, setPersonIds] = useState([]);
   const [unconfirmedAction, setUnconfirmedAction] = useState(null);
   const isEditDisabled = personIds.length === 0 || mutation.isPending;
+  const pendingAction = mutation.isPending ? mutation.variables.action : null;
 
   function settleRequest(action, correction) {
     setUnconfirmedAction(null);
-    mutation.mutate(
-      { action, personIds, ...correction },
-      { onSuccess: () => showSnackbar({ message: SUCCESS_MESSAGES[action] }) },
-    );
+    mutation.mutate({ action, personIds, ...correction });
   }
   return (
     <>
@@ -52,19 +42,22 @@ export default function RequestDecision({ request }) {
           icon="trash-outline"
           label="Remove from the Tracker"
           disabled={isEditDisabled}
+          isLoading={pendingAction === 'remove'}
           onPress={() => setUnconfirmedAction('remove')}
         />
       ) : (
         <CorrectionForm
           disabled={isEditDisabled}
+          isLoading={pendingAction === 'correct'}
+          onEdit={onEdit}
           onSubmit={(correction) => settleRequest('correct', correction)}
         />
       )}
-      {mutation.isError && <Banner tone="danger" message={mutation.error.message} />}
       <Button
         variant="outline"
         label="Close without a change"
         disabled={mutation.isPending}
+        isLoading={pendingAction === 'close'}
         onPress={() => setUnconfirmedAction('close')}
       />
       {unconfirmedAction && (

@@ -1,7 +1,5 @@
-import { generateTournament } from '../../../dev/server/standIns/tabSite/generateTournament.js';
-import { startTabSite } from '../../../dev/server/standIns/tabSite/startTabSite.js';
 import { createSignedInUser } from '../../support/features/accounts.js';
-import { importLoopbackTab } from '../../support/features/tabs.js';
+import { addTournament, importLoopbackTab } from '../../support/features/tabs.js';
 import { findSeriousViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInPage } from '../support/session.js';
@@ -9,12 +7,9 @@ import { signInPage } from '../support/session.js';
 const NAME = 'Odile Quarrington';
 
 async function importSpeaker(backend) {
-  const tournament = generateTournament({ slug: 'removal', name: 'Removal Cup 2001' });
+  const tournament = addTournament(backend.standIns.tabSite, { name: 'Removal Cup 2001' });
   tournament.teams[0].speakers[0].name = NAME;
-  const site = await startTabSite([tournament]);
-  await importLoopbackTab(backend, site.getTabUrl(tournament), { level: 'Open' }).finally(
-    site.close,
-  );
+  await importLoopbackTab(backend, tournament.url, { level: 'Open' });
 }
 
 test('More leads a signed-out visitor to the request form', async ({ page }) => {
@@ -37,7 +32,7 @@ test('a signed-out visitor asks for removal, and a moderator removes the record'
   const moderator = await createSignedInUser(backend, { isModerator: true });
   await signInPage(page, moderator);
   await page.goto('/record-requests');
-  await page.getByRole('button', { name: NAME }).click();
+  await page.getByRole('link', { name: NAME }).click();
   await page.getByRole('checkbox', { name: NAME }).click();
   expect(await findSeriousViolations(page)).toEqual([]);
   await page.getByRole('button', { name: 'Remove from the Tracker' }).click();

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { storeSession } from '../support/session';
+import { resizeWindow, restoreWindow } from '../support/window';
 
 const TAB_URL = 'https://tab.example/gannet/';
 const CREATED_AT = '2026-03-07T12:00:00Z';
@@ -20,6 +21,12 @@ const REVIEW = {
 };
 
 const createPage = (items) => ({ items, total: items.length, page: 1, size: 30 });
+
+function createRecordRequest(id, name) {
+  return { id, name, kind: 'Correction', details: 'Misspelt.', email: null, createdAt: CREATED_AT };
+}
+
+afterEach(restoreWindow);
 
 function createSubmissionRoutes() {
   const submissions = [];
@@ -80,6 +87,15 @@ test("choosing one of a site's tournaments submits it", async () => {
   expect(await screen.findByText('tab.example/gannet')).toBeOnTheScreen();
 });
 
+test("editing the link hides the refused site's tournaments", async () => {
+  await submitUrl('tab.example', createSubmissionRoutes().routes);
+  await screen.findByText('Gannet Open');
+
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Tab URL'), TAB_URL));
+
+  expect(screen.queryByText('Gannet Open')).toBeNull();
+});
+
 test('offline, Contribute says so and keeps the link', async () => {
   await submitUrl(TAB_URL);
 
@@ -108,5 +124,46 @@ test('Approve sends the details that the moderator entered', async () => {
     ...REVIEW.details,
     year: 2026,
     level: 'Novice',
+  });
+});
+
+describe('record requests', () => {
+  const requests = [createRecordRequest('1', 'Odile'), createRecordRequest('2', 'Pascal')];
+
+  async function renderAsModerator(path, listRequests) {
+    await storeSession({ isModerator: true });
+    await renderApp({ path, routes: { 'GET /record-requests': listRequests } });
+  }
+
+  async function typeCorrectionInSplitView() {
+    resizeWindow({ width: 844, height: 390 });
+    await renderAsModerator('record-requests', () => createPage(requests));
+    const field = await screen.findByLabelText('Correct name');
+    await act(async () => fireEvent.changeText(field, 'Odila'));
+  }
+
+  test('a typed correction survives a rotation', async () => {
+    await typeCorrectionInSplitView();
+
+    resizeWindow({ width: 390, height: 844 });
+
+    expect(screen.getByLabelText('Correct name')).toHaveDisplayValue('Odila');
+  });
+
+  test('selecting another request asks before it discards a typed correction', async () => {
+    await typeCorrectionInSplitView();
+
+    fireEvent.press(screen.getByText('Pascal'));
+
+    expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+  });
+
+  test('a link opens a request that is on a later page of the queue', async () => {
+    await renderAsModerator('record-requests/2', ({ query }) => {
+      const page = Number(query.page);
+      return { items: [requests[page - 1]], total: 2, page, size: 1 };
+    });
+
+    expect(await screen.findByText('Pascal')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { Circle } from 'react-native-svg';
+import { MAX_NAME_MATCH_COUNT } from '../../../domain/tracker/nameSearch.js';
 import { buildPersonStats } from '../../../domain/tracker/personStats.js';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
@@ -41,6 +42,35 @@ async function renderTracker(path, routes) {
     },
   });
 }
+
+/** Opens a profile, then pulls to refresh it, which `handleRefresh` answers. */
+async function refreshProfile(handleRefresh) {
+  const getStats = jest.fn(handleRefresh).mockReturnValueOnce(createStats('1', 'Odile', [75]));
+  await renderTracker('people/1', { 'GET /people/1/stats': getStats });
+  const profile = await screen.findByTestId('person-profile');
+  await act(() => profile.findByType(RefreshControl).props.onRefresh());
+}
+
+test('a profile stays on screen when a refresh fails offline', async () => {
+  await refreshProfile(() => Promise.reject(new TypeError('Network request failed')));
+  await screen.findByText(/You're offline/);
+  expect(screen.getByText('Odile')).toBeOnTheScreen();
+});
+
+test('a profile disappears when a refresh finds the person removed', async () => {
+  await refreshProfile(() => ({ status: 404, error: { code: 'not_found' } }));
+  await screen.findByText('Not found');
+  expect(screen.queryByText('Odile')).toBeNull();
+});
+
+test('a search at the match limit says that there are more people', async () => {
+  const { person } = createStats('1', 'Odile', []);
+  const items = [{ ...person, institution: 'Northby' }];
+  await renderTracker('tracker?q=od', {
+    'GET /people': () => ({ items, total: MAX_NAME_MATCH_COUNT, page: 1, size: 30 }),
+  });
+  expect(await screen.findByText(/^\d+\+ people/)).toBeOnTheScreen();
+});
 
 test('the speaks chart draws each speech and states it in text', async () => {
   await renderTracker('people/1');

@@ -4,7 +4,7 @@ import { FORMAT_LABELS } from '../../../domain/facets.js';
 import { formatPoints, formatSpeaks, formatSpeechCount } from '../../../domain/tracker/statText.js';
 import { Button } from '../../ui';
 import FormatSelector from '../FormatSelector';
-import HeadlineStat from './HeadlineStat';
+import HeadlineStat from '../HeadlineStat';
 import ResultBreakdown from './ResultBreakdown';
 import SpeakerRanks from './SpeakerRanks';
 import SpeaksOverTime from './SpeaksOverTime';

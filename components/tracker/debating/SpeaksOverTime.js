@@ -5,6 +5,7 @@ import { formatSpeaks, formatSpeechCount } from '../../../domain/tracker/statTex
 import { Section } from '../../layout';
 import { Card, Typography } from '../../ui';
 import LineChart from '../charts/LineChart';
+import { MAX_CHART_SCALE } from '../charts/lineChartLayout';
 
 function buildTournamentSeries(appearances) {
   return {
@@ -29,6 +30,18 @@ function buildRoundSeries({ id, tournamentName, year }, history) {
   };
 }
 
+function AxisLabel(props) {
+  return (
+    <Typography
+      variant="caption"
+      color="faint"
+      maxFontSizeMultiplier={MAX_CHART_SCALE}
+      style={styles.axisLabel}
+      {...props}
+    />
+  );
+}
+
 /** Charts one format's `appearances`: by tournament, or by round while there is only one. */
 export default function SpeaksOverTime({ appearances, history, speechCount }) {
   const scoredAppearances = appearances.filter(({ speeches }) => speeches > 0);
@@ -51,14 +64,8 @@ export default function SpeaksOverTime({ appearances, history, speechCount }) {
           description={`Speaks over time: ${pointTexts.join('; ')}`}
         />
         <View aria-hidden style={styles.axis}>
-          <Typography variant="caption" color="faint" style={styles.axisLabel}>
-            {points[0].label}
-          </Typography>
-          {points.length > 1 && (
-            <Typography variant="caption" color="faint" align="right" style={styles.axisLabel}>
-              {points.at(-1).label}
-            </Typography>
-          )}
+          <AxisLabel>{points[0].label}</AxisLabel>
+          {points.length > 1 && <AxisLabel align="right">{points.at(-1).label}</AxisLabel>}
         </View>
       </Card>
     </Section>

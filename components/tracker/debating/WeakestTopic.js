@@ -1,20 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../domain/display.js';
 import { formatPoints, formatRecord } from '../../../domain/tracker/statText.js';
+import useOpenTab from '../../../hooks/useOpenTab';
 import { Button, Card, Typography } from '../../ui';
 
 export default function WeakestTopic({ topic }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { name, rounds, pointsPerRound } = topic;
   const resultText =
     pointsPerRound === null
       ? formatRecord(topic)
       : `${formatPoints(pointsPerRound)} points a round`;
-
-  function openPractice() {
-    navigation.navigate('Tabs', { screen: 'Practice', params: { topic: name } }, { pop: true });
-  }
   return (
     <Card>
       <View style={styles.text}>
@@ -31,7 +27,7 @@ export default function WeakestTopic({ topic }) {
         variant="secondary"
         icon="timer-outline"
         label="Practise this"
-        onPress={openPractice}
+        onPress={() => openTab('Practice', { topic: name })}
       />
     </Card>
   );

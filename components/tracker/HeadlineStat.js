@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Card, StatStrip, Typography } from '../../ui';
+import { Card, StatStrip, Typography } from '../ui';
 
 /** A hero card: one large `value` over a strip of further `stats`. */
 export default function HeadlineStat({ label, value, caption, stats }) {
