@@ -11,14 +11,14 @@ export async function insertEmailCode(
   return rows[0].id;
 }
 
-/** Returns the unexpired codes of `email` as { id, codeHash, longCodeHash }, newest first. */
-export async function listEmailCodes(database, email) {
+/** Returns the id of the unexpired short or long code of `email` that has `codeHash`, or null. */
+export async function findEmailCodeId(database, email, codeHash) {
   const { rows } = await database.query(
-    `SELECT id, code_hash AS "codeHash", long_code_hash AS "longCodeHash" FROM email_codes
-     WHERE email = $1 AND expires_at > now() ORDER BY id DESC`,
-    [email],
+    `SELECT id FROM email_codes
+     WHERE email = $1 AND $2 IN (code_hash, long_code_hash) AND expires_at > now()`,
+    [email, codeHash],
   );
-  return rows;
+  return rows[0]?.id ?? null;
 }
 
 export async function deleteEmailCode(database, codeId) {

@@ -1,7 +1,6 @@
 import { LONG_CODE_LENGTH } from '../../../domain/schemas/accounts.js';
 import { createInvalidCodeError } from '../../errors/accountErrors.js';
-import { listEmailCodes } from '../../models/accounts/emailCodes.js';
-import { createHashKey } from '../hashKey.js';
+import { findEmailCodeId } from '../../models/accounts/emailCodes.js';
 import { consumeAllLimits, refundRateLimit, resetAllLimits } from '../rateLimits.js';
 import {
   CODE_GUESSES_PER_EMAIL,
@@ -9,27 +8,21 @@ import {
   RESERVED_CODES_PER_EMAIL,
   UNUSED_CODES_PER_EMAIL,
 } from './limits.js';
-import { verifySecret } from './secretHashes.js';
+import { hashLongCode, hashShortCode } from './secretHashes.js';
 
 async function findShortCodeId(pool, { email, code, network }) {
   await consumeAllLimits(pool, [
     [CODE_GUESSES_PER_NETWORK, network],
     [CODE_GUESSES_PER_EMAIL, email],
   ]);
-  for (const { id, codeHash } of await listEmailCodes(pool, email)) {
-    if (await verifySecret(codeHash, code)) {
-      await refundRateLimit(pool, CODE_GUESSES_PER_EMAIL, email);
-      return id;
-    }
-  }
-  return null;
+  const codeId = await findEmailCodeId(pool, email, await hashShortCode(email, code));
+  if (codeId) await refundRateLimit(pool, CODE_GUESSES_PER_EMAIL, email);
+  return codeId;
 }
 
-// Its 66 bits cannot be guessed, so it needs no limit, which a stranger could exhaust.
-async function findLongCodeId(pool, { email, code }) {
-  const expectedHash = createHashKey(email, code);
-  const storedCodes = await listEmailCodes(pool, email);
-  return storedCodes.find(({ longCodeHash }) => longCodeHash === expectedHash)?.id ?? null;
+// A long code cannot be guessed, so it needs no limit, which a stranger could exhaust.
+function findLongCodeId(pool, { email, code }) {
+  return findEmailCodeId(pool, email, hashLongCode(email, code));
 }
 
 /** Returns the id of the unexpired code of `attempt.email` that is `attempt.code`, or throws. */

@@ -8,7 +8,6 @@ import { createNotConfiguredError } from '../../errors/apiError.js';
 import { deleteEmailCode, insertEmailCode } from '../../models/accounts/emailCodes.js';
 import { findUserByEmail } from '../../models/accounts/users.js';
 import { enqueueJob } from '../../models/jobQueue.js';
-import { createHashKey } from '../hashKey.js';
 import { tryConsumeAllLimits, tryConsumeRateLimit } from '../rateLimits.js';
 import { buildCodeMessage } from './codeMessage.js';
 import {
@@ -17,7 +16,7 @@ import {
   RESERVED_CODES_PER_EMAIL,
   UNUSED_CODES_PER_EMAIL,
 } from './limits.js';
-import { hashSecret } from './secretHashes.js';
+import { hashLongCode, hashShortCode } from './secretHashes.js';
 
 export const SEND_CODE_JOB_NAME = 'send_email_code';
 // With graphile-worker's exponential backoff, seven attempts span about ten minutes.
@@ -60,8 +59,8 @@ export async function sendCode({ pool, clients }, email, { requiresAccount = fal
   const longCode = generateDigits(LONG_CODE_LENGTH);
   const codeId = await insertEmailCode(pool, {
     email,
-    codeHash: await hashSecret(code),
-    longCodeHash: createHashKey(email, longCode),
+    codeHash: await hashShortCode(email, code),
+    longCodeHash: hashLongCode(email, longCode),
     lifetimeMinutes: CODE_LIFETIME_MINUTES,
   });
   try {
