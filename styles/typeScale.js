@@ -1,7 +1,6 @@
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { DMSans_800ExtraBold } from '@expo-google-fonts/dm-sans/800ExtraBold';
-import { StyleSheet } from 'react-native';
 
 export const FONT_FILES = { DMSans_500Medium, DMSans_700Bold, DMSans_800ExtraBold };
 
@@ -12,7 +11,7 @@ export const TYPEFACES = {
   heavy: 'DMSans_800ExtraBold',
 };
 
-export const TYPE_SCALE = StyleSheet.create({
+export const TYPE_SCALE = {
   hero: { fontFamily: TYPEFACES.heavy, fontSize: 48, lineHeight: 58 },
   display: { fontFamily: TYPEFACES.heavy, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
   motion: { fontFamily: TYPEFACES.bold, fontSize: 24, lineHeight: 32, letterSpacing: -0.2 },
@@ -33,7 +32,7 @@ export const TYPE_SCALE = StyleSheet.create({
     textTransform: 'uppercase',
   },
   tab: { fontFamily: TYPEFACES.bold, fontSize: 11, lineHeight: 15 },
-});
+};
 
 // Large type grows less than body text, as the platforms' own does, so that a word fits its line.
 export const MAX_FONT_SCALES = {

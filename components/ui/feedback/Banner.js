@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../context/ThemeContext';
 import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
-import { useBackgroundColorStyles } from '../../../styles/colorStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import Button from '../buttons/Button';
@@ -19,13 +19,13 @@ export default function Banner({
   action,
   onDismiss,
 }) {
-  const backgroundStyles = useBackgroundColorStyles();
+  const { colors } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const { foreground, background } = TONES[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, backgroundStyles[background]]}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       {!isNarrow && <Icon name={icon} size={20} color={foreground} style={styles.icon} />}
       <ReflowRow

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../context/ThemeContext';
 import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
-import { useBackgroundColorStyles } from '../../../styles/colorStyles';
 import { RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import Icon from '../text/Icon';
@@ -8,13 +8,13 @@ import Typography from '../text/Typography';
 
 /** Describes a feature. Unlike a Row, it does not look pressable. */
 export default function FeatureRow({ icon, tone, name, description }) {
-  const backgroundStyles = useBackgroundColorStyles();
+  const { colors } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const { foreground, background } = TONES[tone];
   return (
     <View style={styles.row}>
       {!isNarrow && (
-        <View style={[styles.icon, backgroundStyles[background]]}>
+        <View style={[styles.icon, { backgroundColor: colors[background] }]}>
           <Icon name={icon} size={20} color={foreground} />
         </View>
       )}

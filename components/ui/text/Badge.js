@@ -1,29 +1,31 @@
 import { StyleSheet, View } from 'react-native';
-import { useBackgroundColorStyles } from '../../../styles/colorStyles';
+import { useTheme } from '../../../context/ThemeContext';
 import { TONES } from '../../../styles/tones';
 import Icon from './Icon';
 import Typography from './Typography';
 
 export default function Badge({ label, icon, tone = 'neutral' }) {
+  const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
-  const badgeStyle = [styles.badge, useBackgroundColorStyles()[background]];
-  const text = (
-    <Typography variant="badge" color={foreground} style={icon ? styles.label : badgeStyle}>
-      {label}
-    </Typography>
-  );
-  // Every list card has several badges, so one without an icon is a single element.
-  if (!icon) return text;
   return (
-    <View style={[badgeStyle, styles.row]}>
-      <Icon name={icon} size={14} color={foreground} />
-      {text}
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      {icon && <Icon name={icon} size={14} color={foreground} />}
+      <Typography variant="badge" color={foreground} style={styles.label}>
+        {label}
+      </Typography>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingVertical: 3, paddingHorizontal: 8, borderRadius: 7 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    paddingVertical: 3,
+    paddingHorizontal: 8,
+    borderRadius: 7,
+  },
   label: { flexShrink: 1 },
 });
