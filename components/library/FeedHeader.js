@@ -1,12 +1,16 @@
 import { memo } from 'react';
+import useHasShortcutRow from '../../hooks/library/useHasShortcutRow';
 import FilterBar from '../filters/FilterBar';
+import LibraryShortcuts from './LibraryShortcuts';
 import OfflineBanner from './OfflineBanner';
 import ResultSummary from './ResultSummary';
 import SearchSuggestions from './SearchSuggestions';
 
 function FeedHeader({ search, total, suggestions, isCached, onRetry }) {
+  const hasShortcutRow = useHasShortcutRow();
   return (
     <>
+      {hasShortcutRow && !search.motionQuery.q && <LibraryShortcuts isOwnRow />}
       <FilterBar
         motionQuery={search.motionQuery}
         filters={search.filters}

@@ -9,22 +9,25 @@ const SHORTCUTS = [
   { routeName: 'AutoMotion', label: 'AutoMotion', icon: 'sparkles-outline', color: 'accentText' },
 ];
 
-export default function LibraryShortcuts() {
+/** With `isOwnRow`, the links span a row. In a bar, they have labels only where those fit. */
+export default function LibraryShortcuts({ isOwnRow }) {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const hasLabels = width >= TABLET_MIN_WIDTH * fontScale;
+  const isWide = width >= TABLET_MIN_WIDTH * fontScale;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isOwnRow && styles.ownRow]}>
       {SHORTCUTS.map(({ routeName, label, icon, color }) => (
         <Touchable
           key={routeName}
           role="link"
           aria-label={label}
           onPress={() => navigation.navigate(routeName)}
-          style={[styles.shortcut, hasLabels && styles.labelled]}
+          style={[styles.shortcut, isWide && styles.wide]}
         >
-          <Icon name={icon} color={color} />
-          {hasLabels && <Typography variant="chip">{label}</Typography>}
+          <Icon name={icon} size={isOwnRow ? 16 : 22} color={color} />
+          {(isOwnRow || isWide) && (
+            <Typography variant={isOwnRow ? 'badge' : 'chip'}>{label}</Typography>
+          )}
         </Touchable>
       ))}
     </View>
@@ -33,13 +36,16 @@ export default function LibraryShortcuts() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  // The links' touch height already spaces the row from its neighbours.
+  ownRow: { justifyContent: 'space-between', marginVertical: -8 },
   shortcut: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 4,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADII.banner,
   },
-  labelled: { gap: 8, paddingHorizontal: 12 },
+  wide: { gap: 8, paddingHorizontal: 12 },
 });

@@ -14,6 +14,13 @@ export default function ExploreSection() {
           description="Watch recorded rounds"
         />
         <LinkRow
+          routeName="Tournaments"
+          icon="trophy-outline"
+          iconColor="gold"
+          label="Tournaments"
+          description="Browse motions round by round"
+        />
+        <LinkRow
           routeName="DraftCheck"
           icon="checkmark-done-outline"
           iconColor="teal"
