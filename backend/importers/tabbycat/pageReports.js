@@ -11,9 +11,6 @@ const PAGE_TITLES = {
   resultsIndex: 'List of results',
 };
 
-// Pages that name no person, and that no two tournaments share.
-const IDENTIFYING_PAGES = ['motions', 'motionStatistics', 'teams'];
-
 // A round's results page is named by the round's sequence.
 function getPageTitle({ rounds }, pageName) {
   const round = rounds.find(({ sequence }) => String(sequence) === pageName);
@@ -35,8 +32,6 @@ export function listChangedPages(tab, reviewedDigests) {
 }
 
 /** Whether `tab` is still the tournament that was reviewed. A site may reuse an address each year. */
-export function isReviewedTournament({ pageDigests }, reviewedDigests) {
-  return IDENTIFYING_PAGES.some(
-    (pageName) => pageName in pageDigests && pageDigests[pageName] === reviewedDigests[pageName],
-  );
+export function isReviewedTournament({ identifyingPages, pageDigests }, reviewedDigests) {
+  return identifyingPages.some((pageName) => pageDigests[pageName] === reviewedDigests[pageName]);
 }

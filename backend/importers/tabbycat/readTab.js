@@ -43,6 +43,21 @@ function createPageDigests({ results, ...namedPages }) {
   return Object.fromEntries(digests);
 }
 
+/** Returns the names of the pages that no other tournament shares. Any two may share an empty one. */
+function listIdentifyingPages(pages) {
+  const hasMotions = ({ motions }) => motions.length > 0;
+  const hasRowsByPageName = {
+    motions: pages.motions.content?.some(hasMotions),
+    motionStatistics: pages.motionStatistics.content?.some(hasMotions),
+    teams: pages.teams.content?.teams.length > 0,
+    speakers: pages.speakers.content?.speakers.length > 0,
+  };
+  for (const [sequence, { content }] of Object.entries(pages.results)) {
+    hasRowsByPageName[sequence] = content?.debates.length > 0;
+  }
+  return Object.keys(hasRowsByPageName).filter((pageName) => hasRowsByPageName[pageName]);
+}
+
 function assertPublicContent(tab) {
   const { rounds, speakers, judges, parts } = tab;
   if (rounds.some(({ motions }) => motions.length > 0)) return;
@@ -80,6 +95,7 @@ export async function readTab(httpClient, address) {
     judges: assembleJudges(pages, rounds),
     parts: describeParts(pages, rounds),
     pageDigests: createPageDigests({ ...pages, home: { status: 'read', content: homePage.name } }),
+    identifyingPages: listIdentifyingPages(pages),
   };
   assertPublicContent(tab);
   return tab;

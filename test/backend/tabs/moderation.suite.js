@@ -284,8 +284,8 @@ describe('a tab imported before its final', () => {
 });
 
 describe('a finished tab', () => {
-  async function importFinishedTab() {
-    const tournament = addTournament(site);
+  async function importFinishedTab(options) {
+    const tournament = addTournament(site, options);
     await importLoopbackTab(server, tournament.url, { level: 'Open' });
     return tournament;
   }
@@ -309,14 +309,31 @@ describe('a finished tab', () => {
     assert.deepEqual((await server.findReview(url)).changedPages, ['Speaker tab']);
   });
 
-  test('keeps its people when another tournament takes its address', async () => {
-    const tournament = await importFinishedTab();
-    const { url, slug, name } = tournament;
-    const expected = await findImportedTournament(server, url);
-    Object.assign(tournament, generateTournament({ slug: 'next-edition' }), { slug, name });
+  test('loses a redacted speaker after its motions and team tab have closed', async () => {
+    const { url, teams, replacePage } = await importFinishedTab();
+    replacePage('motions/', 403);
+    replacePage('tab/team/', 403);
+    teams[0].speakers[0].isRedacted = true;
 
     await server.advanceTime(url, '7 days');
 
-    assert.deepEqual(await findImportedTournament(server, url), expected);
+    assert.equal((await findImportedTournament(server, url)).speakerCount, 15);
   });
+
+  for (const [description, options] of [
+    ['other motions', {}],
+    ['an equally empty motions page', { motions: [[], [], [], [], []] }],
+  ]) {
+    test(`keeps its people when a tournament with ${description} takes its address`, async () => {
+      const tournament = await importFinishedTab(options);
+      const { url, slug, name } = tournament;
+      const expected = await findImportedTournament(server, url);
+      const nextEdition = generateTournament({ slug: 'next-edition', ...options });
+      Object.assign(tournament, nextEdition, { slug, name });
+
+      await server.advanceTime(url, '365 days');
+
+      assert.deepEqual(await findImportedTournament(server, url), expected);
+    });
+  }
 });
