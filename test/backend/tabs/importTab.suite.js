@@ -106,6 +106,14 @@ describe('importing a tab whose motions are not public', () => {
     assert.deepEqual([stored.id, stored.motionCount], [id, 5]);
   });
 
+  test('does not join a tournament of the same name when neither has a year', async () => {
+    const earlierEdition = await importTournament(addTournament(site, { name: 'Skua Open' }));
+    const tournament = addTournament(site, { name: 'Skua Open' });
+    tournament.replacePage('motions/', 403);
+
+    assert.notEqual((await importTournament(tournament)).id, earlierEdition.id);
+  });
+
   test('keeps its people when the file that supplied its motions is removed', async () => {
     const { tournament } = addTournamentWithoutMotions();
     const records = [{ tournament: tournament.name, text: 'THW tax kites' }];
@@ -120,7 +128,7 @@ describe('importing a tab whose motions are not public', () => {
 
 describe('npm run import with a tab URL', { concurrency: true }, () => {
   test('imports with the options for what the site does not say', async () => {
-    const { url } = addTournament(site, { name: 'Guillemot Cup' });
+    const { url } = addTournament(site, { slug: 'guillemot', name: 'Guillemot Cup' });
 
     const { stdout } = await runImportCommand(
       `${url}tab/team/`,

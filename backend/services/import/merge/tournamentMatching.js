@@ -60,6 +60,9 @@ function hasOtherEditionNumber(listing, tournament) {
 function isSameByName(listing, { tournament, hasSameName, matchCount }) {
   if (!hasSameName) return false;
   if (matchCount > 0) return true;
+  // With neither a year nor two slates to compare, they may be any two editions.
+  const hasEmptySlate = listing.motions.length === 0 || tournament.motions.length === 0;
+  if (listing.year === null && hasEmptySlate) return false;
   const hasOwnFirstRound = hasFirstRound(listing.motions) && hasFirstRound(tournament.motions);
   return hasSameYear(listing, tournament) && !hasOwnFirstRound;
 }
