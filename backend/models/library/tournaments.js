@@ -64,11 +64,11 @@ export async function insertListings(database, listings) {
   );
 }
 
-/** Returns up to `limit` tournaments with all `words` in one listed name and year, newest first. */
+/** Returns up to `limit` tournaments with all `words` in one of their names and years, newest first. */
 export async function findTournamentsByWords(database, words, limit) {
   const { rows } = await database.query(
     `SELECT ${TOURNAMENT_FIELDS} FROM tournaments
-     WHERE id IN (
+     WHERE concat_ws(' ', name, year) ILIKE ALL ($1) OR id IN (
        SELECT tournament_id FROM tournament_listings WHERE concat_ws(' ', name_key, year) LIKE ALL ($1)
      )
      ORDER BY year DESC NULLS LAST, name LIMIT $2`,

@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { loadFile } from '../../../backend/importers/files/loadFile.js';
+import { runInTransaction } from '../../../backend/models/database.js';
+import { removeSource } from '../../../backend/services/import/removeSource.js';
 import { startLoopbackServer } from '../../../dev/server/standIns/loopbackServer.js';
 import { importRecords } from '../../support/features/library.js';
 import { runScript } from '../../support/processes.js';
@@ -136,6 +138,13 @@ test('a dry run that npm consumed removes nothing', async () => {
 test('admin finds a tournament whatever the accents and word order', async () => {
   await importRecords(library.pool, createSlate('São Paulo IV', MOTIONS, { year: 2019 }));
   assert.match((await runCommand('admin', 'tournaments', '2019 sao paul')).stdout, /São Paulo IV/);
+});
+
+test('admin finds a tournament after the source that named it is removed', async () => {
+  await importRecords(library.pool, createSlate('Alder Open', MOTIONS), { sourceName: 'A' });
+  await importRecords(library.pool, createSlate('Birch Cup', MOTIONS), { sourceName: 'B' });
+  await runInTransaction(library.pool, (client) => removeSource(client, 'A'));
+  assert.match((await runCommand('admin', 'tournaments', 'alder')).stdout, /Alder Open/);
 });
 
 test('admin refuses to both set and clear a field', async () => {
