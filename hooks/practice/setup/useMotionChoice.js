@@ -44,7 +44,9 @@ export default function useMotionChoice() {
   };
 
   const clearTopic = () => navigation.setParams({ topic: undefined });
-  const clearChosenMotion = () => setChosenMotion(null);
+  function clearChosenMotion() {
+    if (chosenMotion) setChosenMotion(null);
+  }
   function selectSource(motionSource) {
     navigation.setParams(CLEARED_SETUP_PARAMS);
     clearChosenMotion();

@@ -307,6 +307,16 @@ test('a round in which no time was used is not listed under Practice', async () 
   expect(await screen.findByText('No rounds yet')).toBeOnTheScreen();
 });
 
+test('starting with full storage warns that the round may not be kept', async () => {
+  await renderApp({ path: 'practice' });
+  await screen.findByTestId('practice-motion');
+  const setItem = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockRejectedValue(new Error('Storage is full'));
+  await pressButton('Start');
+  AsyncStorage.setItem.mockImplementation(setItem);
+  expect(screen.getByText(/this round may not be kept/)).toBeOnTheScreen();
+});
+
 test('a damaged stored round is ignored', async () => {
   await AsyncStorage.setItem('practice:currentRound', '{"formatVersion":1,"value":{"round":{}}}');
   await renderApp({ path: 'practice/timer' });
