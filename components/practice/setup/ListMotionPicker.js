@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatNumber } from '../../../domain/display.js';
+import { formatCount } from '../../../domain/display.js';
 import { Banner, RadioChips } from '../../ui';
 import DrawnMotion from './DrawnMotion';
 
@@ -17,7 +17,7 @@ export default function ListMotionPicker({ draw }) {
   const options = draw.lists.map(({ id, name, motions }) => ({
     value: id,
     label: name,
-    detail: formatNumber(motions.length),
+    detail: formatCount(motions.length, 'motion'),
   }));
   return (
     <>
