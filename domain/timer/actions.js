@@ -37,21 +37,14 @@ const ACTION_HANDLERS = {
 };
 
 const UNDOABLE_ACTIONS = ['next', 'skip', 'previous', 'reset', 'finish'];
-const SLOT_CHANGE_ACTIONS = ['next', 'skip', 'previous'];
-const SLOT_CHANGE_DEBOUNCE_MS = 500;
-
-// The second tap of a double tap, or a tap just after an automatic advance, targets the slot before.
-function isStaleSlotChange(round, action, now) {
-  return (
-    SLOT_CHANGE_ACTIONS.includes(action) && now - round.slotEntryTime < SLOT_CHANGE_DEBOUNCE_MS
-  );
-}
+// An earlier 'next' targets the slot before: a double tap, or a tap as the grace period ended.
+const NEXT_DEBOUNCE_MS = 500;
 
 /** Returns the round after the user's `action`, a key of ACTION_HANDLERS, at time `now`. */
 export function applyAction(round, action, now) {
   const currentRound = advanceRound(round, now).round;
   if (currentRound.isFinished && action !== 'undo') return currentRound;
-  if (isStaleSlotChange(currentRound, action, now)) return currentRound;
+  if (action === 'next' && now - currentRound.slotEntryTime < NEXT_DEBOUNCE_MS) return currentRound;
 
   const nextRound = ACTION_HANDLERS[action](currentRound, now);
   if (UNDOABLE_ACTIONS.includes(action) && nextRound !== currentRound) {
