@@ -1,19 +1,14 @@
-const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 // These need no transform, and are nearly a quarter of the source that the preset selects.
 const PREBUILT_FILE_PATTERNS = ['/Libraries/Renderer/implementations/', '/expo/virtual/streams'];
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
-    transform: {
-      [SOURCE_FILE_PATTERN]: ['<rootDir>/test/native/support/babelTransformer.cjs', babelOptions],
-    },
     transformIgnorePatterns: [...preset.transformIgnorePatterns, ...PREBUILT_FILE_PATTERNS],
     // Looking up a global is slow in Jest's sandbox, and React reads these for every element.
     sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'Symbol'],
@@ -22,7 +17,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  // The projects share Babel's output only within one process.
+  // `npm test` runs two other test runners beside this one.
   maxWorkers: 1,
   // The first test of a cold run waits for Babel to transform React Native.
   testTimeout: 180_000,
