@@ -1,6 +1,10 @@
 import express from 'express';
 import { NUMERIC_ID } from '../../domain/numbers.js';
-import { createInvalidInputError, createNotFoundError } from '../errors/apiError.js';
+import {
+  createInvalidInputError,
+  createNotFoundError,
+  createTooLargeError,
+} from '../errors/apiError.js';
 import { assertWithinJsonLimits } from './jsonLimits.js';
 
 const UNSTORABLE_TEXT_MESSAGE = 'The text contains a character that cannot be stored.';
@@ -21,9 +25,16 @@ function verifyBody(request, response, bytes, charset) {
   assertWithinJsonLimits(bytes);
 }
 
-/** Parses a JSON body of at most `limit`. Mount it on each route, after authentication. */
-export function parseJsonBody(limit = '32kb') {
-  return [express.json({ limit, verify: verifyBody }), rejectUnstorableBody];
+/** Parses a JSON body of at most `maxKilobytes`. Mount it on each route, after authentication. */
+export function parseJsonBody(maxKilobytes = 32) {
+  const maxBytes = maxKilobytes * 1024;
+  // express.json reports an oversized body only after it has received all of it.
+  function rejectOversizedBody(request, response, next) {
+    if (Number(request.get('Content-Length')) > maxBytes) throw createTooLargeError();
+    next();
+  }
+  const parseBody = express.json({ limit: maxBytes, verify: verifyBody });
+  return [rejectOversizedBody, parseBody, rejectUnstorableBody];
 }
 
 export function rejectNulInUrl(request, response, next) {

@@ -6,7 +6,7 @@ import { findEntitlement } from '../models/entitlement/entitlements.js';
 import { acceptAppleNotification, verifyReceipt } from '../services/entitlement/receipts.js';
 
 // A notification nests two signed payloads in a third, each with its certificate chain.
-const NOTIFICATION_BODY_LIMIT = '128kb';
+const MAX_NOTIFICATION_KILOBYTES = 128;
 
 export function createEntitlementRouter(dependencies) {
   const { pool } = dependencies;
@@ -24,7 +24,7 @@ export function createEntitlementRouter(dependencies) {
 
   router.post(
     '/entitlement/apple-notifications',
-    parseJsonBody(NOTIFICATION_BODY_LIMIT),
+    parseJsonBody(MAX_NOTIFICATION_KILOBYTES),
     async (request, response) => {
       const { signedPayload } = parseInput(appleNotificationSchema, request.body);
       await acceptAppleNotification(dependencies, signedPayload);

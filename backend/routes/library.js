@@ -10,7 +10,7 @@ import { parseInput, parseJsonBody } from '../middleware/input.js';
 import { getLibraryDownload } from '../services/library/libraryDownload.js';
 
 // 30 drafts of 2,000 characters, each written as a six-byte JSON escape.
-const DRAFT_BODY_LIMIT = '400kb';
+const MAX_DRAFT_KILOBYTES = 400;
 
 function sendDownload(request, response, { gzipBody, decodedLength, contentHash }) {
   response.vary('Accept-Encoding').set({
@@ -43,7 +43,7 @@ export function createLibraryRouter({ library }) {
     response.json(await library.getCatalogue().countFacets(query));
   });
 
-  router.post('/motions/check', parseJsonBody(DRAFT_BODY_LIMIT), async (request, response) => {
+  router.post('/motions/check', parseJsonBody(MAX_DRAFT_KILOBYTES), async (request, response) => {
     const { texts } = parseInput(draftCheckSchema, request.body);
     response.json(await library.getCatalogue().checkDrafts(texts));
   });

@@ -9,7 +9,7 @@ import { syncLists } from '../services/lists/syncLists.js';
 import { consumeRateLimit } from '../services/rateLimits.js';
 
 // A full account with infoslides fits in one request.
-const SYNC_BODY_LIMIT = '16mb';
+const MAX_SYNC_KILOBYTES = 16 * 1024;
 const SYNC_RATE_LIMIT = {
   name: 'list-sync',
   points: 600,
@@ -53,7 +53,7 @@ export function createListRouter(dependencies) {
     '/lists/sync',
     authenticate,
     limitSyncRate,
-    parseJsonBody(SYNC_BODY_LIMIT),
+    parseJsonBody(MAX_SYNC_KILOBYTES),
     async (request, response) => {
       const changes = parseInput(listSyncSchema, request.body);
       response.json(await syncLists(pool, request.user.id, changes));

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import http from 'node:http';
 import { after, describe, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
@@ -136,6 +138,19 @@ describe('a JSON body', () => {
 
   test('is refused past a million values', async () => {
     assert.equal(await sendExtraProperty(Array(1_000_000).fill(0)), 413);
+  });
+
+  test('is refused by its Content-Length, before it is sent', async (context) => {
+    const request = http.request(`${server.url}/api/auth/code`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'Content-Length': 1_000_000 },
+    });
+    context.after(() => request.destroy());
+
+    request.flushHeaders();
+
+    const [response] = await once(request, 'response');
+    assert.equal(response.statusCode, 413);
   });
 
   test('is measured after decompression', async () => {
