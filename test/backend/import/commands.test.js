@@ -125,15 +125,17 @@ test('admin removes a source', async () => {
   assert.deepEqual((await library.readState()).motions, []);
 });
 
-test('a dry run that npm consumed removes nothing', async () => {
-  await importRecords(library.pool, createSlate('Alder Open', MOTIONS), { sourceName: 'A' });
-  const { stderr } = await runScript('backend/cli.js', ['admin', 'remove-source', 'A'], {
-    DATABASE_URL: library.url,
-    npm_config_dry_run: 'true',
+for (const variableName of ['npm_config_dry_run', 'npm_config_dryrun']) {
+  test(`a dry run that npm consumed as ${variableName} removes nothing`, async () => {
+    await importRecords(library.pool, createSlate('Alder Open', MOTIONS), { sourceName: 'A' });
+    const { stderr } = await runScript('backend/cli.js', ['admin', 'remove-source', 'A'], {
+      DATABASE_URL: library.url,
+      [variableName]: 'true',
+    });
+    assert.match(stderr, /npm consumed the option --dry-run/);
+    assert.equal((await library.readState()).motions.length, MOTIONS.length);
   });
-  assert.match(stderr, /npm consumed the option --dry-run/);
-  assert.equal((await library.readState()).motions.length, MOTIONS.length);
-});
+}
 
 test('admin finds a tournament whatever the accents and word order', async () => {
   await importRecords(library.pool, createSlate('São Paulo IV', MOTIONS, { year: 2019 }));
