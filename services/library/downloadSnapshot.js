@@ -25,11 +25,15 @@ export function downloadSnapshot(api, { etag, onProgress }) {
 
     request.addEventListener('progress', ({ loaded }) => {
       restartStallTimeout();
-      if (request.status === 200) onProgress(loaded / getByteCount());
+      if (request.status !== 200) return;
+      // On Android, React Native never advances `loaded` for a text response.
+      const receivedLength = loaded > 0 ? loaded : request.responseText.length;
+      onProgress(receivedLength / getByteCount());
     });
     request.addEventListener('load', () => {
       if (request.status === 304) resolve(null);
       if (request.status !== 200) return;
+      onProgress(1);
       resolve({
         chunks: splitIntoChunks(request.responseText),
         etag: request.getResponseHeader('ETag'),
