@@ -8,10 +8,10 @@ const NEWEST_FIRST = `tournaments.year DESC NULLS LAST, tournaments.held_on DESC
   tournaments.id DESC`;
 
 const SELECT_SOURCES = `
-  SELECT name, credit, count(*)::integer AS "motionCount"
-  FROM sources JOIN motion_sources ON source_id = sources.id
+  SELECT name, credit, count(source_id)::integer AS "motionCount"
+  FROM sources LEFT JOIN motion_sources ON source_id = sources.id
   GROUP BY sources.id
-  ORDER BY count(*) DESC, name`;
+  ORDER BY "motionCount" DESC, name`;
 
 const SELECT_TOURNAMENTS = `
   SELECT id, name, to_json(other_names) AS "otherNames", year, format, level, region

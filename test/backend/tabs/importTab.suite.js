@@ -96,6 +96,16 @@ describe('importing a tab whose motions are not public', () => {
     assert.deepEqual([format, motionCount, speakerCount], ['BP', 0, 16]);
   });
 
+  test("lists it among the library's sources", async () => {
+    const { tournament } = addTournamentWithoutMotions();
+    await importTournament(tournament);
+    await server.library.refresh();
+
+    const { body } = await server.request('GET', '/library/summary');
+
+    assert.equal(body.sources.find(({ name }) => name.includes(tournament.slug)).motionCount, 0);
+  });
+
   test('again adds the motions to the same tournament once they are released', async () => {
     const { tournament, releaseMotions } = addTournamentWithoutMotions();
     const { id } = await importTournament(tournament);
