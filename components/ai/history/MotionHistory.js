@@ -57,6 +57,7 @@ export default function MotionHistory() {
       )}
     />
   );
-  const detail = selectedId && <GeneratedMotionDetail key={selectedId} motionId={selectedId} />;
+  if (!selectedId) return list;
+  const detail = <GeneratedMotionDetail key={selectedId} motionId={selectedId} />;
   return <SplitView list={list} detail={detail} />;
 }
