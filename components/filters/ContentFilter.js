@@ -1,6 +1,5 @@
-import { formatNumber } from '../../domain/display.js';
 import { Section, WrapRow } from '../layout';
-import { Chip } from '../ui';
+import FilterChip from './FilterChip';
 import { CONTENT_FILTER_OPTIONS } from './filterGroups';
 
 export default function ContentFilter({ filters, counts, onChange }) {
@@ -10,11 +9,11 @@ export default function ContentFilter({ filters, counts, onChange }) {
         {CONTENT_FILTER_OPTIONS.map(({ name, value, label }) => {
           const isSelected = filters[name] === value;
           return (
-            <Chip
+            <FilterChip
               key={label}
-              role="checkbox"
+
               label={label}
-              detail={counts && formatNumber(counts[name][value] ?? 0)}
+              motionCount={counts && (counts[name][value] ?? 0)}
               isSelected={isSelected}
               onPress={() => onChange({ [name]: isSelected ? undefined : value })}
             />

@@ -1,9 +1,8 @@
-import { formatNumber } from '../../domain/display.js';
 import { toggleValue } from '../../domain/motionFilters.js';
 import { Section, WrapRow } from '../layout';
-import { Chip } from '../ui';
+import FilterChip from './FilterChip';
 
-/** The choices of one facet. `counts` is undefined while loading and offline. */
+/** The choices of one facet. */
 export default function FacetFilter({
   group: { name, title, options },
   filters,
@@ -14,11 +13,11 @@ export default function FacetFilter({
     <Section title={title}>
       <WrapRow role="group" aria-label={title}>
         {options.map(({ value, label }) => (
-          <Chip
+          <FilterChip
             key={value}
-            role="checkbox"
+
             label={label}
-            detail={counts && formatNumber(counts[name][value] ?? 0)}
+            motionCount={counts && (counts[name][value] ?? 0)}
             isSelected={filters[name]?.includes(value)}
             onPress={() => onChange({ [name]: toggleValue(filters[name], value) })}
           />

@@ -13,6 +13,7 @@ export default function Chip({
   icon,
   trailingIcon,
   isIconOnly,
+  labelColor = 'text',
   isSelected = false,
   role = 'button',
   ...props
@@ -20,7 +21,7 @@ export default function Chip({
   const styles = useStyles();
   const isCheckable = role !== 'button' && role !== 'link';
   const leadingIcon = isCheckable && isSelected && !isIconOnly ? 'checkmark' : icon;
-  const color = isSelected ? 'onSelected' : 'text';
+  const color = isSelected ? 'onSelected' : labelColor;
   const detailColor = isSelected ? 'onSelected' : 'faint';
   // Nested in the label, so that the two wrap as one text.
   const detailText = Boolean(detail) && (
