@@ -10,6 +10,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 export default function Overlay({ label, onClose, style, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   useFocusRestoration();
   return (
     <Modal
@@ -21,10 +22,7 @@ export default function Overlay({ label, onClose, style, children }) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.content, { paddingTop: insets.top }, style]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.content, safeArea, style]}>
         {children}
       </KeyboardAvoidingView>
       {/* After the content, because the web focuses a modal's first focusable element. */}

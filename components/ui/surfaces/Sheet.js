@@ -14,13 +14,16 @@ export default function Sheet({ title, footer, onClose, children }) {
   const isTablet = useIsTablet();
   const isShort = useIsShortWindow();
   const insets = useSafeAreaInsets();
+  // A large phone in landscape is as wide as a tablet, but its sheet reaches the home bar.
+  const isCentred = isTablet && !isShort;
   return (
-    <Overlay label={title} onClose={onClose} style={!isTablet && styles.bottomAligned}>
+    <Overlay label={title} onClose={onClose} style={!isCentred && styles.bottomAligned}>
       <View
+        testID="sheet"
         style={[
           styles.panel,
           isShort && styles.fullHeight,
-          isTablet ? styles.centred : { paddingBottom: insets.bottom },
+          isCentred ? styles.centred : { paddingBottom: insets.bottom },
         ]}
       >
         <View style={styles.header}>
