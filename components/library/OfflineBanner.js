@@ -1,12 +1,11 @@
-import { Banner } from '../ui';
+import { RetryBanner } from '../ui';
 
 export default function OfflineBanner({ onRetry }) {
   return (
-    <Banner
-      tone="gold"
-      icon="cloud-offline-outline"
+    <RetryBanner
+      isOffline
       message="You're offline. Showing what was last loaded."
-      action={{ label: 'Retry', onPress: () => onRetry() }}
+      onRetry={onRetry}
     />
   );
 }

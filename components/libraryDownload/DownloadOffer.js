@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLibraryDownload } from '../../context/LibraryContext';
-import { joinDetails } from '../../domain/display.js';
 import useDownloadSize from '../../hooks/library/useDownloadSize';
 import useStoredSetting from '../../hooks/useStoredSetting';
 import { CARD_GAP } from '../../styles/metrics';
@@ -31,7 +30,7 @@ function DownloadNotice({ onAccept, onDismiss }) {
   return (
     <Banner
       icon="cloud-download-outline"
-      message={joinDetails(['Search offline', size])}
+      message={size ? `Search offline (${size})` : 'Search offline'}
       action={{ label: 'Download', onPress: onAccept }}
       onDismiss={onDismiss}
     />

@@ -12,7 +12,7 @@ const FAILURE_MESSAGES = {
 
 function DownloadProgress({ progress }) {
   const size = useDownloadSize();
-  const title = progress < 1 ? joinDetails(['Downloading the library', size]) : 'Preparing search';
+  const title = progress < 1 ? joinDetails(['Downloading the library', size]) : 'Preparing search…';
   return (
     <Card>
       <Typography variant="chip">{title}</Typography>
@@ -26,11 +26,12 @@ export default function DownloadStatus({ onDismiss }) {
   const { progress, failedStep, downloadCopy } = useLibraryDownload();
   if (progress !== null) return <DownloadProgress progress={progress} />;
   if (!failedStep) return null;
+  const canRetry = failedStep !== 'versionCheck';
   return (
     <Banner
       tone="danger"
       message={FAILURE_MESSAGES[failedStep]}
-      action={{ label: 'Retry', onPress: downloadCopy }}
+      action={canRetry && { label: 'Retry', onPress: downloadCopy }}
       onDismiss={onDismiss}
     />
   );

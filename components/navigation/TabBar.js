@@ -3,13 +3,13 @@ import useIsTrackerHidden from '../../hooks/tracker/useIsTrackerHidden';
 import useIsShortWindow from '../../hooks/useIsShortWindow';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { CONTENT_MAX_WIDTH, MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typeScale';
 import { Icon, Touchable, Typography } from '../ui';
 import { TAB_ROUTES } from './routes';
 
 // The longest label at font scale 1, with the space that separates it from its neighbours.
 const LABEL_WIDTH = 58;
 const INLINE_ICON_WIDTH = 44;
-const MAX_LABEL_SCALE = 1.4;
 
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
@@ -52,7 +52,7 @@ export default function TabBar({ state, navigation, insets }) {
               <Typography
                 variant="tab"
                 color={isActive ? 'text' : 'faint'}
-                maxFontSizeMultiplier={Math.min(fittingLabelScale, MAX_LABEL_SCALE)}
+                maxFontSizeMultiplier={Math.min(fittingLabelScale, MAX_PINNED_FONT_SCALE)}
               >
                 {title}
               </Typography>

@@ -1,7 +1,9 @@
 import { Page, ScrollContent } from '../../components/layout';
 import { EmptyState } from '../../components/ui';
+import useOpenTab from '../../hooks/useOpenTab';
 
-export default function NotFoundScreen({ navigation }) {
+export default function NotFoundScreen() {
+  const openTab = useOpenTab();
   return (
     <Page title="Not found">
       <ScrollContent>
@@ -9,10 +11,7 @@ export default function NotFoundScreen({ navigation }) {
           icon="compass-outline"
           title="There is nothing at this address"
           message="The link may be mistyped or out of date."
-          action={{
-            label: 'Browse motions',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Motions' }),
-          }}
+          action={{ label: 'Browse motions', onPress: () => openTab('Motions') }}
         />
       </ScrollContent>
     </Page>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
+import useAnnouncement from '../../../hooks/useAnnouncement';
 import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
 import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
@@ -22,9 +23,11 @@ export default function Banner({
   const { colors } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const { foreground, background } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : null);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={isAlert ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       {!isNarrow && <Icon name={icon} size={20} color={foreground} style={styles.icon} />}

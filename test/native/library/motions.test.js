@@ -1,10 +1,13 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useSearchText from '../../../hooks/useSearchText';
 import { downloadSnapshot } from '../../../services/library/downloadSnapshot';
 import { FIXED_MOTIONS } from '../support/fixedMotionPages';
 import { renderApp } from '../support/renderApp';
+import { resizeWindow, restoreWindow } from '../support/window';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('../../../services/library/downloadSnapshot', () => ({
@@ -13,6 +16,8 @@ jest.mock('../../../services/library/downloadSnapshot', () => ({
 }));
 
 const [MOTION] = FIXED_MOTIONS;
+
+afterEach(restoreWindow);
 
 test('a motion card opens the motion with its infoslide', async () => {
   await renderApp();
@@ -54,6 +59,17 @@ test('the Filter sheet sends the chosen facet to the server', async () => {
   );
 });
 
+test('the Filter sheet stays above the home bar of a large phone in landscape', async () => {
+  const insets = { top: 0, right: 47, bottom: 21, left: 47 };
+  async function openFilterSheet() {
+    resizeWindow({ width: 844, height: 390, fontScale: 1 });
+    await renderApp();
+    fireEvent.press(await screen.findByRole('button', { name: 'Format' }));
+  }
+  await useSafeAreaInsets.withImplementation(() => insets, openFilterSheet);
+  expect(screen.getByTestId('sheet')).toHaveStyle({ paddingBottom: insets.bottom });
+});
+
 test('a launch without a network shows the cached page and the offline banner', async () => {
   await renderApp();
   await screen.findByText(MOTION.text);
@@ -81,6 +97,25 @@ test('a download that fails during a search is reported after the search', async
   await act(async () => rejectDownload(new Error('The connection was closed')));
   fireEvent.changeText(screen.getByLabelText('Search motions'), '');
   expect(await screen.findByText(/didn't finish downloading/)).toBeOnTheScreen();
+});
+
+describe('a download in a newer format', () => {
+  const MESSAGE = 'Update Crossbench to download the latest library.';
+
+  beforeEach(async () => {
+    downloadSnapshot.mockRejectedValue({ code: 'unsupported_version' });
+    await renderApp();
+    fireEvent.press(await screen.findByText('Download'));
+    await screen.findByText(MESSAGE);
+  });
+
+  test('offers no Retry', () => {
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
+  test('announces its failure to the screen reader', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(MESSAGE);
+  });
 });
 
 describe('a render error in Motions', () => {
