@@ -47,6 +47,8 @@ export function useRecordSearch(searchText) {
     fetchPage: (page) =>
       api.request('GET', '/record-requests/people', { query: { q: searchText, page } }),
     enabled: isSearchable(searchText),
+    // A record ticked among the previous search's results would stay selected after they go.
+    placeholderData: undefined,
   });
 }
 
