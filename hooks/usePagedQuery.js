@@ -42,5 +42,6 @@ export default function usePagedQuery({ fetchPage, ...options }) {
   useEffect(() => dropLaterPages, [dropLaterPages]);
 
   const items = useMemo(() => mergePageItems(query.data?.pages), [query.data]);
-  return { ...query, items, total: query.data?.pages[0].total, dropLaterPages };
+  const hasNextPageFailed = query.isFetchNextPageError && !query.isFetchingNextPage;
+  return { ...query, items, total: query.data?.pages[0].total, hasNextPageFailed, dropLaterPages };
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatMotionOrigin } from '../../domain/motionText.js';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { RADII } from '../../styles/metrics';
 import { Icon, Touchable, Typography } from '../ui';
@@ -10,10 +10,10 @@ import { Icon, Touchable, Typography } from '../ui';
 export default function CloseMatchWarning({ match }) {
   const styles = useStyles();
   const openMotion = useOpenMotion();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable role="link" onPress={() => openMotion(match)} style={styles.warning}>
-      {!hasLargeText && <Icon name="warning-outline" size={20} color="gold" style={styles.icon} />}
+      {!isNarrow && <Icon name="warning-outline" size={20} color="gold" style={styles.icon} />}
       <View style={styles.text}>
         <Typography variant="chip" color="gold">
           Close to a motion already set

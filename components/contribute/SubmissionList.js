@@ -1,6 +1,6 @@
 import { useSubmissions } from '../../hooks/contribute/useSubmissions';
 import { Section } from '../layout';
-import { Button, EmptyState, QueryContent, RefreshFailureBanner } from '../ui';
+import { EmptyState, QueryContent, RefreshFailureBanner, ShowMoreButton } from '../ui';
 import SubmissionCard from './SubmissionCard';
 
 export default function SubmissionList() {
@@ -19,14 +19,7 @@ export default function SubmissionList() {
       <QueryContent query={query} skeletonCardCount={2}>
         {() => (cards.length > 0 ? cards : emptyState)}
       </QueryContent>
-      {query.hasNextPage && (
-        <Button
-          variant="outline"
-          label="Show more"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

@@ -1,12 +1,16 @@
 import { StyleSheet } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from '../../styles/typeScale';
 import { Button } from '../ui';
-
-const MAX_LABEL_SCALE = 1.4;
 
 /** A Button that stays small enough for two to share one line of an ActionBar at any text size. */
 export default function ActionBarButton(props) {
   return (
-    <Button isCompact maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.button} {...props} />
+    <Button
+      isCompact
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      style={styles.button}
+      {...props}
+    />
   );
 }
 

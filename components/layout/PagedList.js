@@ -8,7 +8,7 @@ import CardList from './CardList';
 const PREVIOUS_RESULTS_TIMEOUT_MS = 400;
 
 function ListFooter({ query }) {
-  if (query.isFetchNextPageError && !query.isFetchingNextPage)
+  if (query.hasNextPageFailed)
     return <RetryBanner error={query.error} onRetry={query.fetchNextPage} />;
   return query.hasNextPage ? <Skeleton cardCount={1} label="Loading more" /> : null;
 }

@@ -3,7 +3,7 @@ import { MIN_SEARCH_LENGTH } from '../../domain/catalogue/limits.js';
 import { formatCount } from '../../domain/display.js';
 import useHasLargeText from '../../hooks/useHasLargeText';
 import { WrapRow } from '../layout';
-import { Button, Chip, IconButton, Typography } from '../ui';
+import { Button, Chip, IconButton, ListStatus } from '../ui';
 
 function describeResults(total, isTooShort) {
   if (isTooShort) return `Type at least ${MIN_SEARCH_LENGTH} characters`;
@@ -49,15 +49,9 @@ function FeedControls({ search }) {
 export default function ResultSummary({ search, total }) {
   return (
     <WrapRow style={styles.row}>
-      <Typography
-        testID="result-count"
-        aria-live="polite"
-        variant="chip"
-        color="secondary"
-        style={styles.count}
-      >
+      <ListStatus testID="result-count" style={styles.count}>
         {describeResults(total, search.isTooShort)}
-      </Typography>
+      </ListStatus>
       {total !== 0 && <FeedControls search={search} />}
     </WrapRow>
   );

@@ -1,17 +1,13 @@
 import { formatCount } from '../../domain/display.js';
 import { PagedList } from '../layout';
-import { EmptyState, RefreshFailureBanner, Typography } from '../ui';
+import { EmptyState, ListStatus, RefreshFailureBanner } from '../ui';
 
 /** The paged `query` of a moderation queue. `itemName` is the singular noun of its count. */
 export default function QueueList({ query, itemName, emptyMessage, renderItem }) {
   const header = (
     <>
       <RefreshFailureBanner query={query} />
-      {query.total > 0 && (
-        <Typography aria-live="polite" variant="chip" color="secondary">
-          {formatCount(query.total, itemName)} waiting
-        </Typography>
-      )}
+      {query.total > 0 && <ListStatus>{formatCount(query.total, itemName)} waiting</ListStatus>}
     </>
   );
   const emptyState = (

@@ -1,4 +1,5 @@
 import { FORMAT_LABELS } from '../../domain/facets.js';
+import AiBadge from '../ai/AiBadge';
 import { WrapRow } from '../layout';
 import { Badge } from '../ui';
 
@@ -13,7 +14,7 @@ export default function FacetBadges({ format, level, region, source, style, chil
       )}
       {level && <Badge label={level} />}
       {region && <Badge label={region} />}
-      {source === 'Generated' && <Badge tone="accent" icon="sparkles" label="AI-generated" />}
+      {source === 'Generated' && <AiBadge />}
       {children}
     </WrapRow>
   );

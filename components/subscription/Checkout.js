@@ -1,6 +1,6 @@
 import { useSession } from '../../context/SessionContext';
 import usePlans from '../../hooks/subscription/usePlans';
-import { Banner, Skeleton, Typography } from '../ui';
+import { RetryBanner, Skeleton, Typography } from '../ui';
 import CannotSellNotice from './CannotSellNotice';
 import OrderButton from './OrderButton';
 import PlanPicker from './PlanPicker';
@@ -40,11 +40,7 @@ export default function Checkout({ checkout }) {
     : 'The store has no plans on sale just now.';
   return (
     <>
-      <Banner
-        tone="gold"
-        message={message}
-        action={{ label: 'Retry', onPress: () => plansQuery.refetch() }}
-      />
+      <RetryBanner message={message} onRetry={plansQuery.refetch} />
       <RestoreButton checkout={checkout} />
     </>
   );

@@ -3,20 +3,12 @@ import { MIN_SEARCH_LENGTH } from '../../domain/catalogue/limits.js';
 import { formatCount } from '../../domain/display.js';
 import { MAX_NAME_MATCH_COUNT } from '../../domain/tracker/nameSearch.js';
 import { PagedList, ScrollContent, SearchBar } from '../layout';
-import { EmptyState, RefreshFailureBanner, Typography } from '../ui';
+import { EmptyState, ListStatus, RefreshFailureBanner } from '../ui';
 import PersonCard from './PersonCard';
 
 function describeMatchCount(matchCount) {
   if (matchCount >= MAX_NAME_MATCH_COUNT) return `${matchCount}+ people. Type more of the name.`;
   return formatCount(matchCount, 'person', 'people');
-}
-
-function SearchStatus({ children }) {
-  return (
-    <Typography aria-live="polite" variant="chip" color="secondary">
-      {children}
-    </Typography>
-  );
 }
 
 function NoPeople() {
@@ -43,7 +35,7 @@ export default function PeopleSearch({
   const header = query.total > 0 && (
     <>
       <RefreshFailureBanner query={query} />
-      <SearchStatus>{describeMatchCount(query.total)}</SearchStatus>
+      <ListStatus>{describeMatchCount(query.total)}</ListStatus>
     </>
   );
   return (
@@ -61,7 +53,7 @@ export default function PeopleSearch({
       ) : (
         <ScrollContent>
           {search.isTooShort ? (
-            <SearchStatus>Type at least {MIN_SEARCH_LENGTH} characters.</SearchStatus>
+            <ListStatus>Type at least {MIN_SEARCH_LENGTH} characters.</ListStatus>
           ) : (
             introduction
           )}

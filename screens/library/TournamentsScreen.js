@@ -4,7 +4,7 @@ import OfflineBanner from '../../components/library/OfflineBanner';
 import NoTournaments from '../../components/tournaments/NoTournaments';
 import TournamentCard from '../../components/tournaments/TournamentCard';
 import TournamentRounds from '../../components/tournaments/TournamentRounds';
-import { Typography } from '../../components/ui';
+import { ListStatus } from '../../components/ui';
 import { formatCount } from '../../domain/display.js';
 import { useTournamentSearch } from '../../hooks/library/useLibraryQueries';
 import useIsTablet from '../../hooks/useIsTablet';
@@ -31,9 +31,7 @@ export default function TournamentsScreen({ navigation, route }) {
   const header = query.total > 0 && (
     <>
       {query.data.pages.some((page) => page.isCached) && <OfflineBanner onRetry={query.refetch} />}
-      <Typography aria-live="polite" variant="chip" color="secondary">
-        {formatCount(query.total, 'tournament')}
-      </Typography>
+      <ListStatus>{formatCount(query.total, 'tournament')}</ListStatus>
     </>
   );
   const list = (

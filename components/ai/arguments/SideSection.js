@@ -3,7 +3,8 @@ import { useTheme } from '../../../context/ThemeContext';
 import { SIDE_LABELS } from '../../../domain/ai/options.js';
 import { CARD_GAP, MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { WrapRow } from '../../layout';
-import { Badge, Button, Typography } from '../../ui';
+import { Button, Typography } from '../../ui';
+import AiBadge from '../AiBadge';
 import AiFailureBanner from '../AiFailureBanner';
 import ReportButton from '../ReportButton';
 import WritingSkeleton from '../WritingSkeleton';
@@ -42,7 +43,7 @@ export default function SideSection({ side, set, isLoading, error, regenerateSet
           <Typography role="heading" aria-level={2} variant="title">
             {sideLabel}
           </Typography>
-          {set && <Badge tone="accent" icon="sparkles" label="AI-generated" />}
+          {set && <AiBadge />}
         </WrapRow>
         {set && (
           <ReportButton key={set.id} outputId={set.id} label={`Report ${sideLabel} arguments`} />

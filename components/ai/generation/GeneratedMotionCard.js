@@ -6,6 +6,7 @@ import Infoslide from '../../motions/Infoslide';
 import PracticeMotionButton from '../../practice/PracticeMotionButton';
 import SaveMotionButton from '../../saved/SaveMotionButton';
 import { Badge, ButtonRow, Card, Typography } from '../../ui';
+import AiBadge from '../AiBadge';
 import ArgumentsButton from '../ArgumentsButton';
 import ReportButton from '../ReportButton';
 import CloseMatchWarning from '../CloseMatchWarning';
@@ -17,7 +18,7 @@ export default function GeneratedMotionCard({ generatedMotion }) {
     <Card testID="generated-motion">
       <View style={styles.header}>
         <WrapRow style={styles.badges}>
-          <Badge tone="accent" icon="sparkles" label="AI-generated" />
+          <AiBadge />
           {motion.topicTypes.map((topic) => (
             <Badge key={topic} label={topic} />
           ))}

@@ -6,7 +6,7 @@ import { useMotionHistory } from '../../../hooks/ai/useGeneratedMotions';
 import useIsTablet from '../../../hooks/useIsTablet';
 import { PagedList, ScrollContent, SplitView } from '../../layout';
 import MotionCard from '../../motions/MotionCard';
-import { EmptyState, RefreshFailureBanner, Typography } from '../../ui';
+import { EmptyState, ListStatus, RefreshFailureBanner } from '../../ui';
 import GeneratedMotionDetail from './GeneratedMotionDetail';
 
 function EmptyHistory() {
@@ -39,9 +39,7 @@ export default function MotionHistory() {
   const header = history.total > 0 && (
     <>
       <RefreshFailureBanner query={history} />
-      <Typography variant="chip" color="secondary">
-        {formatCount(history.total, 'motion')}, newest first
-      </Typography>
+      <ListStatus>{formatCount(history.total, 'motion')}, newest first</ListStatus>
     </>
   );
   const list = (

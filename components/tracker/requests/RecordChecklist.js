@@ -6,7 +6,7 @@ import { formatLatestAppearance } from '../../../domain/tracker/statText.js';
 import { useRecordSearch } from '../../../hooks/tracker/useRecordRequests';
 import useDebouncedValue from '../../../hooks/useDebouncedValue';
 import { Section } from '../../layout';
-import { Banner, Button, Icon, QueryContent, Row, RowGroup, SearchField } from '../../ui';
+import { Banner, Icon, QueryContent, Row, RowGroup, SearchField, ShowMoreButton } from '../../ui';
 
 function RecordRow({ person, isLinked, isChecked, onPress }) {
   return (
@@ -50,9 +50,6 @@ export default function RecordChecklist({ request, personIds, onChange }) {
             onPress={() => onChange(toggleValue(personIds, person.id))}
           />
         ))}
-        {query.hasNextPage && (
-          <Button variant="plain" label="Show more" onPress={() => query.fetchNextPage()} />
-        )}
       </RowGroup>
     );
   }
@@ -64,6 +61,7 @@ export default function RecordChecklist({ request, personIds, onChange }) {
           {renderRecords}
         </QueryContent>
       )}
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

@@ -23,7 +23,7 @@ export default function ErrorState({ error, onRetry }) {
   return (
     <EmptyState
       icon="alert-circle-outline"
-      title="Something went wrong"
+      title="Couldn't load this"
       message={message}
       action={action}
     />

@@ -167,3 +167,38 @@ describe('record requests', () => {
     expect(await screen.findByText('Pascal')).toBeOnTheScreen();
   });
 });
+
+test('a failed Show more in My submissions is reported', async () => {
+  const submission = { id: '1', url: TAB_URL, status: 'Imported', createdAt: CREATED_AT };
+  const listSubmissions = jest
+    .fn(() => Promise.reject(new TypeError('Network request failed')))
+    .mockReturnValueOnce({ ...createPage([submission]), total: 31 });
+  await storeSession();
+  await renderApp({ path: 'contribute', routes: { 'GET /submissions': listSubmissions } });
+
+  fireEvent.press(await screen.findByText('Show more'));
+
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+});
+
+test("the previous search's records cannot be ticked while the next search loads", async () => {
+  const latestAppearance = { tournamentName: 'Gannet Open' };
+  const person = { id: '7', name: 'Odile', tournamentCount: 1, latestAppearance };
+  const searchRecords = jest
+    .fn(() => new Promise(() => {}))
+    .mockReturnValueOnce(createPage([person]));
+  await storeSession({ isModerator: true });
+  await renderApp({
+    path: 'record-requests/1',
+    routes: {
+      'GET /record-requests': () => createPage([createRecordRequest('1', person.name)]),
+      'GET /record-requests/people': searchRecords,
+    },
+  });
+  await screen.findByText(/Record 7/);
+
+  fireEvent.changeText(screen.getByLabelText('Search records'), 'Pascal');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.queryByText(/Record 7/)).toBeNull();
+});
