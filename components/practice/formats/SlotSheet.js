@@ -24,7 +24,7 @@ export default function SlotSheet({
   return (
     <Sheet
       title={title}
-      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+      onClose={isDirty ? () => setIsConfirmingClose(!isConfirmingClose) : onClose}
       footer={
         isConfirmingClose ? (
           <InlineConfirmation

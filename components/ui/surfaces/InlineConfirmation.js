@@ -1,3 +1,6 @@
+import { useEffect, useRef } from 'react';
+import useFocusRestoration from '../../../hooks/useFocusRestoration';
+import { moveFocus } from '../../../services/moveFocus';
 import Button from '../buttons/Button';
 import ButtonRow from '../buttons/ButtonRow';
 import Typography from '../text/Typography';
@@ -13,13 +16,22 @@ export default function InlineConfirmation({
   onConfirm,
   onCancel,
 }) {
+  const cancelButtonRef = useRef(null);
+  useFocusRestoration();
+  useEffect(() => moveFocus(cancelButtonRef.current), []);
   return (
     <>
       <Typography role="alert" variant="label">
         {question}
       </Typography>
       <ButtonRow>
-        <Button variant="outline" label={cancelLabel} onPress={onCancel} />
+        <Button
+          ref={cancelButtonRef}
+          variant="outline"
+          label={cancelLabel}
+          accessibilityHint={question}
+          onPress={onCancel}
+        />
         <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
       </ButtonRow>
     </>

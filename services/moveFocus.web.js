@@ -1,0 +1,3 @@
+export function moveFocus(element) {
+  element.focus();
+}
