@@ -14,6 +14,7 @@ import { SnackbarProvider } from './context/SnackbarContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { createQueryClient } from './services/queryClient';
 import { registerServiceWorker } from './services/serviceWorker';
+import { TITLE_BAR_HEIGHT } from './styles/metrics';
 import { FONT_FILES } from './styles/typeScale';
 
 preventAutoHideAsync();
@@ -37,7 +38,7 @@ export default function App({ services }) {
                     <RootNavigator />
                   </FeatureProviders>
                 </RecoveryBoundary>
-                <SnackbarHost />
+                <SnackbarHost topOffset={TITLE_BAR_HEIGHT} />
               </ThemeProvider>
             </SnackbarProvider>
           </QueryClientProvider>

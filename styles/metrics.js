@@ -4,6 +4,7 @@ export const GUTTER = 16;
 export const CARD_GAP = 14;
 export const PAGE_FOOT = 40;
 export const MIN_TOUCH_SIZE = 44;
+export const TITLE_BAR_HEIGHT = 58;
 
 export const TABLET_MIN_WIDTH = 768;
 export const CONTENT_MAX_WIDTH = 720;

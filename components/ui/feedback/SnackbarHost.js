@@ -1,15 +1,38 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnackbarState } from '../../../context/SnackbarContext';
 import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import useNextTabStop from '../../../hooks/useNextTabStop';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { RADII } from '../../../styles/metrics';
 import Button from '../buttons/Button';
 import Icon from '../text/Icon';
 import Typography from '../text/Typography';
 
-export default function SnackbarHost() {
+function ActionButton({ action, onDismiss }) {
+  const styles = useStyles();
+  const ref = useRef(null);
+  useNextTabStop(ref, action);
+
+  function runAction() {
+    onDismiss();
+    action.onPress();
+  }
+  return (
+    <Button
+      ref={ref}
+      isCompact
+      variant="outline"
+      style={styles.action}
+      label={action.label}
+      onPress={runAction}
+    />
+  );
+}
+
+/** Renders the snackbar `topOffset` points below the top of the safe area. */
+export default function SnackbarHost({ topOffset = 4 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isNarrow = useIsNarrowLayout();
@@ -20,31 +43,25 @@ export default function SnackbarHost() {
 
   const { message, tone, action } = snackbar;
   const isError = tone === 'error';
-  function runAction() {
-    dismiss();
-    action.onPress();
-  }
   return (
-    <View style={[styles.layer, { top: insets.top + 4 }]}>
-      <View role="alert" style={[styles.snackbar, isNarrow && styles.stacked]}>
+    <View style={[styles.layer, { top: insets.top + topOffset }]}>
+      <View
+        role="alert"
+        style={[styles.snackbar, isError && styles.error, isNarrow && styles.stacked]}
+      >
         <View style={styles.content}>
-          {!isNarrow && (
-            <Icon
-              name={isError ? 'alert-circle' : 'checkmark-circle'}
-              color={isError ? 'danger' : 'success'}
-            />
-          )}
-          <Typography variant="label" style={styles.message}>
+          {!isNarrow && <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="page" />}
+          <Typography variant="label" color="page" style={styles.message}>
             {message}
           </Typography>
         </View>
-        {action && <Button isCompact variant="plain" label={action.label} onPress={runAction} />}
+        {action && <ActionButton action={action} onDismiss={dismiss} />}
       </View>
     </View>
   );
 }
 
-// Only the action takes touches, so the title bar underneath stays usable.
+// Only the action takes touches, so the screen underneath stays usable.
 const useStyles = createThemedStyles((colors) => ({
   layer: {
     position: 'absolute',
@@ -59,12 +76,12 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: 8,
     borderRadius: RADII.banner,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.card,
+    // Inverted, so that it stands out from the cards beneath it.
+    backgroundColor: colors.text,
     boxShadow: '0 6px 24px rgba(5, 5, 16, 0.35)',
     pointerEvents: 'box-none',
   },
+  error: { backgroundColor: colors.danger },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
   content: {
     flexDirection: 'row',
@@ -76,4 +93,5 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
   },
   message: { flexShrink: 1, minWidth: 0 },
+  action: { marginVertical: 8 },
 }));

@@ -91,6 +91,37 @@ test('the focus returns to its button after a dialog with a text field closes', 
   await expect(getButton(page, 'New list')).toBeFocused();
 });
 
+test('the question about discarding typed text takes the focus', async ({ page }) => {
+  await page.goto('/saved');
+  await getButton(page, 'New list').press('Enter');
+  await page.getByRole('textbox', { name: 'List name' }).fill('Week 1');
+  await getButton(page, 'Cancel').press('Enter');
+  await expect(getButton(page, 'Keep editing')).toBeFocused();
+});
+
+test("a snackbar's Undo is inserted into the Tab order at the removed motion", async ({
+  page,
+  backend,
+}) => {
+  const { list } = await signInWithList(page, backend, { motionIds: buildMotionIds(15) });
+  await page.goto(`/saved/${list.id}`);
+  await getButton(page, 'Remove from list').nth(1).press('Enter');
+  await getButton(page, 'Undo').waitFor();
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Undo')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('link', { name: 'THW adopt proposal 2' })).toBeFocused();
+});
+
+test('a snackbar does not cover Back', async ({ page, backend }) => {
+  const { list } = await signInWithList(page, backend, { motionIds: ['1'] });
+  await page.goto(`/saved/${list.id}`);
+  await getButton(page, 'Remove from list').click();
+  const snackbarBox = await page.getByRole('alert').boundingBox();
+  const backBox = await getButton(page, 'Back').boundingBox();
+  expect(snackbarBox.y).toBeGreaterThanOrEqual(backBox.y + backBox.height);
+});
+
 test('a motion that is moved by keyboard stays in view', async ({ page, backend }) => {
   const { list } = await signInWithList(page, backend, { motionIds: buildMotionIds(15) });
   await page.goto(`/saved/${list.id}/reorder`);
