@@ -20,7 +20,8 @@ export default function FormatForm({ format }) {
   const showSnackbar = useShowSnackbar();
   const { saveFormat, selectFormat } = useFormats();
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: format,
+    // A slot's `key` identifies its row, and formatSchema strips it on save.
+    defaultValues: { ...format, slots: format.slots.map((slot, key) => ({ ...slot, key })) },
     resolver: zodResolver(formatSchema),
   });
   const [isClosing, setIsClosing] = useState(false);

@@ -7,12 +7,16 @@ import {
   createNextSlot,
   replaceSlot,
 } from '../../../domain/timer/formats/slotEdits.js';
+import { createUuid } from '../../../services/createUuid';
 import { Section } from '../../layout';
 import { Banner, Button, IconButton, Row, RowGroup } from '../../ui';
 import RowWithActions from './RowWithActions';
 import SlotSheet from './SlotSheet';
 
-/** Edits, reorders, adds and removes the `slots` of a format form. */
+/**
+ * Edits, reorders, adds and removes the `slots` of a format form. Rows use `slot.key`, because
+ * useFieldArray's ids change on `replace`, which would remount the focused row.
+ */
 export default function SlotListEditor({ control, sides }) {
   const { append, move, remove, replace } = useFieldArray({ control, name: 'slots' });
   const slots = useWatch({ control, name: 'slots' });
@@ -21,7 +25,7 @@ export default function SlotListEditor({ control, sides }) {
 
   function addSlot(slot) {
     setIsAdding(false);
-    append(slot);
+    append({ ...slot, key: createUuid() });
   }
   function updateSlot(slot, options) {
     setEditedIndex(null);
@@ -36,7 +40,7 @@ export default function SlotListEditor({ control, sides }) {
       <RowGroup>
         {slots.map((slot, index) => (
           <RowWithActions
-            key={index}
+            key={slot.key}
             row={
               <Row
                 icon="create-outline"

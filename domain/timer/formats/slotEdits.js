@@ -11,7 +11,7 @@ export function countMatchingSlots(slots, index) {
 export function replaceSlot(slots, index, editedSlot, { updatesMatching }) {
   const { name, side, ...times } = editedSlot;
   return slots.map((slot, slotIndex) => {
-    if (slotIndex === index) return editedSlot;
+    if (slotIndex === index) return { ...slot, ...editedSlot };
     return updatesMatching && isSameKind(slot, slots[index]) ? { ...slot, ...times } : slot;
   });
 }

@@ -83,6 +83,15 @@ test('a custom format is selected, and survives a reload', async ({ page }) => {
   );
 });
 
+test('the focus follows a speech that is moved by keyboard', async ({ page }) => {
+  await page.goto('/practice/formats/BP');
+  await getButton(page, 'Move Prime Minister later').press('Enter');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: /later$/ }).nth(2)).toHaveAccessibleName(
+    'Move Prime Minister later',
+  );
+});
+
 test('the Practice screens have no serious accessibility violation', async ({ page }) => {
   await page.goto('/practice');
   const steps = [
