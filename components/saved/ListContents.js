@@ -8,7 +8,7 @@ import { Button, EmptyState, IconButton } from '../ui';
 import ListHeading from './ListHeading';
 import ListToolbar from './ListToolbar';
 
-export default function ListContents({ list, banners, onDelete }) {
+export default function ListContents({ list, banners, onEdit, onDelete }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { scheduler } = useSavedListsContext();
@@ -44,7 +44,7 @@ export default function ListContents({ list, banners, onDelete }) {
           />
         )}
       </ListHeading>
-      <ListToolbar list={list} onDelete={onDelete} />
+      <ListToolbar list={list} onEdit={onEdit} onDelete={onDelete} />
     </>
   );
   return (

@@ -6,7 +6,6 @@ import useListActions from '../../hooks/saved/useListActions';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { RADII } from '../../styles/metrics';
 import { ConfirmDialog, Icon, Touchable, Typography } from '../ui';
-import ListFormDialog from './ListFormDialog';
 import ShareListSheet from './sharing/ShareListSheet';
 
 const MIN_PAIR_WIDTH = 130;
@@ -28,17 +27,13 @@ function ToolbarButton({ icon, iconColor = 'accentText', label, ...props }) {
   );
 }
 
-export default function ListToolbar({ list, onDelete }) {
+export default function ListToolbar({ list, onEdit, onDelete }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { updateListDetails, deleteList } = useListActions();
+  const { deleteList } = useListActions();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
 
-  function saveDetails(details) {
-    updateListDetails(list, details);
-    closeDialog();
-  }
   function confirmDeletion() {
     onDelete?.();
     deleteList(list);
@@ -46,7 +41,7 @@ export default function ListToolbar({ list, onDelete }) {
   return (
     <View style={styles.toolbar}>
       <ButtonPair>
-        <ToolbarButton icon="create-outline" label="Edit" onPress={() => setOpenDialog('edit')} />
+        <ToolbarButton icon="create-outline" label="Edit" onPress={onEdit} />
         <ToolbarButton
           icon="swap-vertical"
           label="Reorder"
@@ -63,9 +58,6 @@ export default function ListToolbar({ list, onDelete }) {
           onPress={() => setOpenDialog('delete')}
         />
       </ButtonPair>
-      {openDialog === 'edit' && (
-        <ListFormDialog list={list} onSubmit={saveDetails} onClose={closeDialog} />
-      )}
       {openDialog === 'share' && <ShareListSheet list={list} onClose={closeDialog} />}
       {openDialog === 'delete' && (
         <ConfirmDialog

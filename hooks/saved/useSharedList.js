@@ -10,5 +10,7 @@ export default function useSharedList(token) {
     const { name, description, items } = await api.request('GET', path);
     return { name, description, motions: items };
   }
-  return useQuery({ queryKey: ['sharedList', token], queryFn: fetchSharedList });
+  const query = useQuery({ queryKey: ['sharedList', token], queryFn: fetchSharedList });
+  // A failed refetch keeps the cached data, which a revoked link must stop showing.
+  return query.error?.status === 404 ? { ...query, data: undefined } : query;
 }

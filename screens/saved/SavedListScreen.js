@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { Page } from '../../components/layout';
+import EditListDialog from '../../components/saved/EditListDialog';
 import ListContents from '../../components/saved/ListContents';
 import MissingList from '../../components/saved/MissingList';
 import StorageBanners from '../../components/saved/status/StorageBanners';
@@ -8,13 +10,20 @@ import useOpenTab from '../../hooks/useOpenTab';
 export default function SavedListScreen({ route }) {
   const list = useSavedList(route.params.listId);
   const openTab = useOpenTab();
+  const [editedList, setEditedList] = useState(null);
   return (
     <Page title="List">
       {list ? (
-        <ListContents list={list} banners={<StorageBanners />} onDelete={() => openTab('Saved')} />
+        <ListContents
+          list={list}
+          banners={<StorageBanners />}
+          onEdit={() => setEditedList(list)}
+          onDelete={() => openTab('Saved')}
+        />
       ) : (
         <MissingList />
       )}
+      {editedList && <EditListDialog list={editedList} onClose={() => setEditedList(null)} />}
     </Page>
   );
 }

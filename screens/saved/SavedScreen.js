@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { CardList, Page, SplitView } from '../../components/layout';
+import EditListDialog from '../../components/saved/EditListDialog';
 import ListCard from '../../components/saved/ListCard';
 import ListContents from '../../components/saved/ListContents';
 import ListFormDialog from '../../components/saved/ListFormDialog';
@@ -19,6 +20,8 @@ export default function SavedScreen({ navigation, route }) {
   const { scheduler } = useSavedListsContext();
   const { createLists } = useListActions();
   const [isCreating, setIsCreating] = useState(false);
+  // Held here, because rotating a phone to portrait unmounts the detail pane.
+  const [editedList, setEditedList] = useState(null);
   const selectedList = lists.find(({ id }) => id === route.params?.selectedId) ?? lists[0];
 
   const openList = useCallback(
@@ -76,12 +79,19 @@ export default function SavedScreen({ navigation, route }) {
       {selectedList ? (
         <SplitView
           list={listPane}
-          detail={<ListContents key={selectedList.id} list={selectedList} />}
+          detail={
+            <ListContents
+              key={selectedList.id}
+              list={selectedList}
+              onEdit={() => setEditedList(selectedList)}
+            />
+          }
         />
       ) : (
         listPane
       )}
       {isCreating && <ListFormDialog onSubmit={createList} onClose={() => setIsCreating(false)} />}
+      {editedList && <EditListDialog list={editedList} onClose={() => setEditedList(null)} />}
     </Page>
   );
 }

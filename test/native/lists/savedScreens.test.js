@@ -8,6 +8,7 @@ import { buildList, buildMotion } from '../../support/features/lists.js';
 import { storedFiles } from '../support/memoryFileSystem';
 import { renderApp } from '../support/renderApp';
 import { storeSession, TEST_USER } from '../support/session';
+import { resizeWindow, restoreWindow } from '../support/window';
 import { createFakeListServer } from './fakeListServer';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -47,6 +48,8 @@ function countListFiles(ownerId) {
 }
 
 describe('editing', () => {
+  afterEach(restoreWindow);
+
   test('a motion is saved into a new list', async () => {
     await renderApp({ path: 'motions/1' });
     await pressButton('Save to list');
@@ -88,6 +91,15 @@ describe('editing', () => {
     fireEvent.changeText(screen.getByLabelText('Description (optional)'), 'For the seniors');
     await pressButton('Cancel');
     await pressButton('Keep editing');
+    expect(screen.getByLabelText('Description (optional)')).toHaveDisplayValue('For the seniors');
+  });
+
+  test('a typed description survives a rotation from two panes to one', async () => {
+    resizeWindow({ width: 844, height: 390 });
+    await renderGuestList('saved');
+    await pressButton('Edit list');
+    fireEvent.changeText(screen.getByLabelText('Description (optional)'), 'For the seniors');
+    resizeWindow({ width: 390, height: 844 });
     expect(screen.getByLabelText('Description (optional)')).toHaveDisplayValue('For the seniors');
   });
 
@@ -148,12 +160,13 @@ describe('sharing', () => {
     expect(await screen.findByText('Link revoked.')).toBeOnTheScreen();
   });
 
-  test('a shared list says so when its link is revoked while it is open', async () => {
+  test('a shared list is hidden when its link is revoked while it is open', async () => {
     const handleRequest = jest.fn(() => REVOKED_LINK_REPLY).mockReturnValueOnce(SHARED_LIST);
     await renderApp({ path: 'shared/abc', routes: { 'GET /shared-lists/abc': handleRequest } });
     await screen.findByText(SHARED_LIST.name);
     await act(async () => fireEvent(screen.getByText(SHARED_LIST.name), 'refresh'));
-    expect(await screen.findByText('Link revoked.')).toBeOnTheScreen();
+    await screen.findByText('Link revoked.');
+    expect(screen.queryByText(SHARED_LIST.name)).toBeNull();
   });
 
   test('a share link opens as a deep link', async () => {
