@@ -140,10 +140,11 @@ test('the code step shows the whole address that the code went to', async () => 
 
 describe('device storage', () => {
   test.each(['{"formatVersion":1,"val', '{"formatVersion":1,"value":{"token":7}}'])(
-    'the damaged session %j reads as signed out',
+    'the damaged session %j launches the app signed out',
     async (text) => {
       await AsyncStorage.setItem('session', text);
-      expect(await readStoredSession()).toBeNull();
+      await renderApp({ path: 'more' });
+      expect(await screen.findByText("You're not signed in")).toBeOnTheScreen();
     },
   );
 

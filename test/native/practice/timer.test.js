@@ -323,6 +323,18 @@ test('a damaged stored round is ignored', async () => {
   expect(await screen.findByText('No round in progress')).toBeOnTheScreen();
 });
 
+test.each([
+  ['truncated', '{"formatVersion":1,"val'],
+  ['wrongly typed', '{"formatVersion":1,"value":{"formatId":7,"mode":7,"text":7}}'],
+])('%s stored settings are replaced by their defaults', async (_, text) => {
+  const keys = ['settings:theme', 'settings:practice', 'practice:formats', 'practice:chosenMotion'];
+  await AsyncStorage.multiSet(keys.map((key) => [key, text]));
+  await renderApp({ path: 'practice' });
+  for (const name of ['Random', 'BP', /^Auto/]) {
+    expect(await screen.findByRole('radio', { name })).toBeChecked();
+  }
+});
+
 test('Setup draws from a cached page when offline', async () => {
   await renderApp();
   await screen.findByText(FIXED_MOTIONS[0].text);
