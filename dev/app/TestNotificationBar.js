@@ -33,10 +33,12 @@ const styles = StyleSheet.create({
     bottom: 104,
     alignSelf: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
     borderRadius: 14,
     backgroundColor: '#F2F2F7',
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.35)',
   },
-  button: { padding: 14 },
+  button: { maxWidth: '100%', padding: 14 },
   label: { fontSize: 16, color: '#0058CC' },
 });

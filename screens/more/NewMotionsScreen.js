@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Page, PagedList, SplitView } from '../../components/layout';
+import { EmptyPane, Page, PagedList, SplitView } from '../../components/layout';
 import MotionCard from '../../components/motions/MotionCard';
 import MotionDetail from '../../components/motions/MotionDetail';
 import { EmptyState, Typography } from '../../components/ui';
@@ -49,12 +49,14 @@ export default function NewMotionsScreen({ route }) {
           />
         }
         detail={
-          selectedMotion && (
+          selectedMotion ? (
             <MotionDetail
               key={selectedMotion.id}
               motionId={selectedMotion.id}
               preview={selectedMotion}
             />
+          ) : (
+            <EmptyPane icon="notifications-outline" />
           )
         }
       />

@@ -7,8 +7,7 @@ import useFormats from '../../hooks/practice/useFormats';
 
 const RESTORE_DIALOG = {
   title: 'Restore the defaults?',
-  message:
-    'Your changes to the standard formats and presets will be lost. Formats of your own are kept.',
+  message: 'Edits to built-in formats will be lost. Your own formats stay.',
   confirmLabel: 'Restore',
 };
 

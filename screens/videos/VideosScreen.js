@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { Page, ScrollContent, SplitView } from '../../components/layout';
+import { EmptyPane, Page, ScrollContent, SplitView } from '../../components/layout';
 import { EmptyState, IconButton } from '../../components/ui';
 import VideoDetail from '../../components/videos/VideoDetail';
 import VideoList from '../../components/videos/VideoList';
@@ -22,15 +22,18 @@ export default function VideosScreen({ navigation, route }) {
     [isTablet, navigation],
   );
 
-  const selectionPrompt = query.total > 0 && (
-    <ScrollContent>
-      <EmptyState
-        icon="play-outline"
-        title="Choose a round"
-        message="It plays here, with its motion and infoslide."
-      />
-    </ScrollContent>
-  );
+  const selectionPrompt =
+    query.total > 0 ? (
+      <ScrollContent>
+        <EmptyState
+          icon="play-outline"
+          title="Choose a round"
+          message="It plays here, with its motion and infoslide."
+        />
+      </ScrollContent>
+    ) : (
+      <EmptyPane icon="videocam-outline" />
+    );
   const listButton = !isTablet && Boolean(selectedId) && (
     <IconButton
       icon="list"
