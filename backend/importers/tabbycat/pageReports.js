@@ -31,7 +31,6 @@ export function listChangedPages(tab, reviewedDigests) {
     .map(([pageName]) => getPageTitle(tab, pageName));
 }
 
-/** Whether `tab` is still the tournament that was reviewed. A site may reuse an address each year. */
-export function isReviewedTournament({ identifyingPages, pageDigests }, reviewedDigests) {
+export function hasUnchangedIdentifyingPage({ identifyingPages, pageDigests }, reviewedDigests) {
   return identifyingPages.some((pageName) => pageDigests[pageName] === reviewedDigests[pageName]);
 }

@@ -42,6 +42,10 @@ export async function scheduleRetry(client, tabId) {
   return rowCount > 0;
 }
 
+export async function resetRetryBackoff(client, tabId) {
+  await client.query('UPDATE tabs SET first_failed_at = NULL WHERE id = $1', [tabId]);
+}
+
 /** Leases the next due tab and returns its { id, url }, or null when none is due or leases are used up. */
 export async function leaseDueTab(client, { leaseSeconds, maxLeaseCount }) {
   await client.query("SELECT pg_advisory_xact_lock(hashtext('tab leases'))");

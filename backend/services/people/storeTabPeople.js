@@ -1,3 +1,4 @@
+import { hasUnchangedIdentifyingPage } from '../../importers/tabbycat/pageReports.js';
 import {
   deleteAppearances,
   findTournamentAppearances,
@@ -47,14 +48,22 @@ async function deleteWithdrawnData(
   return redactedAppearances.length;
 }
 
-/** Deletes the stored people whom `tab` no longer names, and returns their number. Stores nothing. */
-export async function deleteUnlistedPeople(client, { tournamentId, sourceId, tab }) {
-  const { unpaired } = await matchStoredAppearances(client, {
+/**
+ * Deletes the people of `storedTab` whom `tab` no longer names, and returns their number. A site
+ * may reuse an address each year, so it deletes nobody unless `tab` is still the same tournament.
+ */
+export async function deleteUnlistedPeople(client, storedTab, tab) {
+  const { tournamentId, sourceId, reviewedDigests } = storedTab;
+  const { pairs, unpaired } = await matchStoredAppearances(client, {
     tournamentId,
     participants: buildParticipants(tab, { motionIds: {}, includesSpeakers: true }),
     appearances: await findTournamentAppearances(client, tournamentId),
   });
   const absentAppearances = selectSourceAppearances(unpaired.appearances, sourceId);
+  const isSameTournament =
+    pairs.length > absentAppearances.length || hasUnchangedIdentifyingPage(tab, reviewedDigests);
+  if (!isSameTournament) return 0;
+
   const deletedCount = await deleteWithdrawnData(client, { parts: tab.parts, absentAppearances });
   await refreshPeople(
     client,

@@ -3,13 +3,14 @@ import {
   ALREADY_IMPORTED_MESSAGE,
   ALREADY_SUBMITTED_MESSAGE,
 } from '../../errors/submissionErrors.js';
-import {
-  isReviewedTournament,
-  listChangedPages,
-  listFailedPages,
-} from '../../importers/tabbycat/pageReports.js';
+import { listChangedPages, listFailedPages } from '../../importers/tabbycat/pageReports.js';
 import { insertPreview } from '../../models/tabs/previews.js';
-import { cancelRead, scheduleNextRead, scheduleRetry } from '../../models/tabs/readSchedule.js';
+import {
+  cancelRead,
+  resetRetryBackoff,
+  scheduleNextRead,
+  scheduleRetry,
+} from '../../models/tabs/readSchedule.js';
 import {
   findPendingSubmissions,
   movePendingSubmissions,
@@ -50,11 +51,11 @@ async function recordSubmittedTab(client, storedTab, tab) {
 }
 
 async function recordWatchedTab(client, storedTab, tab) {
-  const { id: tabId, tournamentId, sourceId, reviewedDigests, needsPeople } = storedTab;
+  const { id: tabId, reviewedDigests, needsPeople } = storedTab;
   const changedPages = listChangedPages(tab, reviewedDigests);
   if (changedPages.length > 0) {
     // A redaction publishes nothing, so it does not wait for the review.
-    await deleteUnlistedPeople(client, { tournamentId, sourceId, tab });
+    await deleteUnlistedPeople(client, storedTab, tab);
     await insertPreview(client, tabId, createPreview(tab, changedPages));
   } else if (needsPeople) {
     await publishTab(client, tab);
@@ -64,10 +65,8 @@ async function recordWatchedTab(client, storedTab, tab) {
 }
 
 async function recordRedactions(client, storedTab, tab) {
-  const { id: tabId, tournamentId, sourceId, reviewedDigests } = storedTab;
-  const deletedCount = isReviewedTournament(tab, reviewedDigests)
-    ? await deleteUnlistedPeople(client, { tournamentId, sourceId, tab })
-    : 0;
+  const { id: tabId, reviewedDigests } = storedTab;
+  const deletedCount = await deleteUnlistedPeople(client, storedTab, tab);
   // A respelt name is deleted too, and only an approval stores the new spelling.
   if (deletedCount > 0) {
     await insertPreview(client, tabId, createPreview(tab, listChangedPages(tab, reviewedDigests)));
@@ -76,8 +75,9 @@ async function recordRedactions(client, storedTab, tab) {
 }
 
 /** Prepares a preview of `tab`, stores its approved people, or deletes those whom it has redacted. */
-export function recordTabRead(client, storedTab, tab) {
+export async function recordTabRead(client, storedTab, tab) {
   if (!storedTab.isImported) return recordSubmittedTab(client, storedTab, tab);
+  if (listFailedPages(tab).length === 0) await resetRetryBackoff(client, storedTab.id);
   // An imported tab keeps its identity when its site redirects to a new address.
   const importedTab = { ...tab, url: storedTab.url };
   return storedTab.isWatched

@@ -29,6 +29,14 @@ async function approveWithFailingPage(path) {
   return { url, restorePage };
 }
 
+function replaceWithNextEdition(tournament, options) {
+  const { slug, name } = tournament;
+  Object.assign(tournament, generateTournament({ slug: 'next-edition', ...options }), {
+    slug,
+    name,
+  });
+}
+
 describe('an undecided review', () => {
   let submitted;
   before(async () => {
@@ -261,6 +269,17 @@ describe('a tab imported before its final', () => {
     assert.deepEqual(await findImportedTournament(server, url), expected);
   });
 
+  test('keeps its people when another tournament takes its address', async () => {
+    const tournament = addTournament(site);
+    const { url } = await importUnfinishedTab(tournament);
+    const expected = await findImportedTournament(server, url);
+    replaceWithNextEdition(tournament);
+
+    await server.advanceTime(url, '1 day');
+
+    assert.deepEqual(await findImportedTournament(server, url), expected);
+  });
+
   test('does not return with a change that was rejected', async () => {
     const { url, releaseFinal } = await importUnfinishedTab();
     releaseFinal();
@@ -320,16 +339,40 @@ describe('a finished tab', () => {
     assert.equal((await findImportedTournament(server, url)).speakerCount, 15);
   });
 
+  test('loses a redacted speaker when only its speaker tab is still open', async () => {
+    const { url, teams, rounds, replacePage } = await importFinishedTab();
+    const resultPaths = rounds.map((round, index) => `results/round/${index + 1}/`);
+    for (const path of ['motions/', 'motions/statistics/', 'tab/team/', ...resultPaths])
+      replacePage(path, 403);
+    teams[0].speakers[0].isRedacted = true;
+
+    await server.advanceTime(url, '7 days');
+
+    assert.equal((await findImportedTournament(server, url)).speakerCount, 15);
+  });
+
+  test('is retried within minutes after each of two outages', async () => {
+    const { url, teams, replacePage } = await importFinishedTab();
+    for (const speaker of teams[0].speakers) {
+      const restoreHomePage = replacePage('', 503);
+      await server.advanceTime(url, '7 days');
+      restoreHomePage();
+      speaker.isRedacted = true;
+      await server.advanceTime(url, '2 minutes');
+    }
+
+    assert.equal((await findImportedTournament(server, url)).speakerCount, 14);
+  });
+
   for (const [description, options] of [
     ['other motions', {}],
     ['an equally empty motions page', { motions: [[], [], [], [], []] }],
   ]) {
     test(`keeps its people when a tournament with ${description} takes its address`, async () => {
       const tournament = await importFinishedTab(options);
-      const { url, slug, name } = tournament;
+      const { url } = tournament;
       const expected = await findImportedTournament(server, url);
-      const nextEdition = generateTournament({ slug: 'next-edition', ...options });
-      Object.assign(tournament, nextEdition, { slug, name });
+      replaceWithNextEdition(tournament, options);
 
       await server.advanceTime(url, '365 days');
 
