@@ -5,4 +5,5 @@ import './importTab.suite.js';
 import './submissions.suite.js';
 import './siteFaults.suite.js';
 import './moderation.suite.js';
+import './periodicReads.suite.js';
 import './recordedSites.suite.js';
