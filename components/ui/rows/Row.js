@@ -33,10 +33,7 @@ export default function Row({
     </>
   );
   return (
-    <Container
-      style={[styles.row, isNarrow && (hasIcon || hasChevron) && styles.narrowRow]}
-      {...props}
-    >
+    <Container style={[styles.row, isNarrow && hasChevron && styles.narrowRow]} {...props}>
       {hasIcon && <Icon name={icon} color={iconColor} />}
       <ReflowRow trailing={valueAndControl} style={styles.content}>
         <Typography variant="label" color={labelColor}>
