@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import { CARD_GAP } from '../../styles/metrics';
 import { QueryContent, RetryBanner, Skeleton } from '../ui';
@@ -36,14 +36,14 @@ export default function PagedList({ query, empty, onRefresh = query.refetch, ...
       ListEmptyComponent={
         isSlow ? <Skeleton /> : <QueryContent query={query}>{() => empty}</QueryContent>
       }
-      ListFooterComponent={
-        <View style={styles.footer}>
-          <ListFooter query={query} />
-        </View>
-      }
+      ListFooterComponent={<ListFooter query={query} />}
+      ListFooterComponentStyle={styles.footer}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ footer: { marginTop: CARD_GAP } });
+const styles = StyleSheet.create({
+  // A browser that anchors its scroll position to the footer jumps past each page that arrives.
+  footer: { marginTop: CARD_GAP, overflowAnchor: 'none' },
+});
