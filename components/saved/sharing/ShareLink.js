@@ -68,6 +68,7 @@ export default function ShareLink({ listId }) {
         <Button
           icon="link"
           label="Create link"
+          disabled={query.isPending}
           isLoading={query.isPending || mutation.isPending}
           onPress={createLink}
         />

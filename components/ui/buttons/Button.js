@@ -21,19 +21,24 @@ export default function Button({
   variant = 'main',
   isCompact,
   isLoading,
-  disabled,
   maxFontSizeMultiplier,
+  onPress,
   style,
   ...props
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = LABEL_COLORS[variant];
+
+  // A loading button stays enabled, because a disabled one loses the keyboard focus.
+  function handlePress(event) {
+    if (!isLoading) onPress(event);
+  }
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      onPress={handlePress}
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
       {...props}
     >

@@ -89,3 +89,12 @@ test('the account screens have no serious accessibility violation', async ({ pag
   await getField(page, 'Code').waitFor();
   expect(await findSeriousViolations(page)).toEqual([]);
 });
+
+test('Sign in keeps the focus after a refusal', async ({ page }) => {
+  await page.goto('/sign-in');
+  await getField(page, 'Email address').fill(generateEmail());
+  await getField(page, 'Password').fill('wrong password');
+  await getButton(page, 'Sign in').press('Enter');
+  await page.getByText("don't match").waitFor();
+  await expect(getButton(page, 'Sign in')).toBeFocused();
+});
