@@ -9,6 +9,11 @@ import { IconButton, RowGroup } from '../../ui';
 import RadioRow from '../RadioRow';
 import RowWithActions from './RowWithActions';
 
+/** Adds a zero-width space after each slash, where Chromium would otherwise not wrap a line. */
+function addLineBreakOpportunities(text) {
+  return text.replaceAll('/', '/\u200b');
+}
+
 /** The formats of one `group`. Choosing one returns to Setup. */
 export default function FormatGroup({ title, group }) {
   const navigation = useNavigation();
@@ -29,7 +34,7 @@ export default function FormatGroup({ title, group }) {
             key={format.id}
             row={
               <RadioRow
-                label={format.name}
+                label={addLineBreakOpportunities(format.name)}
                 description={joinDetails([
                   describeFormat(format),
                   editedFormatIds.includes(format.id) && 'edited',

@@ -3,6 +3,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { joinDetails } from '../../../domain/display.js';
 import { getCurrentSlot, getNextSlot, isClockRunning } from '../../../domain/timer/round.js';
 import useClockStatus from '../../../hooks/practice/useClockStatus';
+import useHasLargeText from '../../../hooks/useHasLargeText';
 import { RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import { MAX_PINNED_FONT_SCALE } from '../../../styles/typeScale';
@@ -33,6 +34,7 @@ export default function ClockCard({ round, layout }) {
   const { colors } = useTheme();
   const status = useClockStatus(round);
   const { foreground, background } = TONES[status.tone];
+  const hasLargeText = useHasLargeText();
   const slot = getCurrentSlot(round);
   const sizes = SIZES[layout.sizeClass];
   const isCompact = layout.sizeClass === 'compact';
@@ -93,7 +95,12 @@ export default function ClockCard({ round, layout }) {
               {status.label}
             </Typography>
           </View>
-          <NextSlotLine nextSlot={getNextSlot(round)} variant={sizes.detail} {...textProps} />
+          <NextSlotLine
+            nextSlot={getNextSlot(round)}
+            isBrief={isCompact && hasLargeText}
+            variant={sizes.detail}
+            {...textProps}
+          />
         </View>
       </View>
     </Card>
