@@ -25,5 +25,5 @@ export function joinDetails(parts) {
 }
 
 export function formatMegabytes(byteCount) {
-  return `${Math.max(byteCount / 1_000_000, 0.1).toFixed(1)} MB`;
+  return `${Math.max(byteCount / 1_000_000, 0.1).toFixed(1)}\u00a0MB`;
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import useGoBack from '../../hooks/useGoBack';
 import useIsShortWindow from '../../hooks/useIsShortWindow';
-import { GUTTER, MIN_TOUCH_SIZE } from '../../styles/metrics';
+import { GUTTER, MIN_TOUCH_SIZE, TITLE_BAR_HEIGHT } from '../../styles/metrics';
 import { MAX_PINNED_FONT_SCALE } from '../../styles/typeScale';
 import { IconButton, Typography } from '../ui';
 
@@ -29,7 +29,7 @@ export default function TitleBar({ title, isTab, actions }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 52, paddingHorizontal: 6 },
-  tabBar: { minHeight: 58, paddingLeft: GUTTER },
+  tabBar: { minHeight: TITLE_BAR_HEIGHT, paddingLeft: GUTTER },
   shortBar: { minHeight: MIN_TOUCH_SIZE },
   title: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: MIN_TOUCH_SIZE },

@@ -43,8 +43,9 @@ export default function SnackbarHost({ topOffset = 4 }) {
 
   const { message, tone, action } = snackbar;
   const isError = tone === 'error';
+  const position = { top: insets.top + topOffset, left: insets.left, right: insets.right };
   return (
-    <View style={[styles.layer, { top: insets.top + topOffset }]}>
+    <View style={[styles.layer, position]}>
       <View
         role="alert"
         style={[styles.snackbar, isError && styles.error, isNarrow && styles.stacked]}
@@ -65,8 +66,7 @@ export default function SnackbarHost({ topOffset = 4 }) {
 const useStyles = createThemedStyles((colors) => ({
   layer: {
     position: 'absolute',
-    left: 20,
-    right: 20,
+    paddingHorizontal: 20,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import useAnnouncement from '../../../hooks/useAnnouncement';
 import Typography from '../text/Typography';
 
 /** Puts `label` above a control, and its `error` or else its `hint` beneath. */
 export default function FieldLayout({ label, hint, error, children }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Typography aria-hidden variant="chip" color="secondary">
