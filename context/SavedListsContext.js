@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
-import { createFileStore } from '../services/fileStore';
+import { createFileStore } from '../services/storage/fileStore';
 import { createListStore } from '../services/lists/listStore';
 import { createSyncScheduler } from '../services/lists/syncScheduler';
 import { blockUpdateReload } from '../services/serviceWorker';

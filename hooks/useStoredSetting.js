@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useShowSnackbar } from '../context/SnackbarContext';
-import { readStoredValueOrDefault, writeStoredValue } from '../services/deviceStorage';
+import { readStoredValueOrDefault, writeStoredValue } from '../services/storage/deviceStorage';
 
 /** A small value kept on the device, and shared by every component that uses the same key. */
 export default function useStoredSetting({ key, defaultValue, isValid }) {

@@ -1,7 +1,7 @@
 import { Image, useWindowDimensions, View } from 'react-native';
-import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
-import useIsShortWindow from '../../hooks/useIsShortWindow';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsNarrowLayout from '../../hooks/layout/useIsNarrowLayout';
+import useIsShortWindow from '../../hooks/layout/useIsShortWindow';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { CARD_GAP } from '../../styles/metrics';
 import { ScrollContent } from '../layout';

@@ -1,5 +1,5 @@
 import { useSession } from '../../context/SessionContext';
-import useGoBack from '../../hooks/useGoBack';
+import useGoBack from '../../hooks/navigation/useGoBack';
 import { ScrollContent } from '../layout';
 import { EmptyState } from '../ui';
 import SignInPrompt from './SignInPrompt';

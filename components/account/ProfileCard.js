@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { formatNumber } from '../../domain/display.js';
 import useSavedLists from '../../hooks/saved/useSavedLists';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useHasLargeText from '../../hooks/layout/useHasLargeText';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { Button, ButtonRow, Card, Icon, StatStrip, Typography } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSession } from '../../context/SessionContext';
-import useGoBack from '../../hooks/useGoBack';
+import useGoBack from '../../hooks/navigation/useGoBack';
 import { ScrollContent } from '../layout';
 import { EmptyState } from '../ui';
 

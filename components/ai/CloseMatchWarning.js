@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { formatMotionOrigin } from '../../domain/motionText.js';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
-import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
+import useIsNarrowLayout from '../../hooks/layout/useIsNarrowLayout';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { RADII } from '../../styles/metrics';
 import { Icon, Touchable, Typography } from '../ui';

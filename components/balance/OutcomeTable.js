@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { formatNumber } from '../../domain/display.js';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useHasLargeText from '../../hooks/layout/useHasLargeText';
 import { Typography } from '../ui';
 
 function OutcomeRow({ name, counts, outcomes, hasNameColumn }) {

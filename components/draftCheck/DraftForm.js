@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useLibraryDownload } from '../../context/LibraryContext';
 import { MAX_DRAFT_COUNT } from '../../domain/catalogue/limits.js';
-import useIsShortWindow from '../../hooks/useIsShortWindow';
+import useIsShortWindow from '../../hooks/layout/useIsShortWindow';
 import { CARD_GAP } from '../../styles/metrics';
 import DownloadStatus from '../libraryDownload/DownloadStatus';
 import { Button, TextField, Typography } from '../ui';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { formatCount, joinDetails } from '../../domain/display.js';
 import { useFacetCounts } from '../../hooks/library/useLibraryQueries';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useHasLargeText from '../../hooks/layout/useHasLargeText';
 import { Button, ButtonRow, Sheet } from '../ui';
 import ContentFilter from './ContentFilter';
 import FacetFilter from './FacetFilter';

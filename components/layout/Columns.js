@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 import { CARD_GAP } from '../../styles/metrics';
 
 /** Puts `start` and `end` side by side on a tablet, and one above the other on a phone. */

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import useIsTablet from '../../hooks/useIsTablet';
-import usePaneFocus from '../../hooks/usePaneFocus';
+import useIsTablet from '../../hooks/layout/useIsTablet';
+import usePaneFocus from '../../hooks/accessibility/usePaneFocus';
 import createThemedStyles from '../../styles/createThemedStyles';
 
 /** Shows `list` beside `detail` on a tablet. A phone shows `list`, or `detail` with `keepsDetail`. */

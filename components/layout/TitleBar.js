@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import useGoBack from '../../hooks/useGoBack';
-import useIsShortWindow from '../../hooks/useIsShortWindow';
+import useGoBack from '../../hooks/navigation/useGoBack';
+import useIsShortWindow from '../../hooks/layout/useIsShortWindow';
 import { GUTTER, MIN_TOUCH_SIZE, TITLE_BAR_HEIGHT } from '../../styles/metrics';
 import { MAX_PINNED_FONT_SCALE } from '../../styles/typeScale';
 import { IconButton, Typography } from '../ui';

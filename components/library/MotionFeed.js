@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import useMotionFeed from '../../hooks/library/useMotionFeed';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 import { EmptyPane, PagedList, SplitView } from '../layout';
 import DownloadOffer from '../libraryDownload/DownloadOffer';
 import MotionCard from '../motions/MotionCard';

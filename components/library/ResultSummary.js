@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_SEARCH_LENGTH } from '../../domain/catalogue/limits.js';
 import { formatCount } from '../../domain/display.js';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useHasLargeText from '../../hooks/layout/useHasLargeText';
 import { WrapRow } from '../layout';
 import { Button, Chip, IconButton, ListStatus } from '../ui';
 

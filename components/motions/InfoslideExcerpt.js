@@ -1,5 +1,5 @@
 import { markMatches } from '../../domain/text/markMatches.js';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useHasLargeText from '../../hooks/layout/useHasLargeText';
 import MarkedText from './MarkedText';
 
 const LEADING_CONTEXT_LENGTH = 40;

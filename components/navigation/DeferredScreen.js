@@ -1,5 +1,5 @@
 import { createElement } from 'react';
-import useDeferredScreens from '../../hooks/useDeferredScreens';
+import useDeferredScreens from '../../hooks/navigation/useDeferredScreens';
 import { Page, ScrollContent } from '../layout';
 import ScreenBoundary from '../recovery/ScreenBoundary';
 import { EmptyState, Skeleton } from '../ui';

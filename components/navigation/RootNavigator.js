@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { NewMotionsProvider } from '../../context/NewMotionsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import useDeferredScreens from '../../hooks/useDeferredScreens';
+import useDeferredScreens from '../../hooks/navigation/useDeferredScreens';
 import { createDeepLinkOptions } from './deepLinks';
 import DeferredScreen from './DeferredScreen';
 import { STACK_ROUTES } from './routes';

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import useIsTrackerHidden from '../../hooks/tracker/useIsTrackerHidden';
-import useIsShortWindow from '../../hooks/useIsShortWindow';
+import useIsShortWindow from '../../hooks/layout/useIsShortWindow';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { CONTENT_MAX_WIDTH, MIN_TOUCH_SIZE } from '../../styles/metrics';
 import { MAX_PINNED_FONT_SCALE } from '../../styles/typeScale';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../domain/display.js';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useHasLargeText from '../../hooks/layout/useHasLargeText';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { RADII } from '../../styles/metrics';
 import { Card, Icon, Typography } from '../ui';

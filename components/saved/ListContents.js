@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSavedListsContext } from '../../context/SavedListsContext';
 import useListActions from '../../hooks/saved/useListActions';
-import useOpenTab from '../../hooks/useOpenTab';
+import useOpenTab from '../../hooks/navigation/useOpenTab';
 import { CardList } from '../layout';
 import MotionCard from '../motions/MotionCard';
 import { Button, EmptyState, IconButton } from '../ui';

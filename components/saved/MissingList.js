@@ -1,5 +1,5 @@
 import useListState from '../../hooks/saved/useListState';
-import useOpenTab from '../../hooks/useOpenTab';
+import useOpenTab from '../../hooks/navigation/useOpenTab';
 import { ScrollContent } from '../layout';
 import { EmptyState, Skeleton } from '../ui';
 import LoadedLists from './LoadedLists';

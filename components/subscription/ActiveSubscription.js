@@ -1,7 +1,7 @@
 import useCheckout from '../../hooks/subscription/useCheckout';
 import useEntitlement from '../../hooks/subscription/useEntitlement';
 import usePlans from '../../hooks/subscription/usePlans';
-import useOpenUrl from '../../hooks/useOpenUrl';
+import useOpenUrl from '../../hooks/navigation/useOpenUrl';
 import { Columns, ScrollContent } from '../layout';
 import { Button, Card, Icon, Typography } from '../ui';
 import describeEntitlement from './describeEntitlement';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
+import useIsNarrowLayout from '../../hooks/layout/useIsNarrowLayout';
 import { MIN_TOUCH_SIZE } from '../../styles/metrics';
 import Infoslide from '../motions/Infoslide';
 import SaveMotionButton from '../saved/SaveMotionButton';

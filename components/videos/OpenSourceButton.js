@@ -1,5 +1,5 @@
 import { parseVideoAddress } from '../../domain/videos/videoAddress.js';
-import useOpenUrl from '../../hooks/useOpenUrl';
+import useOpenUrl from '../../hooks/navigation/useOpenUrl';
 import { Button } from '../ui';
 
 export default function OpenSourceButton({ streamUrl, ...buttonProps }) {

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { formatMotionOrigin } from '../../domain/motionText.js';
 import { formatVideoDuration } from '../../domain/videos/videoDuration.js';
-import useHasLargeText from '../../hooks/useHasLargeText';
+import useHasLargeText from '../../hooks/layout/useHasLargeText';
 import createThemedStyles from '../../styles/createThemedStyles';
 import { RADII } from '../../styles/metrics';
 import { Card, Icon, Typography } from '../ui';

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { readStoredValue, writeStoredValue } from '../../services/deviceStorage';
+import { readStoredValue, writeStoredValue } from '../../services/storage/deviceStorage';
 
 // Plays the part of the store account: it outlasts a sign-out, so Restore works in another account.
 const PURCHASE_KEY = 'standIn:purchase';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import useIsShortWindow from '../useIsShortWindow';
-import useIsTablet from '../useIsTablet';
+import useIsShortWindow from '../layout/useIsShortWindow';
+import useIsTablet from '../layout/useIsTablet';
 
 // The window width in which the three labels fit at font scale 1.
 const MIN_WINDOW_WIDTH = 360;

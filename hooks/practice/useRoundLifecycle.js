@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { CURRENT_ROUND_KEY } from '../../services/practice/roundStorage';
 import { clearScheduledBells, scheduleBells } from '../../services/practice/bells/scheduledBells';
 import { blockUpdateReload } from '../../services/serviceWorker';
-import { subscribeToStorageKey } from '../../services/storageEvents';
+import { subscribeToStorageKey } from '../../services/storage/storageEvents';
 import usePracticeSettings from './usePracticeSettings';
 
 // An iOS app that is closed from the app switcher may run no code after the "inactive" event.

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '../../styles/metrics';
-import useHasLargeText from '../useHasLargeText';
+import useHasLargeText from '../layout/useHasLargeText';
 
 const LARGE_SCREEN_MIN_SIDE = 600;
 const SHORT_SCREEN_MAX_HEIGHT = 640;

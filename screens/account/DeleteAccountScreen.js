@@ -5,7 +5,7 @@ import SignInPrompt from '../../components/account/SignInPrompt';
 import { Columns, Page, ScrollContent } from '../../components/layout';
 import { EmptyState } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import useGoBack from '../../hooks/useGoBack';
+import useGoBack from '../../hooks/navigation/useGoBack';
 
 export default function DeleteAccountScreen() {
   const { user } = useSession();

@@ -4,7 +4,7 @@ import DraftResults from '../../components/draftCheck/DraftResults';
 import { Columns, Page, ScrollContent } from '../../components/layout';
 import DiscardGuard from '../../components/navigation/DiscardGuard';
 import useDraftCheck from '../../hooks/library/useDraftCheck';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 import { CARD_GAP } from '../../styles/metrics';
 
 export default function DraftCheckScreen() {

@@ -3,8 +3,8 @@ import LibraryShortcuts from '../../components/library/LibraryShortcuts';
 import LibraryTitleBar from '../../components/library/LibraryTitleBar';
 import MotionFeed from '../../components/library/MotionFeed';
 import useMotionSearch from '../../hooks/library/useMotionSearch';
-import useIsShortWindow from '../../hooks/useIsShortWindow';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsShortWindow from '../../hooks/layout/useIsShortWindow';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 
 export default function MotionsScreen() {
   const search = useMotionSearch();

@@ -1,6 +1,6 @@
 import { Page, ScrollContent } from '../../components/layout';
 import { EmptyState } from '../../components/ui';
-import useOpenTab from '../../hooks/useOpenTab';
+import useOpenTab from '../../hooks/navigation/useOpenTab';
 
 export default function NotFoundScreen() {
   const openTab = useOpenTab();

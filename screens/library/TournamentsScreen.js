@@ -7,7 +7,7 @@ import TournamentRounds from '../../components/tournaments/TournamentRounds';
 import { ListStatus } from '../../components/ui';
 import { formatCount } from '../../domain/display.js';
 import { useTournamentSearch } from '../../hooks/library/useLibraryQueries';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 import useSearchText from '../../hooks/useSearchText';
 
 export default function TournamentsScreen({ navigation, route }) {

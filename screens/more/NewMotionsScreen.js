@@ -6,8 +6,8 @@ import { EmptyState, Typography } from '../../components/ui';
 import { formatCount } from '../../domain/display.js';
 import { useOpenMotion } from '../../hooks/library/useOpenMotion';
 import useNewMotions from '../../hooks/notifications/useNewMotions';
-import useIsTablet from '../../hooks/useIsTablet';
-import useOpenTab from '../../hooks/useOpenTab';
+import useIsTablet from '../../hooks/layout/useIsTablet';
+import useOpenTab from '../../hooks/navigation/useOpenTab';
 
 export default function NewMotionsScreen({ route }) {
   const isTablet = useIsTablet();

@@ -8,7 +8,7 @@ import SummaryOverview from '../../components/practice/summary/SummaryOverview';
 import { EmptyState, QueryContent } from '../../components/ui';
 import useOpenSetup from '../../hooks/practice/setup/useOpenSetup';
 import { usePastRounds } from '../../hooks/practice/usePastRounds';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 
 function NoPastRounds() {
   const openSetup = useOpenSetup();

@@ -11,7 +11,7 @@ import useMotionChoice from '../../hooks/practice/setup/useMotionChoice';
 import usePracticeSettings from '../../hooks/practice/usePracticeSettings';
 import { useIsRoundLoaded } from '../../hooks/practice/useRound';
 import useRoundOptions from '../../hooks/practice/setup/useRoundOptions';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 
 export default function PracticeScreen() {
   const isTablet = useIsTablet();

@@ -9,8 +9,8 @@ import { getUndoableAction } from '../../domain/timer/undo.js';
 import useOpenSetup from '../../hooks/practice/setup/useOpenSetup';
 import { useRoundSummary } from '../../hooks/practice/usePastRounds';
 import { useRoundValue } from '../../hooks/practice/useRound';
-import useGoBack from '../../hooks/useGoBack';
-import useIsTablet from '../../hooks/useIsTablet';
+import useGoBack from '../../hooks/navigation/useGoBack';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 
 export default function PracticeSummaryScreen({ navigation, route }) {
   const { roundId } = route.params;

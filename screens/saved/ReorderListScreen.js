@@ -3,7 +3,7 @@ import MissingList from '../../components/saved/MissingList';
 import ReorderableMotions from '../../components/saved/reorder/ReorderableMotions';
 import { Button } from '../../components/ui';
 import useSavedList from '../../hooks/saved/useSavedList';
-import useGoBack from '../../hooks/useGoBack';
+import useGoBack from '../../hooks/navigation/useGoBack';
 
 export default function ReorderListScreen({ route }) {
   const list = useSavedList(route.params.listId);

@@ -5,7 +5,7 @@ import ListContents from '../../components/saved/ListContents';
 import MissingList from '../../components/saved/MissingList';
 import StorageBanners from '../../components/saved/status/StorageBanners';
 import useSavedList from '../../hooks/saved/useSavedList';
-import useOpenTab from '../../hooks/useOpenTab';
+import useOpenTab from '../../hooks/navigation/useOpenTab';
 
 export default function SavedListScreen({ route }) {
   const list = useSavedList(route.params.listId);

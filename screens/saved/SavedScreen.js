@@ -12,7 +12,7 @@ import { Button, EmptyState, Skeleton } from '../../components/ui';
 import { useSavedListsContext } from '../../context/SavedListsContext';
 import useListActions from '../../hooks/saved/useListActions';
 import useListState from '../../hooks/saved/useListState';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 
 export default function SavedScreen({ navigation, route }) {
   const isTablet = useIsTablet();

@@ -2,7 +2,7 @@ import { Page, ScrollContent } from '../../components/layout';
 import RecordRequestForm from '../../components/tracker/requests/RecordRequestForm';
 import { EmptyState } from '../../components/ui';
 import { useSubmitRecordRequest } from '../../hooks/tracker/useRecordRequests';
-import useGoBack from '../../hooks/useGoBack';
+import useGoBack from '../../hooks/navigation/useGoBack';
 
 export default function RecordRequestScreen({ route }) {
   const goBack = useGoBack();

@@ -4,7 +4,7 @@ import PersonProfile from '../../components/tracker/profile/PersonProfile';
 import TrackerGate from '../../components/tracker/TrackerGate';
 import TrackerIntroduction from '../../components/tracker/TrackerIntroduction';
 import { usePeopleSearch } from '../../hooks/tracker/usePeopleQueries';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 import useSearchText from '../../hooks/useSearchText';
 
 function PeopleBrowser({ navigation, route }) {

@@ -3,7 +3,7 @@ import { EmptyPane, Page, ScrollContent, SplitView } from '../../components/layo
 import { EmptyState, IconButton } from '../../components/ui';
 import VideoDetail from '../../components/videos/VideoDetail';
 import VideoList from '../../components/videos/VideoList';
-import useIsTablet from '../../hooks/useIsTablet';
+import useIsTablet from '../../hooks/layout/useIsTablet';
 import useSearchText from '../../hooks/useSearchText';
 import { useVideoSearch } from '../../hooks/videos/useVideos';
 

@@ -1,5 +1,5 @@
 import { createUuid } from '../createUuid';
-import { readStoredValueOrDefault, writeStoredValue } from '../deviceStorage';
+import { readStoredValueOrDefault, writeStoredValue } from '../storage/deviceStorage';
 
 const DEVICE_ID_KEY = 'deviceId';
 

@@ -1,5 +1,9 @@
-import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from '../deviceStorage';
-import { subscribeToStorageKey } from '../storageEvents';
+import {
+  readStoredValueOrDefault,
+  removeStoredValues,
+  writeStoredValue,
+} from '../storage/deviceStorage';
+import { subscribeToStorageKey } from '../storage/storageEvents';
 
 const SESSION_KEY = 'session';
 

@@ -1,5 +1,5 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-import { listStoredKeys, removeStoredValues, writeStoredValue } from '../deviceStorage';
+import { listStoredKeys, removeStoredValues, writeStoredValue } from '../storage/deviceStorage';
 
 const PENDING_KEY_PREFIX = 'pendingRevocation:';
 

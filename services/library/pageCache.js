@@ -4,7 +4,7 @@ import {
   readStoredValueOrDefault,
   removeStoredValues,
   writeStoredValue,
-} from '../deviceStorage';
+} from '../storage/deviceStorage';
 
 // AsyncStorage holds 5 to 6 MB in all, most of which is reserved for saved lists.
 export const CACHE_BUDGET_BYTES = 1_000_000;

@@ -1,8 +1,12 @@
 import { TEXT_INDEX_VERSION } from '../../domain/catalogue/textIndexVersion.js';
 import { createTimeSlicer } from '../../domain/catalogue/timeSlices.js';
 import { createUuid } from '../createUuid';
-import { readStoredValueOrDefault, removeStoredValues, writeStoredValue } from '../deviceStorage';
-import { createFileStore } from '../fileStore';
+import {
+  readStoredValueOrDefault,
+  removeStoredValues,
+  writeStoredValue,
+} from '../storage/deviceStorage';
+import { createFileStore } from '../storage/fileStore';
 import { runWithStorageLock } from './storageLock';
 
 const MANIFEST_KEY = 'library:manifest';

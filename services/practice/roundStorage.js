@@ -3,7 +3,7 @@ import {
   readStoredValueOrDefault,
   removeStoredValues,
   writeStoredValue,
-} from '../deviceStorage';
+} from '../storage/deviceStorage';
 
 export const MAX_PAST_ROUND_COUNT = 500;
 export const CURRENT_ROUND_KEY = 'practice:currentRound';

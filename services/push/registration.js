@@ -1,6 +1,6 @@
 import { FORMATS } from '../../domain/facets.js';
 import { createTaskQueue } from '../createTaskQueue';
-import { readStoredValueOrDefault, writeStoredValue } from '../deviceStorage';
+import { readStoredValueOrDefault, writeStoredValue } from '../storage/deviceStorage';
 
 const REGISTRATION_KEY = 'push:registration';
 

@@ -1,5 +1,5 @@
 import { useGeneratedMotion } from '../../../hooks/ai/useGeneratedMotions';
-import useGoBack from '../../../hooks/useGoBack';
+import useGoBack from '../../../hooks/navigation/useGoBack';
 import { ScrollContent } from '../../layout';
 import SubscriberGate from '../../subscription/SubscriberGate';
 import { EmptyState, QueryContent } from '../../ui';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useMotionGeneration } from '../../../hooks/ai/useGeneratedMotions';
-import useIsTablet from '../../../hooks/useIsTablet';
+import useIsTablet from '../../../hooks/layout/useIsTablet';
 import { ScrollContent, SplitView } from '../../layout';
 import QuotaStatus from '../QuotaStatus';
 import GenerateBar from './GenerateBar';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { convertToMotion } from '../../../domain/ai/generatedMotions.js';
 import { formatCount } from '../../../domain/display.js';
 import { useMotionHistory } from '../../../hooks/ai/useGeneratedMotions';
-import useIsTablet from '../../../hooks/useIsTablet';
+import useIsTablet from '../../../hooks/layout/useIsTablet';
 import { PagedList, ScrollContent, SplitView } from '../../layout';
 import MotionCard from '../../motions/MotionCard';
 import { EmptyState, ListStatus, RefreshFailureBanner } from '../../ui';

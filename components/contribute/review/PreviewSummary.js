@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../domain/display.js';
 import { formatTabUrl } from '../../../domain/tabs/tabAddress.js';
-import useOpenUrl from '../../../hooks/useOpenUrl';
+import useOpenUrl from '../../../hooks/navigation/useOpenUrl';
 import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { Section } from '../../layout';
 import { Banner, Card, Icon, Row, RowGroup, StatStrip, Touchable, Typography } from '../../ui';

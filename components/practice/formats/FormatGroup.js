@@ -3,7 +3,7 @@ import { joinDetails } from '../../../domain/display.js';
 import { describeFormat } from '../../../domain/timer/durations.js';
 import { getFormatGroup } from '../../../domain/timer/formats/formatList.js';
 import useFormats from '../../../hooks/practice/useFormats';
-import useGoBack from '../../../hooks/useGoBack';
+import useGoBack from '../../../hooks/navigation/useGoBack';
 import { Section } from '../../layout';
 import { IconButton, RowGroup } from '../../ui';
 import RadioRow from '../RadioRow';

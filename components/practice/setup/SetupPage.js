@@ -5,7 +5,7 @@ import { useRoundStore } from '../../../context/PracticeContext';
 import { isRoundActive } from '../../../domain/timer/round.js';
 import useNotificationPermission from '../../../hooks/notifications/useNotificationPermission';
 import { useRoundValue } from '../../../hooks/practice/useRound';
-import useIsShortWindow from '../../../hooks/useIsShortWindow';
+import useIsShortWindow from '../../../hooks/layout/useIsShortWindow';
 import { BELL_CHANNELS } from '../../../services/practice/bells/bellChannels';
 import { MAX_PINNED_FONT_SCALE } from '../../../styles/typeScale';
 import { Page } from '../../layout';

@@ -3,7 +3,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { joinDetails } from '../../../domain/display.js';
 import { getCurrentSlot, getNextSlot, isClockRunning } from '../../../domain/timer/round.js';
 import useClockStatus from '../../../hooks/practice/useClockStatus';
-import useHasLargeText from '../../../hooks/useHasLargeText';
+import useHasLargeText from '../../../hooks/layout/useHasLargeText';
 import { RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import { MAX_PINNED_FONT_SCALE } from '../../../styles/typeScale';

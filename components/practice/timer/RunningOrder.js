@@ -2,7 +2,7 @@ import { joinDetails } from '../../../domain/display.js';
 import { formatDuration } from '../../../domain/timer/durations.js';
 import { floorToSeconds } from '../../../domain/timer/round.js';
 import { OUTCOME_LABELS } from '../../../domain/timer/summary.js';
-import useHasLargeText from '../../../hooks/useHasLargeText';
+import useHasLargeText from '../../../hooks/layout/useHasLargeText';
 import { Section } from '../../layout';
 import { Row, RowGroup } from '../../ui';
 

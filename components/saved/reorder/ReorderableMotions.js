@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import useListActions from '../../../hooks/saved/useListActions';
 import useRowDrag from '../../../hooks/saved/useRowDrag';
-import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import useIsNarrowLayout from '../../../hooks/layout/useIsNarrowLayout';
 import { CONTENT_COLUMN } from '../../../styles/metrics';
 import ReorderRow, { computeRowHeight } from './ReorderRow';
 

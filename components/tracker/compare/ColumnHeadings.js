@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useOpenProfile from '../../../hooks/tracker/useOpenProfile';
-import useHasLargeText from '../../../hooks/useHasLargeText';
+import useHasLargeText from '../../../hooks/layout/useHasLargeText';
 import { Card, Typography } from '../../ui';
 import Monogram from '../Monogram';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../domain/display.js';
 import { formatPoints, formatRecord } from '../../../domain/tracker/statText.js';
-import useOpenTab from '../../../hooks/useOpenTab';
+import useOpenTab from '../../../hooks/navigation/useOpenTab';
 import { Button, Card, Typography } from '../../ui';
 
 export default function WeakestTopic({ topic }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
-import useAnnouncement from '../../../hooks/useAnnouncement';
-import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import useAnnouncement from '../../../hooks/accessibility/useAnnouncement';
+import useIsNarrowLayout from '../../../hooks/layout/useIsNarrowLayout';
 import { MIN_TOUCH_SIZE, RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import Button from '../buttons/Button';

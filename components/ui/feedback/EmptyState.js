@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
-import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
-import useIsShortWindow from '../../../hooks/useIsShortWindow';
+import useIsNarrowLayout from '../../../hooks/layout/useIsNarrowLayout';
+import useIsShortWindow from '../../../hooks/layout/useIsShortWindow';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import Button from '../buttons/Button';
 import Icon from '../text/Icon';

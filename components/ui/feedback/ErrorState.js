@@ -1,4 +1,4 @@
-import useGoBack from '../../../hooks/useGoBack';
+import useGoBack from '../../../hooks/navigation/useGoBack';
 import EmptyState from './EmptyState';
 
 const OFFLINE_CONTENT = {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useAnnouncement from '../../../hooks/useAnnouncement';
+import useAnnouncement from '../../../hooks/accessibility/useAnnouncement';
 import Typography from '../text/Typography';
 
 /** Puts `label` above a control, and its `error` or else its `hint` beneath. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../../domain/catalogue/limits.js';
-import useHasLargeText from '../../../hooks/useHasLargeText';
+import useHasLargeText from '../../../hooks/layout/useHasLargeText';
 import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import IconButton from '../buttons/IconButton';
 import InputBox from './InputBox';

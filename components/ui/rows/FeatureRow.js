@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
-import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import useIsNarrowLayout from '../../../hooks/layout/useIsNarrowLayout';
 import { RADII } from '../../../styles/metrics';
 import { TONES } from '../../../styles/tones';
 import Icon from '../text/Icon';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import useIsNarrowLayout from '../../../hooks/useIsNarrowLayout';
+import useIsNarrowLayout from '../../../hooks/layout/useIsNarrowLayout';
 import { RADII } from '../../../styles/metrics';
 import Touchable from '../buttons/Touchable';
 import Icon from '../text/Icon';

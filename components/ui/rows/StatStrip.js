@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import useHasLargeText from '../../../hooks/useHasLargeText';
+import useHasLargeText from '../../../hooks/layout/useHasLargeText';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import Typography from '../text/Typography';
 

@@ -1,5 +1,5 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import useIsShortWindow from '../../../hooks/useIsShortWindow';
+import useIsShortWindow from '../../../hooks/layout/useIsShortWindow';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { RADII } from '../../../styles/metrics';
 import Typography from '../text/Typography';

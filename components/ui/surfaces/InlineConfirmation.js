@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import useFocusRestoration from '../../../hooks/useFocusRestoration';
+import useFocusRestoration from '../../../hooks/accessibility/useFocusRestoration';
 import { moveFocus } from '../../../services/moveFocus';
 import Button from '../buttons/Button';
 import ButtonRow from '../buttons/ButtonRow';

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useFocusRestoration from '../../../hooks/useFocusRestoration';
+import useFocusRestoration from '../../../hooks/accessibility/useFocusRestoration';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import SnackbarHost from '../feedback/SnackbarHost';
 

@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useIsShortWindow from '../../../hooks/useIsShortWindow';
-import useIsTablet from '../../../hooks/useIsTablet';
+import useIsShortWindow from '../../../hooks/layout/useIsShortWindow';
+import useIsTablet from '../../../hooks/layout/useIsTablet';
 import createThemedStyles from '../../../styles/createThemedStyles';
 import { CARD_GAP, GUTTER, RADII } from '../../../styles/metrics';
 import IconButton from '../buttons/IconButton';

@@ -1,4 +1,4 @@
-import useOpenTab from '../../useOpenTab';
+import useOpenTab from '../../navigation/useOpenTab';
 
 export const CLEARED_SETUP_PARAMS = { topic: undefined, listId: undefined };
 

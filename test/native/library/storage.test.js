@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { writeStoredValue } from '../../../services/deviceStorage';
+import { writeStoredValue } from '../../../services/storage/deviceStorage';
 import {
   CACHE_BUDGET_BYTES,
   readCachedPage,

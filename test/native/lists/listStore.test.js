@@ -3,7 +3,7 @@ import { mergeLists } from '../../../domain/lists/merge.js';
 import { RequestError } from '../../../services/apiClient';
 import { readCachedPage, writeCachedPage } from '../../../services/library/pageCache';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
-import { createFileStore } from '../../../services/fileStore';
+import { createFileStore } from '../../../services/storage/fileStore';
 import { createListStore } from '../../../services/lists/listStore';
 import { createSyncScheduler } from '../../../services/lists/syncScheduler';
 import {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { GUEST_ID } from '../../../services/lists/entryFormat';
-import { createFileStore } from '../../../services/fileStore';
+import { createFileStore } from '../../../services/storage/fileStore';
 import { createListStore } from '../../../services/lists/listStore';
 import { buildList, buildMotion } from '../../support/features/lists.js';
 import { storedFiles } from '../support/memoryFileSystem';

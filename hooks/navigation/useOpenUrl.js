@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { useShowSnackbar } from '../context/SnackbarContext';
+import { useShowSnackbar } from '../../context/SnackbarContext';
 
 /** Returns `openUrl(url, targetName)`, which leaves the app, or names the target that failed. */
 export default function useOpenUrl() {
