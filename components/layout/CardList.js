@@ -26,7 +26,11 @@ export default function CardList({ header, onRefresh, ...props }) {
   return (
     <FlatList
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
+      // Small, frequent batches keep each task of a scroll short.
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
+      // Without it, every mounted card renders again when a page arrives.
+      strictMode
       windowSize={7}
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
