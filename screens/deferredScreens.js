@@ -1,10 +1,25 @@
-export * from './account';
-export * from './ai';
-export * from './contribute';
-export * from './library';
-export * from './more';
-export * from './practice';
-export * from './saved';
-export * from './subscription';
-export * from './tracker';
-export * from './videos';
+import { createTimeSlicer } from '../domain/catalogue/timeSlices.js';
+
+const AREA_LOADERS = [
+  () => require('./account'),
+  () => require('./ai'),
+  () => require('./contribute'),
+  () => require('./library'),
+  () => require('./more'),
+  () => require('./practice'),
+  () => require('./saved'),
+  () => require('./subscription'),
+  () => require('./tracker'),
+  () => require('./videos'),
+];
+
+/** Resolves to the screens by name. Evaluating every area in one task would block input. */
+export async function loadScreens() {
+  const slicer = createTimeSlicer();
+  const screens = {};
+  for (const loadArea of AREA_LOADERS) {
+    Object.assign(screens, loadArea());
+    await slicer.yieldIfDue();
+  }
+  return screens;
+}

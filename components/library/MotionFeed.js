@@ -10,6 +10,9 @@ import MotionDetail from '../motions/MotionDetail';
 import FeedHeader from './FeedHeader';
 import NoMotions from './NoMotions';
 
+// About one phone screen, so that each search draws its first results in a short task.
+const INITIAL_CARD_COUNT = 4;
+
 /** The Motions tab's filters and results under its `searchBar`, and on a tablet the selected motion. */
 export default function MotionFeed({ search, searchBar }) {
   const isTablet = useIsTablet();
@@ -50,6 +53,7 @@ export default function MotionFeed({ search, searchBar }) {
       <PagedList
         ref={listRef}
         testID="motion-feed"
+        initialNumToRender={INITIAL_CARD_COUNT}
         query={feed}
         header={
           <FeedHeader

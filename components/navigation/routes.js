@@ -9,7 +9,7 @@ import { SUBSCRIPTION_ROUTES } from '../../screens/subscription/routes';
 import { TRACKER_ROUTES } from '../../screens/tracker/routes';
 import { VIDEO_ROUTES } from '../../screens/videos/routes';
 
-// The route named X is drawn by the component XScreen, which screens/deferredScreens.js exports.
+// The route named X is drawn by the component XScreen, which screens/deferredScreens.js loads.
 export const TAB_ROUTES = [
   { name: 'Motions', path: '', title: 'Motions', icon: 'library' },
   { name: 'Practice', path: 'practice', title: 'Practice', icon: 'timer' },

@@ -7,7 +7,7 @@ import { useQuery } from '@tanstack/react-query';
 export default function useDeferredScreens() {
   return useQuery({
     queryKey: ['deferredScreens'],
-    queryFn: () => import('../../screens/deferredScreens'),
+    queryFn: async () => (await import('../../screens/deferredScreens')).loadScreens(),
     staleTime: 'static',
     gcTime: Infinity,
     structuralSharing: false,
